@@ -1,0 +1,3 @@
+export * from "./jobRoles.js";
+export * from "./memberNumber.js";
+export * from "./memberSchemas.js";
