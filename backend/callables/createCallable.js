@@ -1,0 +1,58 @@
+import {
+  createInvalidInputError,
+  DomainError,
+  getEffectiveAccess,
+  REASONS
+} from "@fyraften/domain";
+import { HttpsError, onCall } from "firebase-functions/https";
+import * as v from "valibot";
+import { createUserRepository } from "../database/repositories/userRepository.js";
+
+/**
+ * Builds one callable from `{ schema, authorize, handler, isPublic?, options? }`. The handler gets
+ * one object: the dependencies plus `caller`, `input`, `now` and `ipAddress`.
+ */
+export function createCallable(name, definition, dependencies) {
+  const { schema, authorize, handler, isPublic = false, options } = definition;
+
+  return onCall({ ...dependencies.functionOptions, ...options }, async (request) => {
+    try {
+      const now = dependencies.clock.getNow();
+      const caller = isPublic ? null : await getCaller(dependencies.database, request.auth);
+      const input = parseInput(schema, request.data ?? {});
+      if (!isPublic) authorize({ caller, input });
+      const ipAddress = request.rawRequest.ip;
+      return (await handler({ ...dependencies, caller, input, now, ipAddress })) ?? {};
+    } catch (error) {
+      throw await convertError(error, name, dependencies.errorReporter);
+    }
+  });
+}
+
+/** Returns `{ userId, email, role, isReviewer, memberStatus, venueIds }` for a verified token. */
+export async function getCaller(database, requestAuth) {
+  // No reason is attached: a failed token refresh arrives like this, and the phone retries it.
+  if (!requestAuth) throw new HttpsError("unauthenticated", "request.auth is missing");
+
+  const user = await createUserRepository(database).getUser(requestAuth.uid);
+  if (!user) throw new DomainError("permission_denied", "the caller has no user document");
+  return { userId: user.id, email: user.email, ...getEffectiveAccess(user, requestAuth.token) };
+}
+
+function parseInput(schema, data) {
+  const result = v.safeParse(schema, data, { abortEarly: true, message: "Check this value." });
+  if (result.success) return result.output;
+
+  const [issue] = result.issues;
+  throw createInvalidInputError(v.getDotPath(issue) ?? "input", issue.message);
+}
+
+async function convertError(error, functionName, errorReporter) {
+  if (error instanceof HttpsError) return error;
+  if (error instanceof DomainError) {
+    const { reason, message, details } = error;
+    return new HttpsError(REASONS[reason], message, { ...details, reason });
+  }
+  await errorReporter.reportError(error, { functionName });
+  return error;
+}

@@ -1,0 +1,15 @@
+export function createRateLimitRepository(store) {
+  return {
+    /** Returns the counter of `key`, or a new one of `windowMs` when its window has ended. */
+    async getCounter({ key, windowMs, now, userId = null }) {
+      const counter = await store.get(`rateLimits/${key}`);
+      if (counter && counter.expiresAt > now) return counter;
+      return { id: key, userId, count: 0, expiresAt: new Date(now.getTime() + windowMs) };
+    },
+
+    incrementCounter: ({ id, userId, count, expiresAt }) =>
+      store.set(`rateLimits/${id}`, { userId, count: count + 1, expiresAt }),
+
+    deleteCounter: (key) => store.delete(`rateLimits/${key}`)
+  };
+}
