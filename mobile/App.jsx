@@ -1,0 +1,61 @@
+import { useMemo } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { DeviceContext } from "./src/components/base/DeviceContext";
+import { ErrorBoundary } from "./src/components/base/ErrorBoundary";
+import { ToastHost } from "./src/components/base/ToastHost";
+import { RoleNavigator } from "./src/navigation/RoleNavigator";
+import { CatalogProvider } from "./src/state/catalog/CatalogProvider";
+import { QueryProvider } from "./src/state/queries/QueryProvider";
+import { RedemptionQueueProvider } from "./src/state/redemptions/RedemptionQueueProvider";
+import { ServicesContext, useServices } from "./src/state/ServicesContext";
+import { SessionProvider, useSession } from "./src/state/session/SessionProvider";
+import { useIdToken } from "./src/state/session/useIdToken";
+import { useIsOnline } from "./src/state/useIsOnline";
+import { ThemeProvider } from "./src/theme/ThemeProvider";
+
+/** The entry point builds `services` and supplies the safe-area insets. */
+export function App({ services }) {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ServicesContext value={services}>
+        <SessionProvider>
+          <DeviceProvider>
+            <ThemeProvider>
+              <ErrorBoundary onError={services.errorReporter.reportError}>
+                <AccountScope />
+                <ToastHost />
+              </ErrorBoundary>
+            </ThemeProvider>
+          </DeviceProvider>
+        </SessionProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}
+
+// The key discards everything in memory whenever the account's storage is emptied or replaced.
+function AccountScope() {
+  const { status, userStorage, storageGeneration } = useSession((session) => session);
+  if (status === "restoring") return null;
+
+  return (
+    <QueryProvider key={userStorage ? storageGeneration : "signedOut"} userStorage={userStorage}>
+      <CatalogProvider>
+        <RedemptionQueueProvider>
+          <RoleNavigator />
+        </RedemptionQueueProvider>
+      </CatalogProvider>
+    </QueryProvider>
+  );
+}
+
+function DeviceProvider({ children }) {
+  const { clock, dateTimePicker, functions, haptics } = useServices();
+  const idToken = useIdToken();
+  const isOnline = useIsOnline();
+  const device = useMemo(
+    () => ({ clock, dateTimePicker, haptics, idToken, imageBaseUrl: functions.baseUrl, isOnline }),
+    [clock, dateTimePicker, functions, haptics, idToken, isOnline]
+  );
+  return <DeviceContext value={device}>{children}</DeviceContext>;
+}

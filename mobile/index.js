@@ -1,0 +1,28 @@
+import Constants from "expo-constants";
+import { registerApp } from "./registerApp";
+import { createAuthPersistence } from "./src/services/createAuthPersistence";
+import { createBackendServices } from "./src/services/createBackendServices";
+import { createDeviceServices } from "./src/services/createDeviceServices";
+import { createErrorReporter } from "./src/services/createErrorReporter";
+import { createFirebaseClients, FUNCTIONS_REGION } from "./src/services/createFirebaseClients";
+
+const { firebase, bugsnag } = Constants.expoConfig.extra;
+
+const errorReporter = createErrorReporter(bugsnag);
+const deviceServices = createDeviceServices();
+const backendServices = createBackendServices({
+  clients: createFirebaseClients({
+    options: firebase,
+    persistence: createAuthPersistence(deviceServices.secureStorage)
+  }),
+  functionsBaseUrl: `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
+  connectivity: deviceServices.connectivity,
+  errorReporter
+});
+
+registerApp({
+  ...deviceServices,
+  ...backendServices,
+  clock: { getNow: () => new Date() },
+  errorReporter
+});

@@ -1,0 +1,121 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADII, SIZES } from "../../theme/designTokens";
+import { usePalette } from "../../theme/usePalette";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+
+const ENTRY_OFFSET = 240;
+const DISMISS_OFFSET = 90;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/**
+ * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. Its
+ * content is mounted only while open. iOS shows one modal at a time: a sheet opened from another
+ * sheet must be rendered inside it.
+ */
+export function BottomSheet({ isOpen, onClose, ...panelProps }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.scrim }}>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + 16 }]}
+        >
+          <SheetPanel onClose={onClose} {...panelProps} />
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, footer, onClose, children }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible() ? 12 : Math.max(insets.bottom, 16);
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_OFFSET) onClose();
+      else offset.set(withTiming(0, SLIDE_TIMING));
+    });
+
+  return (
+    <Animated.View
+      style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }, slideStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <Animated.View style={styles.header}>
+          <YStack
+            alignSelf="center"
+            width={40}
+            height={4}
+            borderRadius="round"
+            backgroundColor="borderSubtle"
+          />
+          <XStack alignItems="center" gap={8}>
+            <AppText role="heading" variant="heading" flex={1}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" variant="bare" onPress={onClose} />
+          </XStack>
+        </Animated.View>
+      </GestureDetector>
+      <ScrollView
+        style={styles.content}
+        contentContainerStyle={styles.contentContainer}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <YStack gap={8} paddingHorizontal="gutter" paddingTop={12}>
+          {footer}
+        </YStack>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  header: { gap: 4, paddingTop: 8, paddingBottom: 4, paddingLeft: SIZES.gutter, paddingRight: 8 },
+  content: { flexGrow: 0 },
+  contentContainer: { gap: 12, paddingHorizontal: SIZES.gutter, paddingBottom: 4 }
+});

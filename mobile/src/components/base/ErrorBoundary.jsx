@@ -1,0 +1,3 @@
+export function ErrorBoundary({ children }) {
+  return children;
+}

@@ -1,0 +1,52 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { PressableArea } from "./PressableArea";
+
+/** A row with an `icon` or any `leading` element. With `onPress` it is a button with a chevron. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  onPress,
+  ...pressableProps
+}) {
+  const color = isDestructive ? "onDanger" : "foreground";
+  const row = (
+    <XStack minHeight={56} alignItems="center" gap={12} paddingVertical={10}>
+      {icon && (
+        <YStack
+          padding={10}
+          borderRadius="input"
+          backgroundColor={isDestructive ? "danger" : "surfaceMuted"}
+        >
+          <Icon icon={icon} color={color} />
+        </YStack>
+      )}
+      {leading}
+      <YStack flex={1}>
+        <AppText variant="bodyStrong" color={color}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="foregroundMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </YStack>
+      {trailing && <YStack>{trailing}</YStack>}
+      {onPress && trailing === undefined && <Icon icon={ChevronRight} color="foregroundMuted" />}
+    </XStack>
+  );
+
+  if (!onPress) return row;
+  return (
+    <PressableArea onPress={onPress} {...pressableProps}>
+      {row}
+    </PressableArea>
+  );
+}

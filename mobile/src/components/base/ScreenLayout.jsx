@@ -1,0 +1,87 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useThemeName } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
+import { StatusBar } from "expo-status-bar";
+import { useContext } from "react";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZES } from "../../theme/designTokens";
+import { ScreenHeader } from "./ScreenHeader";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+
+/**
+ * The frame of every screen: safe areas, status bar, header, content and a `footer` for the main
+ * action, all kept above the keyboard. Content scrolls inside the gutter; with `isScrollable`
+ * false it fills the screen instead, for a list or a map. `isFullBleed` drops the gutter and the
+ * top inset. Wrap the layout in a Tamagui Theme to change its palette.
+ */
+export function ScreenLayout({
+  title,
+  subtitle,
+  onBack,
+  headerTrailing,
+  footer,
+  isScrollable = true,
+  isFullBleed = false,
+  backgroundColor = "background",
+  statusBarStyle,
+  scrollViewProps,
+  children
+}) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const themeStatusBarStyle = useThemeName() === "light" ? "dark" : "light";
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useIsKeyboardVisible() || isAboveTabBar ? 0 : insets.bottom;
+  const contentBottomInset = footer ? 0 : bottomInset;
+  const contentStyle = isFullBleed
+    ? { flexGrow: 1, paddingBottom: contentBottomInset }
+    : {
+        flexGrow: 1,
+        gap: 16,
+        paddingHorizontal: SIZES.gutter,
+        paddingBottom: contentBottomInset + 20
+      };
+
+  return (
+    <YStack flex={1} backgroundColor={backgroundColor} paddingTop={isFullBleed ? 0 : insets.top}>
+      {isFocused && <StatusBar style={statusBarStyle ?? themeStatusBarStyle} />}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {Boolean(title || onBack) && (
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            onBack={onBack}
+            trailing={headerTrailing}
+          />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={contentStyle}
+            keyboardShouldPersistTaps="handled"
+            {...scrollViewProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <YStack flex={1} minHeight={0} paddingBottom={isFullBleed ? 0 : contentBottomInset}>
+            {children}
+          </YStack>
+        )}
+        {footer && (
+          <YStack
+            gap={8}
+            paddingHorizontal="gutter"
+            paddingTop={12}
+            paddingBottom={Math.max(bottomInset, 12)}
+            borderTopWidth={SIZES.divider}
+            borderColor={backgroundColor === "background" ? "borderSubtle" : "transparent"}
+          >
+            {footer}
+          </YStack>
+        )}
+      </KeyboardAvoidingView>
+    </YStack>
+  );
+}

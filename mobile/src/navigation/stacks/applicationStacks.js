@@ -1,0 +1,2 @@
+export const APPLICANT_STACK = {};
+export const APPLICATION_REVIEW_STACK = {};

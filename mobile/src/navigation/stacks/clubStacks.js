@@ -1,0 +1,2 @@
+export const CLUB_STACK = {};
+export const LEGAL_STACK = {};

@@ -1,0 +1,5 @@
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+
+export function ApplicationQueueScreen() {
+  return <ScreenLayout title="Applications" />;
+}

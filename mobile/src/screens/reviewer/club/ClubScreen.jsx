@@ -1,0 +1,5 @@
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+
+export function ClubScreen() {
+  return <ScreenLayout title="Club" />;
+}

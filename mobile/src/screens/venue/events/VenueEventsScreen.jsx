@@ -1,0 +1,5 @@
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+
+export function VenueEventsScreen() {
+  return <ScreenLayout title="Events" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+
+export function VenueOffersScreen() {
+  return <ScreenLayout title="Offers" />;
+}

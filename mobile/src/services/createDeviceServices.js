@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { Image } from "expo-image";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { openSettings, openURL } from "expo-linking";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { WebView } from "react-native-webview";
+import { appLifecycle } from "./appLifecycle";
+import { createConnectivity } from "./createConnectivity";
+import { DateTimePicker, isPickerDialog } from "./DateTimePicker";
+import { fileSharing } from "./fileSharing";
+import { haptics } from "./haptics";
+import { location } from "./location";
+import { photos } from "./photos";
+import { secureStorage } from "./secureStorage";
+
+export function createDeviceServices() {
+  preventAutoHideAsync();
+
+  return {
+    appLifecycle,
+    connectivity: createConnectivity(),
+    createUuid: randomUUID,
+    dateTimePicker: { Picker: DateTimePicker, isDialog: isPickerDialog },
+    fileSharing,
+    haptics,
+    imageCache: { clear: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]) },
+    keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
+    linking: { openUrl: openURL, openSettings },
+    location,
+    photos,
+    secureStorage,
+    splashScreen: { hide },
+    storage: AsyncStorage,
+    WebView
+  };
+}

@@ -1,0 +1,3 @@
+export function createErrorReporter() {
+  return { reportError() {}, reportFailedCall() {} };
+}

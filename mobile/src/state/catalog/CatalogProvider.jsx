@@ -1,0 +1,3 @@
+export function CatalogProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function useIncomingRequestCount() {
+  return 0;
+}

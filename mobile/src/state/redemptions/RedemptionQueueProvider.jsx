@@ -1,0 +1,3 @@
+export function RedemptionQueueProvider({ children }) {
+  return children;
+}
