@@ -1,0 +1,42 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+import { TEST_START_INSTANT } from "../devSettings.js";
+import { runWithStack } from "./runWithStack.js";
+import { ROOT_DIRECTORY } from "./startProcess.js";
+
+const NODE_TEST_DIRECTORIES = ["domain", "backend", "database", "dev", "scripts"];
+const SUITE_COMMANDS = {
+  node: ["node", "--test", "--test-reporter=spec", ...listNodeTestFiles()],
+  screens: ["npx", "jest", "--config", "mobile/jest.config.js"],
+  journeys: ["npx", "playwright", "test", "--config", "e2e/playwright.config.js"]
+};
+
+const requestedNames = process.argv.slice(2);
+const suiteNames = requestedNames.length > 0 ? requestedNames : Object.keys(SUITE_COMMANDS);
+
+await runWithStack(
+  { now: TEST_START_INSTANT, hasExpo: suiteNames.includes("journeys"), isHeadless: true },
+  async () => {
+    const failedNames = [];
+    for (const name of suiteNames) {
+      const [command, ...args] = SUITE_COMMANDS[name];
+      const [exitCode] = await once(
+        spawn(command, args, { cwd: ROOT_DIRECTORY, stdio: "inherit" }),
+        "exit"
+      );
+      if (exitCode !== 0) failedNames.push(name);
+    }
+    if (failedNames.length > 0) console.error(`Failed suites: ${failedNames.join(", ")}`);
+    return failedNames.length > 0 ? 1 : 0;
+  }
+);
+
+function listNodeTestFiles() {
+  return NODE_TEST_DIRECTORIES.flatMap((directory) =>
+    readdirSync(join(ROOT_DIRECTORY, directory), { recursive: true })
+      .filter((path) => path.endsWith(".test.js") && !path.includes("node_modules"))
+      .map((path) => join(directory, path))
+  );
+}

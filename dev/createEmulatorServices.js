@@ -1,0 +1,31 @@
+import { createBackendServices } from "@fyraften/mobile/src/services/createBackendServices";
+import { createFirebaseClients } from "@fyraften/mobile/src/services/createFirebaseClients";
+import { connectAuthEmulator } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFunctionsEmulator } from "firebase/functions";
+import { PORTS, PROJECT_ID, REGION } from "./devSettings";
+
+/** Returns the app's real backend services, connected to the emulators on `host`. */
+export function createEmulatorServices({
+  host,
+  ports = PORTS,
+  persistence,
+  appName,
+  connectivity,
+  errorReporter
+}) {
+  const clients = createFirebaseClients({
+    options: { projectId: PROJECT_ID, apiKey: "demo-api-key" },
+    persistence,
+    appName
+  });
+  connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(clients.firestore, host, ports.firestore);
+  connectFunctionsEmulator(clients.functions, host, ports.functions);
+
+  const functionsBaseUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
+  return {
+    clients,
+    ...createBackendServices({ clients, functionsBaseUrl, connectivity, errorReporter })
+  };
+}

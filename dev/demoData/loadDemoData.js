@@ -1,0 +1,41 @@
+import { connectDemoBackend } from "../backend/connectDemoBackend.js";
+import { LOOPBACK_HOST, PORTS } from "../devSettings.js";
+import { seedApplications } from "./seedApplications.js";
+import { seedClub } from "./seedClub.js";
+import { seedEvents } from "./seedEvents.js";
+import { seedFriendships } from "./seedFriendships.js";
+import { seedPeople } from "./seedPeople.js";
+import { seedRedemptions } from "./seedRedemptions.js";
+import { seedVenues } from "./seedVenues.js";
+
+// Each step gets `{ backend, photoDirectory }` and whatever the earlier steps returned.
+const SEED_STEPS = [
+  seedPeople,
+  seedApplications,
+  seedVenues,
+  seedRedemptions,
+  seedEvents,
+  seedFriendships,
+  seedClub
+];
+
+export async function loadDemoData({ photoDirectory }) {
+  const backend = await connectDemoBackend();
+  await sendHubCommand("disableBackgroundTriggers");
+
+  const context = { backend, photoDirectory };
+  for (const seedStep of SEED_STEPS) Object.assign(context, await seedStep(context));
+
+  // The demo's history is invented, so the mail that it queued is never sent.
+  await backend.firestore.recursiveDelete(backend.firestore.collection("mailQueue"));
+  await sendHubCommand("enableBackgroundTriggers");
+  await backend.close();
+}
+
+async function sendHubCommand(command) {
+  const response = await fetch(
+    `http://${LOOPBACK_HOST}:${PORTS.emulatorHub}/functions/${command}`,
+    { method: "PUT" }
+  );
+  if (!response.ok) throw new Error(`${command} failed with HTTP status ${response.status}`);
+}

@@ -1,0 +1,49 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { createCanvas, loadImage } from "@napi-rs/canvas";
+
+const COLUMN_COUNT = 5;
+const GAP = 16;
+const CAPTION_HEIGHT = 24;
+
+/** Writes one picture per screen width and five captures: light above dark. Returns the paths. */
+export async function writeContactSheets(captures, outputDirectory) {
+  const paths = [];
+  for (const width of ["390", "320"]) {
+    const rows = ["light", "dark"]
+      .map((colorScheme) =>
+        captures.filter((capture) => capture.variantName === `${colorScheme}-${width}`)
+      )
+      .filter((row) => row.length > 0);
+
+    for (let index = 0; index < rows[0]?.length; index += COLUMN_COUNT) {
+      const path = join(outputDirectory, `sheet-${width}-${index / COLUMN_COUNT + 1}.png`);
+      writeFileSync(
+        path,
+        await drawSheet(rows.map((row) => row.slice(index, index + COLUMN_COUNT)))
+      );
+      paths.push(path);
+    }
+  }
+  return paths;
+}
+
+async function drawSheet(rows) {
+  const { width, height } = await loadImage(rows[0][0].path);
+  const rowHeight = height + CAPTION_HEIGHT + GAP;
+  const canvas = createCanvas(rows[0].length * (width + GAP) + GAP, rows.length * rowHeight);
+  const context = canvas.getContext("2d");
+  context.fillStyle = "#CFC7DB";
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = "#2A1740";
+  context.font = "bold 15px sans-serif";
+
+  for (const [rowIndex, row] of rows.entries()) {
+    for (const [columnIndex, { name, path }] of row.entries()) {
+      const x = GAP + columnIndex * (width + GAP);
+      context.fillText(name, x, rowIndex * rowHeight + 18);
+      context.drawImage(await loadImage(path), x, rowIndex * rowHeight + CAPTION_HEIGHT);
+    }
+  }
+  return canvas.encode("png");
+}
