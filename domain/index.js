@@ -20,3 +20,4 @@ export * from "./friendships/index.js";
 export * from "./club/index.js";
 export * from "./privacy/index.js";
 export * from "./map/index.js";
+export * from "./schedules/index.js";

@@ -7,6 +7,7 @@ import { imageCallables } from "./imageCallables.js";
 import { memberCallables } from "./memberCallables.js";
 import { offerCallables } from "./offerCallables.js";
 import { privacyCallables } from "./privacyCallables.js";
+import { profileCallables } from "./profileCallables.js";
 import { redemptionCallables } from "./redemptionCallables.js";
 import { reportCallables } from "./reportCallables.js";
 import { venueCallables } from "./venueCallables.js";
@@ -16,6 +17,7 @@ export const CALLABLE_DEFINITIONS = {
   ...imageCallables,
   ...applicationCallables,
   ...memberCallables,
+  ...profileCallables,
   ...venueCallables,
   ...offerCallables,
   ...redemptionCallables,

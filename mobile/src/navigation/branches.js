@@ -8,10 +8,12 @@ import { ReviewerTabs } from "./ReviewerTabs";
 import { ACCOUNT_STACK } from "./stacks/accountStack";
 import { APPLICANT_STACK, APPLICATION_REVIEW_STACK } from "./stacks/applicationStacks";
 import { AUTH_STACK } from "./stacks/authStack";
-import { CLUB_STACK, LEGAL_STACK } from "./stacks/clubStacks";
+import { CLUB_STACK } from "./stacks/clubStack";
 import { MEMBER_EVENT_STACK, VENUE_EVENT_STACK } from "./stacks/eventStacks";
 import { FRIEND_STACK } from "./stacks/friendStack";
+import { LEGAL_STACK } from "./stacks/legalStack";
 import { OFFER_STACK } from "./stacks/offerStack";
+import { EDIT_PROFILE_STACK, PROFILE_REVIEW_STACK } from "./stacks/profileStacks";
 import { REDEMPTION_STACK } from "./stacks/redemptionStack";
 import { VENUE_OFFER_STACK } from "./stacks/venueOfferStack";
 import {
@@ -21,7 +23,7 @@ import {
 } from "./stacks/venueStacks";
 import { VenueTabs } from "./VenueTabs";
 
-const SIGNED_IN_STACK = { ...ACCOUNT_STACK, ...LEGAL_STACK };
+const SIGNED_IN_STACK = { ...ACCOUNT_STACK, ...EDIT_PROFILE_STACK, ...LEGAL_STACK };
 
 /** Each branch maps route names to `{ component, options? }`, and opens on its first route. */
 export const BRANCHES = {
@@ -57,6 +59,7 @@ export const BRANCHES = {
     ReviewerTabs: { component: ReviewerTabs },
     ...APPLICATION_REVIEW_STACK,
     ...VENUE_REVIEW_STACK,
+    ...PROFILE_REVIEW_STACK,
     ...CLUB_STACK,
     ...SIGNED_IN_STACK
   }

@@ -1,2 +1,1 @@
-export const CLUB_STACK = {};
 export const LEGAL_STACK = {};

@@ -1,0 +1,4 @@
+export async function prepareImageAttachment() {
+  return async () => {};
+}
+export async function deleteImages() {}

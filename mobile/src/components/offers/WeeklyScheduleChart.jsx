@@ -1,0 +1,3 @@
+export function WeeklyScheduleChart() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useDevicePosition() {
+  return { permission: "undetermined", position: null };
+}

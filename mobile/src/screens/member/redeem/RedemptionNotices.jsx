@@ -1,0 +1,3 @@
+export function RedemptionNotices() {
+  return null;
+}

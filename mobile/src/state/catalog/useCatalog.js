@@ -1,0 +1,6 @@
+export function useCatalog() {
+  return { data: [] };
+}
+export function useCatalogVenue() {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useIsOfferUsedToday() {
+  return false;
+}
