@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { createSingleLineSchema } from "../common/commonSchemas.js";
+import { createSingleLineSchema, createTextSchema, idSchema } from "../common/commonSchemas.js";
 import { JOB_ROLES } from "./jobRoles.js";
 
 export const fullNameSchema = createSingleLineSchema({
@@ -15,3 +15,20 @@ export const workplaceSchema = createSingleLineSchema({
   maxLength: 100,
   requiredMessage: "Enter where you work."
 });
+
+export const memberIdSchema = v.object({ memberUserId: idSchema });
+
+export const suspensionNoteSchema = v.object({
+  note: createTextSchema({
+    minLength: 1,
+    maxLength: 500,
+    requiredMessage: "Tell the member why."
+  })
+});
+
+export const suspensionSchema = v.object({
+  ...memberIdSchema.entries,
+  ...suspensionNoteSchema.entries
+});
+
+export const reportIdSchema = v.object({ reportId: idSchema });

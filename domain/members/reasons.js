@@ -1,1 +1,4 @@
-export const MEMBER_REASONS = {};
+export const MEMBER_REASONS = {
+  already_suspended: "failed-precondition",
+  not_suspended: "failed-precondition"
+};

@@ -1,1 +1,4 @@
-export const MEMBER_MESSAGES = {};
+export const MEMBER_MESSAGES = {
+  already_suspended: "This member is already suspended.",
+  not_suspended: "This member is already active."
+};
