@@ -1,1 +1,3 @@
+export * from "./offerFilters.js";
+export * from "./offerSearch.js";
 export * from "./searchText.js";
