@@ -7,10 +7,16 @@ export const location = {
 
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
-  /** Resolves to `{ lat, lng }`, and rejects when there is no fix. */
-  async getPosition() {
+  /**
+   * Resolves to `{ lat, lng }`, and rejects when there is no fix. `canPrompt` lets Android offer to
+   * turn location on. `isPrecise` waits for an accuracy of about 10 m instead of 100 m.
+   */
+  async getPosition({ canPrompt = false, isPrecise = false } = {}) {
     const { coords } = await applyTimeout(
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+      Location.getCurrentPositionAsync({
+        accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: canPrompt
+      })
     );
     return { lat: coords.latitude, lng: coords.longitude };
   }
