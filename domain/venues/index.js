@@ -1,1 +1,5 @@
+export * from "./menuUrl.js";
+export * from "./pinSchemas.js";
+export * from "./venueLimits.js";
 export * from "./venueLists.js";
+export * from "./venueSchemas.js";
