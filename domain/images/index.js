@@ -1,1 +1,4 @@
-export {};
+export * from "./getPhotoGeometry.js";
+export * from "./imageLimits.js";
+export * from "./imageSchemas.js";
+export * from "./imageUrls.js";

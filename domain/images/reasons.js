@@ -1,1 +1,1 @@
-export const IMAGE_REASONS = {};
+export const IMAGE_REASONS = { upload_limit_reached: "resource-exhausted" };
