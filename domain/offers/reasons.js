@@ -1,1 +1,5 @@
-export const OFFER_REASONS = {};
+export const OFFER_REASONS = {
+  offer_limit_reached: "resource-exhausted",
+  offer_pin_required: "failed-precondition",
+  offer_taken_down: "failed-precondition"
+};

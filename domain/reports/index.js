@@ -1,1 +1,3 @@
-export {};
+export * from "./dateRanges.js";
+export * from "./rangeTotals.js";
+export * from "./reportSchemas.js";

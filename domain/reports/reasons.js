@@ -1,1 +1,3 @@
-export const REPORT_REASONS = {};
+export const REPORT_REASONS = {
+  export_too_large: "out-of-range"
+};

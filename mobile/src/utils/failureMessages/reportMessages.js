@@ -1,1 +1,3 @@
-export const REPORT_MESSAGES = {};
+export const REPORT_MESSAGES = {
+  export_too_large: "That is too many redemptions for one file. Export fewer days at a time."
+};

@@ -1,0 +1,112 @@
+import {
+  createInvalidInputError,
+  DomainError,
+  MAX_PUBLISHED_OFFER_COUNT,
+  MISSING_WINDOW_MESSAGE
+} from "@fyraften/domain";
+import { createAuditRepository } from "../database/repositories/auditRepository.js";
+import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
+import { createOfferRepository } from "../database/repositories/offerRepository.js";
+import { createStaffRepository } from "../database/repositories/staffRepository.js";
+import { prepareCatalogUpdate } from "../venues/catalogService.js";
+
+/** A new offer takes `clientId` as its id, so a repeated call creates one offer. */
+export async function saveOffer({ database, input: { offerId, clientId, ...fields }, now }) {
+  const id = offerId ?? clientId ?? database.createId();
+
+  await database.runTransaction(async (transaction) => {
+    const catalog = await prepareCatalogUpdate(transaction, fields.venueId);
+    const previous = offerId ? await getExistingOffer(transaction, fields.venueId, offerId) : null;
+    await writeOffer(transaction, catalog, {
+      ...fields,
+      id,
+      status: fields.status ?? previous?.status ?? "draft",
+      takedownNote: null,
+      createdAt: previous?.createdAt ?? now,
+      updatedAt: now
+    });
+  });
+  return { offerId: id };
+}
+
+export function setOfferStatus({ database, input: { venueId, offerId, status }, now }) {
+  return database.runTransaction(async (transaction) => {
+    const catalog = await prepareCatalogUpdate(transaction, venueId);
+    const offer = await getExistingOffer(transaction, venueId, offerId);
+    if (offer.status === status) return;
+    await writeOffer(transaction, catalog, { ...offer, status, updatedAt: now });
+  });
+}
+
+/** Pauses the offer with a `takedownNote`, which blocks publishing until staff save it again. */
+export function takeDownOffer({ database, caller, input: { venueId, offerId, note }, now }) {
+  return database.runTransaction(async (transaction) => {
+    const catalog = await prepareCatalogUpdate(transaction, venueId);
+    const offer = await getExistingOffer(transaction, venueId, offerId);
+    const staff = await createStaffRepository(transaction).listStaff(venueId);
+    if (offer.takedownNote) throw new DomainError("already_decided", `${offerId} is taken down`);
+
+    const changes = { status: "paused", takedownNote: note, updatedAt: now };
+    await writeOffer(transaction, catalog, { ...offer, ...changes });
+    await createAuditRepository(transaction).addEntry({
+      action: "take_down_offer",
+      caller,
+      targetName: `${offer.title} at ${catalog.venue.name}`,
+      venueId,
+      note,
+      now
+    });
+    const message = buildTakedownMessage(catalog.venue, offer, note);
+    for (const { userId, email } of staff) {
+      const recipient = { id: userId, email };
+      await createMailQueueRepository(transaction).enqueueMail({ recipient, message, now });
+    }
+  });
+}
+
+async function getExistingOffer(store, venueId, offerId) {
+  const offer = await createOfferRepository(store).getOffer(venueId, offerId);
+  if (!offer) throw new DomainError("not_found", `venue ${venueId} has no offer ${offerId}`);
+  return offer;
+}
+
+/** Writes `offer`, and the catalog document too when the offer is or was published. */
+async function writeOffer(transaction, { venue, publishedOffers, writeCatalog }, offer) {
+  const otherOffers = publishedOffers.filter(({ id }) => id !== offer.id);
+  const isPublished = offer.status === "published";
+  if (isPublished) requirePublishable(offer, venue, otherOffers.length);
+
+  await createOfferRepository(transaction).setOffer(offer);
+  if (isPublished) await writeCatalog({ publishedOffers: [...otherOffers, offer] });
+  else if (otherOffers.length < publishedOffers.length) {
+    await writeCatalog({ publishedOffers: otherOffers });
+  }
+}
+
+function requirePublishable(offer, venue, otherOfferCount) {
+  if (offer.takedownNote) {
+    throw new DomainError("offer_taken_down", `offer ${offer.id} has a takedownNote`);
+  }
+  if (offer.schedules.length === 0) {
+    throw createInvalidInputError("schedules", MISSING_WINDOW_MESSAGE);
+  }
+  if (!venue.hasPin) throw new DomainError("offer_pin_required", `venue ${venue.id} has no PIN`);
+  if (otherOfferCount >= MAX_PUBLISHED_OFFER_COUNT) {
+    throw new DomainError(
+      "offer_limit_reached",
+      `venue ${venue.id} has ${otherOfferCount} published offers`
+    );
+  }
+}
+
+function buildTakedownMessage(venue, offer, note) {
+  return {
+    subject: `An offer at ${venue.name} was taken down`,
+    heading: "We took an offer down",
+    paragraphs: [
+      `Members no longer see “${offer.title}” at ${venue.name}.`,
+      "You can edit it on the Offers tab and publish it again. This is the club's note:"
+    ],
+    quote: note
+  };
+}
