@@ -1,1 +1,4 @@
-export const CLUB_REASONS = {};
+export const CLUB_REASONS = {
+  already_reviewer: "already-exists",
+  last_reviewer: "failed-precondition"
+};

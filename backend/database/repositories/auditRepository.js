@@ -1,5 +1,15 @@
 export function createAuditRepository(store) {
+  const queryEntries = (field, userId) =>
+    store.collection("auditEntries").where(field, "==", userId);
+
   return {
+    listEntriesAbout: (userId) => store.list(queryEntries("targetUserId", userId)),
+
+    listEntriesBy: (userId, limit) =>
+      store.list(queryEntries("reviewerUserId", userId).limit(limit)),
+
+    updateEntry: (entryId, fields) => store.update(`auditEntries/${entryId}`, fields),
+
     /** `targetName` is the member, venue, offer or event that `action` applied to. */
     addEntry: ({
       action,

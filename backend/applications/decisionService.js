@@ -1,0 +1,91 @@
+import { DAY_MS, DomainError, formatMemberNumber } from "@fyraften/domain";
+import { syncClaims } from "../auth/accountService.js";
+import { createApplicationRepository } from "../database/repositories/applicationRepository.js";
+import { createAuditRepository } from "../database/repositories/auditRepository.js";
+import { createCounterRepository } from "../database/repositories/counterRepository.js";
+import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
+import { createMemberRepository } from "../database/repositories/memberRepository.js";
+import { createUserRepository } from "../database/repositories/userRepository.js";
+import { buildApprovalMessage, buildRejectionMessage } from "./applicationMessages.js";
+import { deleteExpiredProof } from "./proofRetentionService.js";
+
+const REJECTED_PROOF_RETENTION_MS = 30 * DAY_MS;
+
+export async function approveApplication({ database, auth, fileStore, caller, input, now }) {
+  const { userId, memberNumber } = await database.runTransaction(async (transaction) => {
+    const { application, user } = await getUndecidedApplication(transaction, { caller, input });
+    const counters = createCounterRepository(transaction);
+    const sequenceNumber = await counters.getNextValue("memberNumber");
+    const memberNumber = formatMemberNumber(sequenceNumber);
+
+    await counters.setValue("memberNumber", sequenceNumber);
+    await createMemberRepository(transaction).createMember({ ...application, memberNumber, now });
+    await createUserRepository(transaction).updateAccess(user, { memberStatus: "active" });
+    await writeDecision(transaction, {
+      application,
+      user,
+      caller,
+      now,
+      fields: { status: "approved", proofExpiresAt: now },
+      message: buildApprovalMessage({ fullName: application.fullName, memberNumber })
+    });
+    return { userId: user.id, memberNumber };
+  });
+
+  await Promise.all([
+    syncClaims({ database, auth, userId }),
+    deleteExpiredProof({ database, fileStore, applicationId: input.applicationId, now })
+  ]);
+  return { memberNumber };
+}
+
+export function rejectApplication({ database, caller, input, now }) {
+  return database.runTransaction(async (transaction) => {
+    const { application, user } = await getUndecidedApplication(transaction, { caller, input });
+    await writeDecision(transaction, {
+      application,
+      user,
+      caller,
+      now,
+      fields: {
+        status: "rejected",
+        reviewerNote: input.note,
+        proofExpiresAt: new Date(now.getTime() + REJECTED_PROOF_RETENTION_MS)
+      },
+      message: buildRejectionMessage({ fullName: application.fullName, note: input.note })
+    });
+  });
+}
+
+async function getUndecidedApplication(transaction, { caller, input: { applicationId } }) {
+  const application = await createApplicationRepository(transaction).getApplication(applicationId);
+  if (!application) {
+    throw new DomainError("not_found", `application ${applicationId} does not exist`);
+  }
+  if (application.userId === caller.userId) {
+    throw new DomainError("self_review_forbidden", "userId is the caller's own userId");
+  }
+  if (application.status !== "pending") {
+    throw new DomainError("already_decided", `status is ${application.status}, expected pending`);
+  }
+
+  const user = await createUserRepository(transaction).getUser(application.userId);
+  if (!user) throw new DomainError("applicant_deleted", "the applicant has no user document");
+  return { application, user };
+}
+
+async function writeDecision(transaction, { application, user, caller, now, fields, message }) {
+  await createApplicationRepository(transaction).updateApplication(application.id, {
+    ...fields,
+    decidedAt: now
+  });
+  await createMailQueueRepository(transaction).enqueueMail({ recipient: user, message, now });
+  await createAuditRepository(transaction).addEntry({
+    action: `application_${fields.status}`,
+    caller,
+    targetName: application.fullName,
+    targetUserId: user.id,
+    note: fields.reviewerNote,
+    now
+  });
+}

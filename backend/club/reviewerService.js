@@ -1,0 +1,86 @@
+import { DomainError } from "@fyraften/domain";
+import { findOrCreateAccount, syncClaims } from "../auth/accountService.js";
+import { createAuditRepository } from "../database/repositories/auditRepository.js";
+import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
+import { createMemberRepository } from "../database/repositories/memberRepository.js";
+import { createUserRepository } from "../database/repositories/userRepository.js";
+import { REVIEWER_ADDED_MESSAGE, REVIEWER_REMOVED_MESSAGE } from "./reviewerMessages.js";
+
+export async function listReviewers({ database }) {
+  const users = await createUserRepository(database).listReviewers();
+  const members = await createMemberRepository(database).getMembers(users.map(({ id }) => id));
+  const reviewers = users.map(({ id, email }, index) => ({
+    userId: id,
+    email,
+    fullName: members[index]?.fullName ?? null,
+    photoUrl: members[index]?.photoUrl ?? null
+  }));
+  return { reviewers: reviewers.sort((a, b) => a.email.localeCompare(b.email)) };
+}
+
+export async function addReviewer({ database, auth, caller, input, now }) {
+  const userId = await findOrCreateAccount({ database, email: input.email, now });
+
+  await database.runTransaction(async (transaction) => {
+    const user = await getUser(transaction, userId);
+    if (user.role === "reviewer") {
+      throw new DomainError("already_reviewer", "role is already reviewer", { field: "email" });
+    }
+    await writeReviewerChange(transaction, { user, isReviewer: true, caller, now });
+  });
+  await syncClaims({ database, auth, userId });
+}
+
+export async function removeReviewer({ database, auth, caller, input, now }) {
+  const userId = input.reviewerUserId;
+
+  await database.runTransaction(async (transaction) => {
+    const reviewers = await createUserRepository(transaction).listReviewers();
+    const user = reviewers.find(({ id }) => id === userId);
+    if (!user) throw new DomainError("not_found", `user ${userId} is not a reviewer`);
+    if (reviewers.length === 1) throw new DomainError("last_reviewer", "reviewer count is 1");
+    await writeReviewerChange(transaction, { user, isReviewer: false, caller, now });
+  });
+  await syncClaims({ database, auth, userId });
+}
+
+/** Run by an operator, with no caller. Repeating it for the same `email` changes nothing. */
+export async function createFirstReviewer({ database, auth, email, now }) {
+  const reviewers = await createUserRepository(database).listReviewers();
+  if (reviewers.some((reviewer) => reviewer.email !== email)) {
+    throw new DomainError(
+      "already_reviewer",
+      `reviewer count is ${reviewers.length}, expected 0; add further reviewers on the Club tab`
+    );
+  }
+
+  const userId = await findOrCreateAccount({ database, email, now });
+  await database.runTransaction(async (transaction) => {
+    const user = await getUser(transaction, userId);
+    await createUserRepository(transaction).updateAccess(user, { isReviewer: true });
+  });
+  await syncClaims({ database, auth, userId });
+}
+
+// An address stays reserved for a deleted user until the deletion job has finished.
+async function getUser(transaction, userId) {
+  const user = await createUserRepository(transaction).getUser(userId);
+  if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
+  return user;
+}
+
+async function writeReviewerChange(transaction, { user, isReviewer, caller, now }) {
+  await createUserRepository(transaction).updateAccess(user, { isReviewer });
+  await createMailQueueRepository(transaction).enqueueMail({
+    recipient: user,
+    message: isReviewer ? REVIEWER_ADDED_MESSAGE : REVIEWER_REMOVED_MESSAGE,
+    now
+  });
+  await createAuditRepository(transaction).addEntry({
+    action: isReviewer ? "reviewer_added" : "reviewer_removed",
+    caller,
+    targetName: user.email,
+    targetUserId: user.id,
+    now
+  });
+}

@@ -1,0 +1,30 @@
+import { createReportReviewRepository } from "../database/repositories/reportReviewRepository.js";
+
+export async function exportMemberReportData({ database, userId }) {
+  const reports = await createReportReviewRepository(database).listReportsBy(userId);
+  return {
+    sentReports: reports.map(({ reportedName, note, status, createdAt }) => ({
+      reportedName,
+      note,
+      status,
+      createdAt: createdAt.toISOString()
+    }))
+  };
+}
+
+/** Deletes the reports about the person. A report that they sent stays, without its sender. */
+export async function eraseMemberReportData({ database, userId }) {
+  const reports = createReportReviewRepository(database);
+  const [receivedReports, sentReports] = await Promise.all([
+    reports.listReportsAbout(userId),
+    reports.listReportsBy(userId)
+  ]);
+
+  await database.runBulkWrite((writer) => {
+    const reportWrites = createReportReviewRepository(writer);
+    for (const { id } of receivedReports) reportWrites.deleteReport(id);
+    for (const { id } of sentReports) {
+      reportWrites.updateReport(id, { reporterUserId: null, reporterName: null });
+    }
+  });
+}
