@@ -1,1 +1,3 @@
-export {};
+export * from "./pinLockout.js";
+export * from "./redemptionReference.js";
+export * from "./redemptionSchemas.js";
