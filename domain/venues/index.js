@@ -1,3 +1,4 @@
+export * from "./closedDates.js";
 export * from "./menuUrl.js";
 export * from "./pinSchemas.js";
 export * from "./venueLimits.js";

@@ -7,6 +7,7 @@ import {
   idSchema
 } from "../common/commonSchemas.js";
 
+import { isInsideCity } from "../map/cityBounds.js";
 import { fullNameSchema } from "../members/memberSchemas.js";
 import { menuUrlSchema } from "./menuUrl.js";
 import { newPinSchema } from "./pinSchemas.js";
@@ -97,7 +98,7 @@ function createVenueDetailsSchema(extraEntries) {
   return v.pipe(
     v.object({ ...venueDetailEntries, ...extraEntries }),
     v.forward(
-      v.partialCheck([["lat"], ["lng"]], () => true, "That position is outside Copenhagen."),
+      v.partialCheck([["lat"], ["lng"]], isInsideCity, "That position is outside Copenhagen."),
       ["lat"]
     )
   );

@@ -1,0 +1,47 @@
+import { DomainError } from "@fyraften/domain";
+import { createStaffRepository } from "../database/repositories/staffRepository.js";
+import { createUserRepository } from "../database/repositories/userRepository.js";
+import { prepareVenueUpdate } from "./catalogService.js";
+import { enqueueMailToAll } from "./enqueueMailToAll.js";
+import { auditVenueAction } from "./venueAudit.js";
+import { buildVenueDeactivatedMail, buildVenueReactivatedMail } from "./venueMails.js";
+
+export function deactivateVenue({ database, caller, input, now }) {
+  const { venueId, note } = input;
+  return database.runTransaction(async (transaction) => {
+    const { venue, writeVenue } = await prepareVenueUpdate(transaction, { venueId, now });
+    if (!venue.active) return;
+    const recipients = await listStaffUsers(transaction, venueId);
+
+    await writeVenue({ active: false, deactivationNote: note });
+    const message = buildVenueDeactivatedMail(venue, note);
+    await enqueueMailToAll(transaction, { recipients, message, now });
+    await auditVenueAction(transaction, { action: "deactivate_venue", caller, venue, note, now });
+  });
+}
+
+export function reactivateVenue({ database, caller, input, now }) {
+  const { venueId } = input;
+  if (caller.venueIds.includes(venueId)) {
+    throw new DomainError("self_review_forbidden", `the caller is staff of venue ${venueId}`);
+  }
+  return database.runTransaction(async (transaction) => {
+    const { venue, writeVenue } = await prepareVenueUpdate(transaction, { venueId, now });
+    if (venue.active) return;
+    const recipients = await listStaffUsers(transaction, venueId);
+    if (recipients.length === 0) {
+      throw new DomainError("venue_has_no_staff", `venue ${venueId} has no staff`);
+    }
+
+    await writeVenue({ active: true, deactivationNote: null });
+    const message = buildVenueReactivatedMail(venue);
+    await enqueueMailToAll(transaction, { recipients, message, now });
+    await auditVenueAction(transaction, { action: "reactivate_venue", caller, venue, now });
+  });
+}
+
+async function listStaffUsers(transaction, venueId) {
+  const staff = await createStaffRepository(transaction).listStaff(venueId);
+  const users = await createUserRepository(transaction).getUsers(staff.map(({ id }) => id));
+  return users.filter(Boolean);
+}
