@@ -30,7 +30,7 @@ const workspaceZones = [
 ];
 
 export default [
-  { ignores: ["output/", "**/.expo/", "mobile/ios/", "mobile/android/"] },
+  { ignores: ["output/", "**/.expo/", "mobile/dist/", "mobile/ios/", "mobile/android/"] },
   js.configs.recommended,
   {
     files: ["**/*.{js,jsx,mjs,cjs}"],
