@@ -1,7 +1,8 @@
-import { SECOND_MS } from "@fyraften/domain";
+import { CODE_RESEND_INTERVAL_MS } from "@fyraften/domain";
 
+/** An entry point can add `getOverrides(email)`, which returns other limits for one address. */
 export const SIGN_IN_LIMITS = {
-  resendIntervalMs: 60 * SECOND_MS,
+  resendIntervalMs: CODE_RESEND_INTERVAL_MS,
   maxHourlySendsPerAddress: 5,
   // A hotel's staff share one IP address.
   maxHourlySendsPerIp: 300,
