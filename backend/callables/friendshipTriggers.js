@@ -1,1 +1,9 @@
-export const friendshipTriggers = {};
+import { shareRedemptionVisit } from "../friendships/visitSharingService.js";
+
+export const friendshipTriggers = {
+  shareRedemptionVisit: {
+    document: "redemptions/{clientId}",
+    handler: shareRedemptionVisit,
+    options: { retry: true }
+  }
+};

@@ -1,1 +1,3 @@
-export {};
+export * from "./eventFormats.js";
+export * from "./eventRules.js";
+export * from "./eventSchemas.js";

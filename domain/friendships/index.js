@@ -1,1 +1,3 @@
-export {};
+export * from "./friendshipLimits.js";
+export * from "./friendshipSchemas.js";
+export * from "./memberSearchTokens.js";

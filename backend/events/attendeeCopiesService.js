@@ -1,0 +1,33 @@
+import { createAttendeeRepository } from "../database/repositories/attendeeRepository.js";
+import { createEventRepository } from "../database/repositories/eventRepository.js";
+import { findActiveMember, getPublicProfile } from "../members/memberProfiles.js";
+import { buildGuestPreview } from "./guestPreview.js";
+import { leaveEvent } from "./rsvpService.js";
+
+/** Copies the profile to each of the member's RSVPs. A suspended member leaves every event. */
+export async function syncAttendeeCopies({ database, userId, now }) {
+  if (!(await findActiveMember(database, userId))) return leaveAllEvents({ database, userId, now });
+
+  for (const { eventId } of await createAttendeeRepository(database).listByMember(userId)) {
+    await database.runTransaction((transaction) => copyProfile({ transaction, eventId, userId }));
+  }
+}
+
+export async function leaveAllEvents({ database, userId, now }) {
+  for (const { eventId } of await createAttendeeRepository(database).listByMember(userId)) {
+    await leaveEvent({ database, eventId, userId, now });
+  }
+}
+
+async function copyProfile({ transaction, eventId, userId }) {
+  const attendees = createAttendeeRepository(transaction);
+  const events = createEventRepository(transaction);
+  const member = await findActiveMember(transaction, userId);
+  const status = await attendees.getStatus(eventId, userId);
+  const event = await events.getEvent(eventId);
+  if (!member || !status) return;
+
+  await attendees.updateAttendee({ eventId, status, userId }, getPublicProfile(member));
+  const previewGuests = event.guestPreview.map((guest) => (guest.id === userId ? member : guest));
+  await events.updateEvent(event, { guestPreview: buildGuestPreview(previewGuests) });
+}
