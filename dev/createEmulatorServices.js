@@ -3,7 +3,7 @@ import { createFirebaseClients } from "@fyraften/mobile/src/services/createFireb
 import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
-import { PORTS, PROJECT_ID, REGION } from "./devSettings";
+import { CONTACT_EMAIL, PORTS, PROJECT_ID, REGION } from "./devSettings";
 
 /** Returns the app's real backend services, connected to the emulators on `host`. */
 export function createEmulatorServices({
@@ -26,6 +26,7 @@ export function createEmulatorServices({
   const functionsBaseUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
   return {
     clients,
+    contactEmail: CONTACT_EMAIL,
     ...createBackendServices({ clients, functionsBaseUrl, connectivity, errorReporter })
   };
 }

@@ -1,5 +1,6 @@
 export const PROJECT_ID = "demo-fyraften";
 export const REGION = "europe-west1";
+export const CONTACT_EMAIL = "hello@fyraften.test";
 export const LOOPBACK_HOST = "127.0.0.1";
 export const PORTS = {
   auth: 9099,

@@ -1,7 +1,7 @@
-const { PALETTES } = require("./src/theme/designTokens");
 const { version } = require("./package.json");
 
 const APP_ID = "dk.fyraften.app";
+const BACKGROUND_COLORS = { light: "#FFFCF8", dark: "#160E22", night: "#2A1740" };
 const PERMISSION_REASONS = {
   camera: "Fyraften uses the camera for your card photo, your proof of work and venue photos.",
   photos: "Fyraften lets you choose your card photo, your proof of work and venue photos.",
@@ -39,7 +39,7 @@ module.exports = () => ({
     adaptiveIcon: {
       foregroundImage: "./assets/brand/adaptive-icon.png",
       monochromeImage: "./assets/brand/adaptive-icon-monochrome.png",
-      backgroundColor: PALETTES.night.background
+      backgroundColor: BACKGROUND_COLORS.night
     },
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`)
   },
@@ -76,8 +76,8 @@ module.exports = () => ({
       {
         image: "./assets/brand/splash.png",
         imageWidth: 180,
-        backgroundColor: PALETTES.light.background,
-        dark: { image: "./assets/brand/splash-dark.png", backgroundColor: PALETTES.dark.background }
+        backgroundColor: BACKGROUND_COLORS.light,
+        dark: { image: "./assets/brand/splash-dark.png", backgroundColor: BACKGROUND_COLORS.dark }
       }
     ],
     "@react-native-community/datetimepicker"

@@ -6,7 +6,7 @@ import { createDeviceServices } from "./src/services/createDeviceServices";
 import { createErrorReporter } from "./src/services/createErrorReporter";
 import { createFirebaseClients, FUNCTIONS_REGION } from "./src/services/createFirebaseClients";
 
-const { firebase, bugsnag } = Constants.expoConfig.extra;
+const { firebase, bugsnag, contactEmail } = Constants.expoConfig.extra;
 
 const errorReporter = createErrorReporter(bugsnag);
 const deviceServices = createDeviceServices();
@@ -24,5 +24,6 @@ registerApp({
   ...deviceServices,
   ...backendServices,
   clock: { getNow: () => new Date() },
+  contactEmail,
   errorReporter
 });

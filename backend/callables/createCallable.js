@@ -21,7 +21,7 @@ export function createCallable(name, definition, dependencies) {
       const caller = isPublic ? null : await getCaller(dependencies.database, request.auth);
       const input = parseInput(schema, request.data ?? {});
       if (!isPublic) authorize({ caller, input });
-      const ipAddress = request.rawRequest.ip;
+      const ipAddress = getIpAddress(request.rawRequest);
       return (await handler({ ...dependencies, caller, input, now, ipAddress })) ?? {};
     } catch (error) {
       throw await convertError(error, name, dependencies.errorReporter);
@@ -37,6 +37,11 @@ export async function getCaller(database, requestAuth) {
   const user = await createUserRepository(database).getUser(requestAuth.uid);
   if (!user) throw new DomainError("permission_denied", "the caller has no user document");
   return { userId: user.id, email: user.email, ...getEffectiveAccess(user, requestAuth.token) };
+}
+
+// Google's front end appends the real address; the client can write the entries before it.
+function getIpAddress({ headers, ip }) {
+  return headers?.["x-forwarded-for"]?.split(",").at(-1).trim() ?? ip;
 }
 
 function parseInput(schema, data) {

@@ -4,7 +4,7 @@ import { createDatabase } from "@fyraften/backend/database/createDatabase.js";
 import { createMailSender } from "@fyraften/backend/notifications/createMailSender.js";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { LOOPBACK_HOST, PORTS, REGION } from "../devSettings.js";
+import { CONTACT_EMAIL, LOOPBACK_HOST, PORTS, REGION } from "../devSettings.js";
 import { createDirectoryFileStore } from "./createDirectoryFileStore.js";
 
 export const FILE_STORE_DIRECTORY = join(import.meta.dirname, "../../output/files");
@@ -16,10 +16,10 @@ export function createDevDependencies({ app, clock }) {
     auth: getAuth(app),
     clock,
     getHmacSecret: () => "development-hmac-secret",
-    getContactEmail: () => "hello@fyraften.test",
+    getContactEmail: () => CONTACT_EMAIL,
     mailSender: createMailSender(() => ({
       smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
-      from: "Fyraften <hello@fyraften.test>"
+      from: `Fyraften <${CONTACT_EMAIL}>`
     })),
     fileStore: createDirectoryFileStore(join(FILE_STORE_DIRECTORY, app.options.projectId)),
     errorReporter: { reportError: (error, { functionName }) => console.error(functionName, error) },

@@ -4,6 +4,7 @@ import { seedApplications } from "./seedApplications.js";
 import { seedClub } from "./seedClub.js";
 import { seedEvents } from "./seedEvents.js";
 import { seedFriendships } from "./seedFriendships.js";
+import { seedPartnerRequests } from "./seedPartnerRequests.js";
 import { seedPeople } from "./seedPeople.js";
 import { seedRedemptions } from "./seedRedemptions.js";
 import { seedVenues } from "./seedVenues.js";
@@ -16,6 +17,7 @@ const SEED_STEPS = [
   seedRedemptions,
   seedEvents,
   seedFriendships,
+  seedPartnerRequests,
   seedClub
 ];
 

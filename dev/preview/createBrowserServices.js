@@ -2,6 +2,7 @@ import { appLifecycle } from "@fyraften/mobile/src/services/appLifecycle";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { browserLocalPersistence } from "firebase/auth";
+import { setLogLevel } from "firebase/firestore";
 import { createDevClock } from "../createDevClock";
 import { createEmulatorServices } from "../createEmulatorServices";
 import { bindFirestoreToConnectivity } from "../standIns/bindFirestoreToConnectivity";
@@ -19,8 +20,11 @@ const doNothing = async () => {};
 export function createBrowserServices() {
   const settings = readPreviewSettings();
   const connectivity = createBrowserConnectivity();
+  // A journey that sets `ports` closes them on purpose, and Firestore logs each dropped connection.
+  if (settings.ports) setLogLevel("silent");
   const emulatorServices = createEmulatorServices({
     host: location.hostname === "localhost" ? "127.0.0.1" : location.hostname,
+    ports: settings.ports,
     persistence: browserLocalPersistence,
     connectivity,
     errorReporter: consoleErrorReporter
@@ -49,7 +53,8 @@ export function createBrowserServices() {
     keepAwake: { activate: doNothing, deactivate: doNothing },
     linking: {
       openUrl: async (url) => void open(url, "_blank", "noopener"),
-      openSettings: doNothing
+      openSettings: doNothing,
+      subscribeToUrls: () => doNothing
     },
     location: createLocationStandIn(settings.location),
     photos: browserPhotos,

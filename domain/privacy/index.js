@@ -1,1 +1,2 @@
-export {};
+export * from "./legalPages.js";
+export * from "./privacySchemas.js";

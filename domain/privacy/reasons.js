@@ -1,1 +1,4 @@
-export const PRIVACY_REASONS = {};
+export const PRIVACY_REASONS = {
+  account_not_found: "not-found",
+  data_export_limit: "resource-exhausted"
+};

@@ -8,9 +8,14 @@ import {
 
 const RELATIVE_DAY_LABELS = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 
+/** Returns "1,204". */
+export function formatInteger(value) {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** Returns "1 visit" or "1,204 visits". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ",")} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow", or the YYYY-MM-DD `date` in a date-fns `pattern`. */

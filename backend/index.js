@@ -1,0 +1,77 @@
+import { initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import { getStorage } from "firebase-admin/storage";
+import { defineSecret, defineString } from "firebase-functions/params";
+import { SIGN_IN_LIMITS } from "./auth/signInLimits.js";
+import { createErrorReporter } from "./createErrorReporter.js";
+import { createFunctions } from "./createFunctions.js";
+import { createDatabase } from "./database/createDatabase.js";
+import { createBucketFileStore } from "./images/createBucketFileStore.js";
+import { createMailSender } from "./notifications/createMailSender.js";
+
+const hmacSecret = defineSecret("HMAC_SECRET");
+const smtpUrl = defineSecret("SMTP_URL");
+const bugsnagApiKey = defineSecret("BUGSNAG_API_KEY");
+const mailFrom = defineString("MAIL_FROM");
+const contactEmail = defineString("CONTACT_EMAIL");
+
+initializeApp();
+
+const functions = createFunctions({
+  database: createDatabase(getFirestore()),
+  auth: getAuth(),
+  clock: { getNow: () => new Date() },
+  getHmacSecret: () => hmacSecret.value(),
+  getContactEmail: () => contactEmail.value(),
+  mailSender: createMailSender(() => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value() })),
+  fileStore: createBucketFileStore(() => getStorage().bucket()),
+  errorReporter: createErrorReporter(() => bugsnagApiKey.value()),
+  signInLimits: SIGN_IN_LIMITS,
+  functionOptions: {
+    region: "europe-west1",
+    maxInstances: 10,
+    secrets: [hmacSecret, smtpUrl, bugsnagApiKey]
+  }
+});
+
+// An ES module must name each export. A test fails when a function is missing here.
+export const {
+  addReviewer,
+  approveApplication,
+  approvePartnerRequest,
+  closeMemberReport,
+  confirmEmailChange,
+  createVenue,
+  deactivateVenue,
+  declinePartnerRequest,
+  exportRedemptionsCsv,
+  getImage,
+  getLegalTexts,
+  getServerTime,
+  inviteStaff,
+  listReviewers,
+  reactivateVenue,
+  recordRedemption,
+  reinstateMember,
+  rejectApplication,
+  removeReviewer,
+  removeStaff,
+  repairClaims,
+  requestEmailChange,
+  requestSignInCode,
+  resetPin,
+  saveOffer,
+  sendQueuedMail,
+  setClosedDates,
+  setOfferStatus,
+  setVenuePhoto,
+  submitApplication,
+  submitPartnerRequest,
+  suspendMember,
+  takeDownOffer,
+  updateVenue,
+  uploadImage,
+  verifyPin,
+  verifySignInCode
+} = functions;
