@@ -4,9 +4,10 @@ import { DeviceContext } from "./src/components/base/DeviceContext";
 import { ErrorBoundary } from "./src/components/base/ErrorBoundary";
 import { ToastHost } from "./src/components/base/ToastHost";
 import { RoleNavigator } from "./src/navigation/RoleNavigator";
+import { usePendingLink } from "./src/navigation/usePendingLink";
 import { CatalogProvider } from "./src/state/catalog/CatalogProvider";
+import { OfflineCardLoader } from "./src/state/OfflineCardLoader";
 import { QueryProvider } from "./src/state/queries/QueryProvider";
-import { RedemptionQueueProvider } from "./src/state/redemptions/RedemptionQueueProvider";
 import { ServicesContext, useServices } from "./src/state/ServicesContext";
 import { SessionProvider, useSession } from "./src/state/session/SessionProvider";
 import { useIdToken } from "./src/state/session/useIdToken";
@@ -36,14 +37,14 @@ export function App({ services }) {
 // The key discards everything in memory whenever the account's storage is emptied or replaced.
 function AccountScope() {
   const { status, userStorage, storageGeneration } = useSession((session) => session);
+  const pendingLink = usePendingLink();
   if (status === "restoring") return null;
 
   return (
     <QueryProvider key={userStorage ? storageGeneration : "signedOut"} userStorage={userStorage}>
       <CatalogProvider>
-        <RedemptionQueueProvider>
-          <RoleNavigator />
-        </RedemptionQueueProvider>
+        <OfflineCardLoader />
+        <RoleNavigator pendingLink={pendingLink} />
       </CatalogProvider>
     </QueryProvider>
   );

@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { Image } from "expo-image";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { openSettings, openURL } from "expo-linking";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { WebView } from "react-native-webview";
 import { appLifecycle } from "./appLifecycle";
@@ -10,6 +9,7 @@ import { createConnectivity } from "./createConnectivity";
 import { DateTimePicker, isPickerDialog } from "./DateTimePicker";
 import { fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
+import { linking } from "./linking";
 import { location } from "./location";
 import { photos } from "./photos";
 import { secureStorage } from "./secureStorage";
@@ -26,7 +26,7 @@ export function createDeviceServices() {
     haptics,
     imageCache: { clear: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]) },
     keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
-    linking: { openUrl: openURL, openSettings },
+    linking,
     location,
     photos,
     secureStorage,

@@ -1,11 +1,16 @@
 import { useLiveQuery } from "./queries/useLiveQuery";
 import { useActiveView } from "./session/SessionProvider";
 
+/** The staff's and reviewers' document of a venue. Members read venues from the catalog. */
+export function useVenue(venueId) {
+  return useLiveQuery({ document: `venues/${venueId}` }, { isStored: true });
+}
+
 /** The id of the venue whose dashboard is open. */
 export function useActiveVenueId() {
-  return useActiveView().venueId;
+  return useActiveView()?.venueId;
 }
 
 export function useActiveVenue() {
-  return useLiveQuery({ document: `venues/${useActiveVenueId()}` }, { isStored: true });
+  return useVenue(useActiveVenueId());
 }

@@ -22,7 +22,7 @@ export function createTestDevice(overrides) {
     haptics: createSpies("playSelection", "playTap", "playSuccess", "playWarning", "playError"),
     imageCache: createSpies("clear"),
     keepAwake: createSpies("activate", "deactivate"),
-    linking: createSpies("openUrl", "openSettings"),
+    linking: createLinking(),
     location: createLocationStandIn(),
     photos: createTestPhotos(),
     secureStorage: {
@@ -48,6 +48,18 @@ function createAppLifecycle() {
       return () => listeners.delete(listener);
     },
     setForeground: (isForeground) => listeners.forEach((listener) => listener(isForeground))
+  };
+}
+
+function createLinking() {
+  let urlListener;
+  return {
+    ...createSpies("openUrl", "openSettings"),
+    subscribeToUrls(listener) {
+      urlListener = listener;
+      return () => (urlListener = undefined);
+    },
+    receiveUrl: (url) => urlListener(url)
   };
 }
 

@@ -1,1 +1,3 @@
-export const LEGAL_STACK = {};
+import { LegalScreen } from "../../screens/account/LegalScreen";
+
+export const LEGAL_STACK = { Legal: { component: LegalScreen } };
