@@ -1,3 +1,4 @@
+export * from "./findNextClosure.js";
 export * from "./offerAvailability.js";
 export * from "./offerSavings.js";
 export * from "./offerStatus.js";

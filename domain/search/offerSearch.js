@@ -1,3 +1,4 @@
+import { getDistanceMeters } from "../map/distances.js";
 import { hasOfferEnded } from "../schedules/offerAvailability.js";
 import { getOfferStatus } from "../schedules/offerStatus.js";
 import { matchesOfferFilters } from "./offerFilters.js";
@@ -10,16 +11,28 @@ const searchTextsByOffer = new WeakMap();
 
 /**
  * Returns `{ offer, venue, status }` for each offer that has not ended. Offers that are live at
- * `now` come first, then the others by their next start. Ties keep the order of `venues`.
+ * `now` come first, then the others by their next start. In a tie every venue's first offer
+ * precedes any venue's second, so that one venue does not fill the screen.
  */
 export function listOffers(venues, now) {
   return venues
     .flatMap((venue) =>
       venue.offers
         .filter((offer) => !hasOfferEnded(offer, venue, now))
-        .map((offer) => ({ offer, venue, status: getOfferStatus(offer, venue, now) }))
+        .map((offer, offerIndex) => {
+          const status = getOfferStatus(offer, venue, now);
+          const sortMinute = status.isLive ? -1 : (status.startMinute ?? NO_START_MINUTE);
+          return { offer, venue, status, sortMinute, offerIndex };
+        })
     )
-    .sort((a, b) => getSortMinute(a.status) - getSortMinute(b.status));
+    .sort((a, b) => a.sortMinute - b.sortMinute || a.offerIndex - b.offerIndex);
+}
+
+/** Returns `listings` with the live ones first, and each group ordered outward from `position`. */
+export function sortOffersByDistance(listings, position) {
+  return listings
+    .map((listing) => ({ ...listing, meters: getDistanceMeters(position, listing.venue) }))
+    .sort((a, b) => Number(b.status.isLive) - Number(a.status.isLive) || a.meters - b.meters);
 }
 
 /** Returns the `listings` that pass `filters`, and in which each word of `query` starts a word. */
@@ -30,10 +43,6 @@ export function searchOffers(listings, { query, filters, now }) {
       wordPrefixes.every((prefix) => getSearchText(offer, venue).includes(prefix)) &&
       matchesOfferFilters(offer, venue, filters, now)
   );
-}
-
-function getSortMinute({ isLive, startMinute }) {
-  return isLive ? -1 : (startMinute ?? NO_START_MINUTE);
 }
 
 // Every word is preceded by a space, so a substring search for " word" is a prefix match.

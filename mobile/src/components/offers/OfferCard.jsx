@@ -1,3 +1,63 @@
-export function OfferCard() {
-  return null;
+import {
+  formatDiscount,
+  formatOfferBadge,
+  formatTodayHours,
+  getOfferStatus
+} from "@fyraften/domain";
+import { XStack, YStack } from "@tamagui/stacks";
+import { joinDetails } from "../../utils/textFormats";
+import { AppText } from "../base/AppText";
+import { ContentCard } from "../base/ContentCard";
+import { VenuePhoto } from "../brand/VenuePhoto";
+import { DiscountTag } from "./DiscountTag";
+import { OfferBadge } from "./OfferBadge";
+import { OfferHours } from "./OfferHours";
+
+export const OFFER_PHOTO_HEIGHT = 148;
+
+/** An offer as members see it at `now`. With `onPress` it is a button. */
+export function OfferCard({ offer, venue, now, onPress }) {
+  const status = getOfferStatus(offer, venue, now);
+  return (
+    <OfferCardLayout
+      offer={offer}
+      venue={venue}
+      isLive={status.isLive}
+      badgeText={formatOfferBadge(status, now)}
+      hoursText={formatTodayHours(offer, venue, now)}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Takes what depends on the time as text, so that a list can skip the cards that did not change. */
+export function OfferCardLayout(props) {
+  const { offer, venue, isLive, badgeText, hoursText, distanceText, onPress } = props;
+  const details = joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText);
+  const label = [venue.name, offer.title, formatDiscount(offer), badgeText, hoursText, details];
+
+  return (
+    <ContentCard padding={0} gap={0} borderRadius="card" label={label.join(", ")} onPress={onPress}>
+      <VenuePhoto venue={venue} height={OFFER_PHOTO_HEIGHT}>
+        <YStack position="absolute" top={12} left={12} right={60}>
+          <OfferBadge isLive={isLive} label={badgeText} inactiveTone="plain" />
+        </YStack>
+      </VenuePhoto>
+      <YStack gap={2} paddingHorizontal={18} paddingTop={12} paddingBottom={16}>
+        <XStack gap={12}>
+          <AppText variant="heading" flex={1} numberOfLines={2} style={{ paddingTop: 1 }}>
+            {venue.name}
+          </AppText>
+          <DiscountTag offer={offer} />
+        </XStack>
+        <AppText numberOfLines={2}>{offer.title}</AppText>
+        <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} rowGap={2}>
+          <AppText variant="caption" color="foregroundMuted">
+            {details}
+          </AppText>
+          <OfferHours hoursText={hoursText} />
+        </XStack>
+      </YStack>
+    </ContentCard>
+  );
 }

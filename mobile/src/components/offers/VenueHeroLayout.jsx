@@ -1,0 +1,102 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { useId, useState } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import { MAX_DISPLAY_FONT_SCALE, RADII, SIZES } from "../../theme/designTokens";
+import { usePalette } from "../../theme/usePalette";
+import { AppText } from "../base/AppText";
+import { IconButton } from "../base/IconButton";
+import { ScreenLayout } from "../base/ScreenLayout";
+import { VenuePhoto } from "../brand/VenuePhoto";
+
+const BAR_PADDING = 8;
+const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.23;
+
+/**
+ * A screen whose content scrolls under the photo of `venue`. The bar with the back button and
+ * `trailing` becomes opaque and shows the venue's name once the photo has scrolled away.
+ */
+export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const photoHeight = insets.top + useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
+  const barHeight = insets.top + SIZES.touchTarget + 2 * BAR_PADDING;
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsCollapsed(nativeEvent.contentOffset.y > photoHeight - RADII.card - barHeight);
+  }
+
+  return (
+    <ScreenLayout
+      isFullBleed
+      isScrollable={false}
+      statusBarStyle={isCollapsed ? undefined : "light"}
+      footer={footer}
+    >
+      <XStack
+        position="absolute"
+        zIndex={1}
+        top={0}
+        left={0}
+        right={0}
+        pointerEvents={isCollapsed ? "auto" : "box-none"}
+        alignItems="center"
+        justifyContent="space-between"
+        gap={12}
+        paddingHorizontal="gutter"
+        paddingTop={insets.top + BAR_PADDING}
+        paddingBottom={BAR_PADDING}
+        borderBottomWidth={SIZES.divider}
+        borderColor={isCollapsed ? "borderSubtle" : "transparent"}
+        backgroundColor={isCollapsed ? "background" : "transparent"}
+      >
+        <IconButton icon={ArrowLeft} label="Back" variant="filled" onPress={() => onBack()} />
+        {isCollapsed && (
+          <AppText
+            variant="subhead"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
+            {venue.name}
+          </AppText>
+        )}
+        {trailing}
+      </XStack>
+      <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
+        <VenuePhoto venue={venue} height={photoHeight}>
+          {Boolean(venue.photoUrl) && <StatusBarScrim height={barHeight} />}
+        </VenuePhoto>
+        <YStack
+          gap={16}
+          marginTop={-RADII.card}
+          padding="gutter"
+          paddingBottom={footer ? SIZES.gutter : SIZES.gutter + insets.bottom}
+          borderTopLeftRadius="card"
+          borderTopRightRadius="card"
+          backgroundColor="background"
+        >
+          {children}
+        </YStack>
+      </ScrollView>
+    </ScreenLayout>
+  );
+}
+
+// Keeps the white status bar legible over a bright photo.
+function StatusBarScrim({ height }) {
+  const color = usePalette().memberCard;
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height={height} style={{ position: "absolute" }}>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.7} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
