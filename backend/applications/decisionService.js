@@ -6,35 +6,41 @@ import { createCounterRepository } from "../database/repositories/counterReposit
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
+import { deleteImages, discardImages } from "../images/imageReferences.js";
 import { buildApprovalMessage, buildRejectionMessage } from "./applicationMessages.js";
-import { deleteExpiredProof } from "./proofRetentionService.js";
 
 const REJECTED_PROOF_RETENTION_MS = 30 * DAY_MS;
 
-export async function approveApplication({ database, auth, fileStore, caller, input, now }) {
-  const { userId, memberNumber } = await database.runTransaction(async (transaction) => {
-    const { application, user } = await getUndecidedApplication(transaction, { caller, input });
-    const counters = createCounterRepository(transaction);
-    const sequenceNumber = await counters.getNextValue("memberNumber");
-    const memberNumber = formatMemberNumber(sequenceNumber);
+let lastApproval = Promise.resolve();
 
-    await counters.setValue("memberNumber", sequenceNumber);
-    await createMemberRepository(transaction).createMember({ ...application, memberNumber, now });
-    await createUserRepository(transaction).updateAccess(user, { memberStatus: "active" });
-    await writeDecision(transaction, {
-      application,
-      user,
-      caller,
-      now,
-      fields: { status: "approved", proofExpiresAt: now },
-      message: buildApprovalMessage({ fullName: application.fullName, memberNumber })
-    });
-    return { userId: user.id, memberNumber };
-  });
+export async function approveApplication({ database, auth, fileStore, caller, input, now }) {
+  const { application, memberNumber } = await runApprovalTransaction(
+    database,
+    async (transaction) => {
+      const { application, user } = await getUndecidedApplication(transaction, { caller, input });
+      const counters = createCounterRepository(transaction);
+      const sequenceNumber = await counters.getNextValue("memberNumber");
+      const memberNumber = formatMemberNumber(sequenceNumber);
+
+      await counters.setValue("memberNumber", sequenceNumber);
+      await createMemberRepository(transaction).createMember({ ...application, memberNumber, now });
+      await createUserRepository(transaction).updateAccess(user, { memberStatus: "active" });
+      await discardImages(transaction, [application.proofUrl]);
+      await writeDecision(transaction, {
+        application,
+        user,
+        caller,
+        now,
+        fields: { status: "approved", proofUrl: null },
+        message: buildApprovalMessage({ fullName: application.fullName, memberNumber })
+      });
+      return { application, memberNumber };
+    }
+  );
 
   await Promise.all([
-    syncClaims({ database, auth, userId }),
-    deleteExpiredProof({ database, fileStore, applicationId: input.applicationId, now })
+    syncClaims({ database, auth, userId: application.userId }),
+    deleteImages({ database, fileStore, imageUrls: [application.proofUrl] })
   ]);
   return { memberNumber };
 }
@@ -55,6 +61,14 @@ export function rejectApplication({ database, caller, input, now }) {
       message: buildRejectionMessage({ fullName: application.fullName, note: input.note })
     });
   });
+}
+
+// Every approval writes one counter, so overlapping transactions abort each other and back off for
+// seconds. An instance runs its own in sequence; the transaction guards against other instances.
+function runApprovalTransaction(database, callback) {
+  const approval = lastApproval.then(() => database.runTransaction(callback));
+  lastApproval = approval.catch(() => {});
+  return approval;
 }
 
 async function getUndecidedApplication(transaction, { caller, input: { applicationId } }) {

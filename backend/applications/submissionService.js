@@ -1,68 +1,63 @@
-import { createInvalidInputError, DomainError } from "@fyraften/domain";
+import { DomainError } from "@fyraften/domain";
 import { createApplicationRepository } from "../database/repositories/applicationRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
-import { deleteImages, prepareImageAttachment } from "../images/imageReferences.js";
-import { deleteExpiredProof, isProofExpired } from "./proofRetentionService.js";
+import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
 
 export async function submitApplication({ database, fileStore, caller, input, now }) {
-  const { applicationId, previous } = await database.runTransaction(async (transaction) => {
-    const applications = createApplicationRepository(transaction);
-    const user = await createUserRepository(transaction).getUser(caller.userId);
-    const previous = await applications.findLatestAttempt(caller.userId);
-    assertCanApply({ user, previous, input, now });
+  const { applicationId, replacedImageUrls } = await database.runTransaction(
+    async (transaction) => {
+      const applications = createApplicationRepository(transaction);
+      const user = await createUserRepository(transaction).getUser(caller.userId);
+      const previousAttempt = await applications.findLatestAttempt(caller.userId);
+      assertCanApply(user, previousAttempt);
 
-    const attachPhoto = await prepareImageAttachment(transaction, {
-      imageUrl: input.photoUrl,
-      caller,
-      purpose: "member_photo",
-      field: "photoUrl"
-    });
-    const attachProof = await prepareImageAttachment(transaction, {
-      imageUrl: input.proofUrl,
-      caller,
-      purpose: "proof",
-      field: "proofUrl"
-    });
-
-    await attachPhoto();
-    await attachProof();
-    if (previous) {
-      await applications.updateApplication(previous.id, getSupersededFields(previous, input, now));
+      await attachImages(transaction, { caller, input });
+      const replacedImageUrls = previousAttempt
+        ? await releaseImages(transaction, previousAttempt, input)
+        : [];
+      const applicationId = await applications.createApplication({
+        ...input,
+        userId: caller.userId,
+        attemptNumber: (previousAttempt?.attemptNumber ?? 0) + 1,
+        now
+      });
+      return { applicationId, replacedImageUrls };
     }
-    const applicationId = await applications.createApplication({
-      ...input,
-      userId: caller.userId,
-      attemptNumber: (previous?.attemptNumber ?? 0) + 1,
-      now
-    });
-    return { applicationId, previous };
-  });
+  );
 
-  if (previous) {
-    await deleteExpiredProof({ database, fileStore, applicationId: previous.id, now });
-    if (previous.photoUrl !== input.photoUrl) {
-      await deleteImages({ database, fileStore, imageUrls: [previous.photoUrl] });
-    }
-  }
+  await deleteImages({ database, fileStore, imageUrls: replacedImageUrls });
   return { applicationId };
 }
 
-function assertCanApply({ user, previous, input, now }) {
+function assertCanApply(user, previousAttempt) {
   if (!user) throw new DomainError("permission_denied", "the caller has no user document");
   if (user.memberStatus !== null) {
     throw new DomainError("already_member", `memberStatus is ${user.memberStatus}, expected null`);
   }
-  if (previous?.status === "pending") {
-    throw new DomainError("application_pending", `application ${previous.id} is pending`);
-  }
-  if (previous?.proofUrl === input.proofUrl && isProofExpired(previous, now)) {
-    throw createInvalidInputError("proofUrl", "We keep a proof for 30 days. Please add it again.");
+  if (previousAttempt?.status === "pending") {
+    throw new DomainError("application_pending", `application ${previousAttempt.id} is pending`);
   }
 }
 
-// A reused proof moves to the new attempt, and a replaced one expires at once.
-function getSupersededFields(previous, input, now) {
-  return previous.proofUrl === input.proofUrl
-    ? { photoUrl: null, proofUrl: null, proofExpiresAt: null }
-    : { photoUrl: null, proofExpiresAt: now };
+async function attachImages(transaction, { caller, input }) {
+  const prepareAttachment = (field, purpose) =>
+    prepareImageAttachment(transaction, { imageUrl: input[field], caller, purpose, field });
+  const attachPhoto = await prepareAttachment("photoUrl", "member_photo");
+  const attachProof = await prepareAttachment("proofUrl", "proof");
+  await attachPhoto();
+  await attachProof();
+}
+
+/** Takes the images off `attempt`. Discards and returns those that `input` does not reuse. */
+async function releaseImages(transaction, attempt, input) {
+  const replacedImageUrls = [attempt.photoUrl, attempt.proofUrl].filter(
+    (imageUrl) => imageUrl !== input.photoUrl && imageUrl !== input.proofUrl
+  );
+  await discardImages(transaction, replacedImageUrls);
+  await createApplicationRepository(transaction).updateApplication(attempt.id, {
+    photoUrl: null,
+    proofUrl: null,
+    proofExpiresAt: null
+  });
+  return replacedImageUrls;
 }

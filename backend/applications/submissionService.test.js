@@ -141,10 +141,10 @@ test("the sweep deletes a rejected proof after 30 days", async (t) => {
   assert.deepEqual(await listImageUrls(backend), [photoUrl]);
 });
 
-test("a proof that the sweep is due to delete cannot be resubmitted", async (t) => {
+test("a proof that the sweep has deleted cannot be resubmitted", async (t) => {
   const backend = createTestBackend(t);
   const applicant = await createRejectedApplicant(backend);
-  backend.clock.setNow(getFutureInstant(backend, 31));
+  await deleteRejectedProofs({ ...backend, now: getFutureInstant(backend, 31) });
 
   await assertRefusal(resubmitApplication(backend, applicant), "invalid_input", {
     field: "proofUrl"

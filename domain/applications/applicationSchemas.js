@@ -1,10 +1,7 @@
 import * as v from "valibot";
 import { createTextSchema, idSchema } from "../common/commonSchemas.js";
+import { imageUrlSchema } from "../images/imageSchemas.js";
 import { fullNameSchema, jobRoleSchema, workplaceSchema } from "../members/memberSchemas.js";
-
-const MAX_IMAGE_URL_LENGTH = 200;
-const PHOTO_MESSAGE = "Add a photo of yourself.";
-const PROOF_MESSAGE = "Add a payslip or a letter from your employer.";
 
 const applicantEntries = {
   fullName: fullNameSchema,
@@ -14,15 +11,15 @@ const applicantEntries = {
 
 export const applicationSchema = v.object({
   ...applicantEntries,
-  photoUrl: createImageUrlSchema(PHOTO_MESSAGE),
-  proofUrl: createImageUrlSchema(PROOF_MESSAGE)
+  photoUrl: imageUrlSchema,
+  proofUrl: imageUrlSchema
 });
 
 /** The application on the phone, where each image is a photo object until it is uploaded. */
 export const applicationFormSchema = v.object({
   ...applicantEntries,
-  photo: v.looseObject({}, PHOTO_MESSAGE),
-  proof: v.looseObject({}, PROOF_MESSAGE)
+  photo: v.looseObject({}, "Add a photo of yourself."),
+  proof: v.looseObject({}, "Add a payslip or a letter from your employer.")
 });
 
 export const applicationIdSchema = v.object({ applicationId: idSchema });
@@ -39,7 +36,3 @@ export const rejectionSchema = v.object({
   ...applicationIdSchema.entries,
   ...rejectionNoteSchema.entries
 });
-
-function createImageUrlSchema(message) {
-  return v.pipe(v.string(message), v.nonEmpty(message), v.maxLength(MAX_IMAGE_URL_LENGTH, message));
-}
