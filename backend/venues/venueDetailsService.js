@@ -1,6 +1,6 @@
 import { getVenueDetails } from "@fyraften/domain";
 import { createVenueEventRepository } from "../database/repositories/venueEventRepository.js";
-import { deleteImages, prepareImageAttachment } from "../images/imageReferences.js";
+import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
 import { prepareVenueUpdate } from "./catalogService.js";
 import { auditUnlessOwnVenue } from "./venueAudit.js";
 
@@ -35,6 +35,7 @@ export async function setVenuePhoto({ database, fileStore, caller, input, now })
       await attachImage();
     }
     await writeVenue({ photoUrl });
+    await discardImages(transaction, [venue.photoUrl]);
     await auditUnlessOwnVenue(transaction, { action: "update_venue", caller, venue, now });
     return venue.photoUrl;
   });

@@ -1,5 +1,67 @@
+import { ActionButton } from "../../../components/base/ActionButton";
+import { OfflineBanner } from "../../../components/base/OfflineBanner";
+import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useOwnPartnerRequest } from "../../../state/venues/usePartnerRequests";
+import { ProfileButton } from "../../account/ProfileButton";
+import { VenueSkeleton } from "../../shared/venues/VenueSkeleton";
+import { PartnerIntroduction } from "./PartnerIntroduction";
+import { PartnerRequestStatus } from "./PartnerRequestStatus";
+import { usePartnerRequestView } from "./usePartnerRequestView";
 
-export function PartnerRequestScreen() {
-  return <ScreenLayout title="Become a partner" />;
+export function PartnerRequestScreen({ navigation }) {
+  const query = useOwnPartnerRequest();
+  const request = query.data;
+  const { isAwaited, hasDashboard, openDashboard, leaveView } = usePartnerRequestView(request);
+  const layoutProps = {
+    title: "Become a partner",
+    onBack: leaveView,
+    headerTrailing: <ProfileButton />
+  };
+  const openForm = (params) => navigation.navigate("PartnerRequestForm", params);
+
+  if (request === undefined) {
+    return (
+      <ScreenLayout {...layoutProps}>
+        <QueryFallback query={query} skeleton={<VenueSkeleton />} />
+      </ScreenLayout>
+    );
+  }
+
+  const hasLeftVenue = request?.status === "approved" && !hasDashboard && !isAwaited;
+  if (request === null || hasLeftVenue) {
+    return (
+      <ScreenLayout
+        {...layoutProps}
+        footer={<ActionButton label="Describe your venue" onPress={() => openForm()} />}
+      >
+        <PartnerIntroduction />
+      </ScreenLayout>
+    );
+  }
+
+  const footerByStatus = {
+    declined: (
+      <ActionButton
+        label="Change and resend"
+        onPress={() => openForm({ declinedRequest: request })}
+      />
+    ),
+    approved: (
+      <>
+        <ActionButton
+          label="Open the dashboard"
+          isLoading={!hasDashboard}
+          onPress={openDashboard}
+        />
+        <ActionButton label="Add another venue" variant="quiet" onPress={() => openForm()} />
+      </>
+    )
+  };
+  return (
+    <ScreenLayout {...layoutProps} footer={footerByStatus[request.status]}>
+      <OfflineBanner query={query} />
+      <PartnerRequestStatus request={request} />
+    </ScreenLayout>
+  );
 }

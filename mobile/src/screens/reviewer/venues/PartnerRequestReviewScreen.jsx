@@ -1,0 +1,121 @@
+import { declinePartnerRequestSchema, formatCopenhagenDateTime } from "@fyraften/domain";
+import { XStack } from "@tamagui/stacks";
+import { toast } from "@tamagui/toast";
+import { useState } from "react";
+import { ActionButton } from "../../../components/base/ActionButton";
+import { AlertBanner } from "../../../components/base/AlertBanner";
+import { AppText } from "../../../components/base/AppText";
+import { Avatar } from "../../../components/base/Avatar";
+import { ContentCard } from "../../../components/base/ContentCard";
+import { DetailRow } from "../../../components/base/DetailRow";
+import { Divider } from "../../../components/base/Divider";
+import { EmptyState } from "../../../components/base/EmptyState";
+import { FailureBanner } from "../../../components/base/FailureBanner";
+import { ListRow } from "../../../components/base/ListRow";
+import { OfflineBanner } from "../../../components/base/OfflineBanner";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useCallable } from "../../../state/queries/useCallable";
+import { useAccount } from "../../../state/session/SessionProvider";
+import { usePartnerRequest } from "../../../state/venues/usePartnerRequests";
+import { getFailureMessage } from "../../../utils/getFailureMessage";
+import { PartnerRequestTag } from "../../shared/venues/PartnerRequestTag";
+import { VenueFallbackScreen } from "../../shared/venues/VenueFallbackScreen";
+import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
+import { VenueNoteSheet } from "./VenueNoteSheet";
+
+const TITLE = "Partner request";
+
+export function PartnerRequestReviewScreen({ navigation, route }) {
+  const query = usePartnerRequest(route.params.requestId);
+  const request = query.data;
+  if (request === undefined) return <VenueFallbackScreen title={TITLE} query={query} />;
+  if (request === null) {
+    return (
+      <ScreenLayout title={TITLE} onBack={navigation.goBack}>
+        <EmptyState
+          title="This request is gone"
+          message="Its sender has deleted their account."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={TITLE}
+      subtitle={`Sent ${formatCopenhagenDateTime(new Date(request.submittedAt))}`}
+      onBack={navigation.goBack}
+      footer={<DecisionControls request={request} onDecided={navigation.goBack} />}
+    >
+      <OfflineBanner query={query} />
+      <VenueSummaryCard venue={request} statusTag={<PartnerRequestTag status={request.status} />} />
+      <ContentCard paddingTop={6} gap={8}>
+        <ListRow
+          leading={<Avatar fullName={request.contactName} />}
+          title={request.contactName}
+          subtitle={request.email}
+        />
+        {request.message !== "" && <AppText selectable>{request.message}</AppText>}
+        <Divider />
+        <DetailRow
+          label="Position"
+          value={`${request.lat.toFixed(5)}, ${request.lng.toFixed(5)}`}
+        />
+      </ContentCard>
+    </ScreenLayout>
+  );
+}
+
+function DecisionControls({ request, onDecided }) {
+  const isOwnRequest = useAccount().userId === request.userId;
+  const [isDeclining, setIsDeclining] = useState(false);
+  const approveRequest = useCallable("approvePartnerRequest");
+  const input = { requestId: request.id };
+
+  function handleApproval() {
+    toast("Approved. The manager has been invited.");
+    onDecided();
+  }
+
+  const isDeciding = isDeclining || approveRequest.isPending || approveRequest.isSuccess;
+  if (request.status !== "pending" && !isDeciding)
+    return <AlertBanner message="Already decided." />;
+  if (isOwnRequest)
+    return <AlertBanner message={getFailureMessage({ reason: "self_review_forbidden" })} />;
+
+  return (
+    <>
+      <FailureBanner error={approveRequest.error} />
+      <XStack gap={8}>
+        <ActionButton
+          label="Decline"
+          variant="secondary"
+          flex={1}
+          isDisabled={approveRequest.isPending}
+          onPress={() => setIsDeclining(true)}
+        />
+        <ActionButton
+          label="Approve"
+          flex={1}
+          isLoading={approveRequest.isPending}
+          onPress={() => approveRequest.mutate(input, { onSuccess: handleApproval })}
+        />
+      </XStack>
+      {isDeclining && (
+        <VenueNoteSheet
+          title="Decline this request?"
+          message={`${request.contactName} gets your note, and can change the request and send it again.`}
+          submitLabel="Decline request"
+          successMessage="Request declined"
+          functionName="declinePartnerRequest"
+          schema={declinePartnerRequestSchema}
+          input={input}
+          onSuccess={onDecided}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
+    </>
+  );
+}

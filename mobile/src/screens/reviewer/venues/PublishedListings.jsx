@@ -1,0 +1,102 @@
+import {
+  cancelEventSchema,
+  formatCopenhagenDateTime,
+  formatDiscount,
+  takeDownOfferSchema
+} from "@fyraften/domain";
+import { useState } from "react";
+import { ActionButton } from "../../../components/base/ActionButton";
+import { AppText } from "../../../components/base/AppText";
+import { ContentSection } from "../../../components/base/ContentSection";
+import { FailureBanner } from "../../../components/base/FailureBanner";
+import { ListRow } from "../../../components/base/ListRow";
+import { RowsSkeleton } from "../../../components/base/Skeleton";
+import { useServices } from "../../../state/ServicesContext";
+import { usePublishedEvents, usePublishedOffers } from "../../../state/venues/useVenue";
+import { joinDetails } from "../../../utils/textFormats";
+import { RowGroup } from "../../../components/base/RowGroup";
+import { VenueNoteSheet } from "./VenueNoteSheet";
+
+export function PublishedOffers({ venueId }) {
+  const query = usePublishedOffers(venueId);
+  const [offer, setOffer] = useState(null);
+
+  return (
+    <ContentSection title="Published offers">
+      <ListingRows
+        query={query}
+        emptyText="No offer is published."
+        getSubtitle={(item) => joinDetails(formatDiscount(item), item.description)}
+        onTakeDown={setOffer}
+      />
+      {offer && (
+        <VenueNoteSheet
+          title="Take down this offer?"
+          message={`“${offer.title}” disappears for members at once. The venue's staff get your note.`}
+          submitLabel="Take down offer"
+          successMessage="Offer taken down"
+          functionName="takeDownOffer"
+          schema={takeDownOfferSchema}
+          input={{ venueId, offerId: offer.id }}
+          onClose={() => setOffer(null)}
+        />
+      )}
+    </ContentSection>
+  );
+}
+
+export function PublishedEvents({ venueId }) {
+  const [openedAt] = useState(useServices().clock.getNow);
+  const query = usePublishedEvents(venueId, openedAt);
+  const [event, setEvent] = useState(null);
+
+  return (
+    <ContentSection title="Upcoming events">
+      <ListingRows
+        query={query}
+        emptyText="No event is coming up."
+        getSubtitle={(item) => formatCopenhagenDateTime(new Date(item.startsAt))}
+        onTakeDown={setEvent}
+      />
+      {event && (
+        <VenueNoteSheet
+          title="Take down this event?"
+          message={`“${event.title}” is cancelled and its guest list is cleared. This can't be undone.`}
+          submitLabel="Take down event"
+          successMessage="Event taken down"
+          functionName="cancelEvent"
+          schema={cancelEventSchema}
+          input={{ venueId, eventId: event.id }}
+          onClose={() => setEvent(null)}
+        />
+      )}
+    </ContentSection>
+  );
+}
+
+function ListingRows({ query, emptyText, getSubtitle, onTakeDown }) {
+  if (query.error) return <FailureBanner error={query.error} onRetry={() => query.refetch()} />;
+  if (!query.data) return <RowsSkeleton rowCount={2} hasAvatar={false} />;
+  if (query.data.length === 0) return <AppText color="foregroundMuted">{emptyText}</AppText>;
+
+  return (
+    <RowGroup>
+      {query.data.map((item) => (
+        <ListRow
+          key={item.id}
+          title={item.title}
+          subtitle={getSubtitle(item)}
+          trailing={
+            <ActionButton
+              label="Take down"
+              aria-label={`Take down ${item.title}`}
+              variant="quiet"
+              isCompact
+              onPress={() => onTakeDown(item)}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import { updateVenueSchema } from "@fyraften/domain";
+import { toast } from "@tamagui/toast";
+import { useState } from "react";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { useCallable } from "../../../state/queries/useCallable";
+import { useVenue } from "../../../state/venues/useVenue";
+import { VenueDetailFields } from "./VenueDetailFields";
+import { VenueFallbackScreen } from "./VenueFallbackScreen";
+import { VenueFormLayout } from "./VenueFormLayout";
+import { getVenueFormValues } from "./venueFormValues";
+
+const TITLE = "Edit details";
+
+export function EditVenueScreen({ route }) {
+  const query = useVenue(route.params.venueId);
+  if (!query.data) return <VenueFallbackScreen title={TITLE} query={query} />;
+  return <EditVenueForm venue={query.data} />;
+}
+
+function EditVenueForm({ venue }) {
+  const [defaultValues] = useState({ ...getVenueFormValues(venue), venueId: venue.id });
+  const updateVenue = useCallable("updateVenue", { onSuccess: () => void toast("Details saved") });
+  const form = useSchemaForm({
+    schema: updateVenueSchema,
+    defaultValues,
+    onSubmit: updateVenue.mutateAsync
+  });
+
+  return (
+    <VenueFormLayout
+      form={form}
+      title={TITLE}
+      subtitle={venue.name}
+      submitLabel="Save"
+      hasErrorSummary
+    >
+      <VenueDetailFields form={form} />
+    </VenueFormLayout>
+  );
+}

@@ -1,0 +1,12 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { StatusTag } from "../../../components/base/StatusTag";
+
+const TAG_PROPS = {
+  pending: { label: "Pending", tone: "highlight", icon: Hourglass },
+  approved: { label: "Approved", tone: "success" },
+  declined: { label: "Declined", tone: "danger" }
+};
+
+export function PartnerRequestTag({ status }) {
+  return <StatusTag {...TAG_PROPS[status]} />;
+}

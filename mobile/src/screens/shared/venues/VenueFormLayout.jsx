@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useStore } from "@tanstack/react-form";
+import { useEffect, useEffectEvent } from "react";
+import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { SubmitButton } from "../../../components/forms/BoundFields";
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+
+/** A pushed screen around `form`. It asks before discarding changes, and closes after a save. */
+export function VenueFormLayout({ form, submitLabel, hasErrorSummary, children, ...layoutProps }) {
+  const navigation = useNavigation();
+  const hasChanges = useStore(form.api.store, (state) => !state.isDefaultValue);
+  const discardGuard = useDiscardGuard(hasChanges);
+
+  const closeScreen = useEffectEvent(() => {
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  });
+  useEffect(() => {
+    if (form.isSubmitted) closeScreen();
+  }, [form.isSubmitted]);
+
+  return (
+    <ScreenLayout
+      onBack={navigation.goBack}
+      footer={<SubmitButton form={form} label={submitLabel} hasErrorSummary={hasErrorSummary} />}
+      {...layoutProps}
+    >
+      {children}
+      <DiscardChangesSheet {...discardGuard.sheetProps} />
+    </ScreenLayout>
+  );
+}

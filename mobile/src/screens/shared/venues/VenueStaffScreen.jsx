@@ -1,0 +1,106 @@
+import { formatCopenhagenDate } from "@fyraften/domain";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import { useState } from "react";
+import { ActionButton } from "../../../components/base/ActionButton";
+import { AppText } from "../../../components/base/AppText";
+import { Avatar } from "../../../components/base/Avatar";
+import { EmptyState } from "../../../components/base/EmptyState";
+import { IconButton } from "../../../components/base/IconButton";
+import { ListRow } from "../../../components/base/ListRow";
+import { OfflineBanner } from "../../../components/base/OfflineBanner";
+import { QueryFallback } from "../../../components/base/QueryFallback";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useAccount, useActiveView } from "../../../state/session/SessionProvider";
+import { useVenue, useVenueStaff } from "../../../state/venues/useVenue";
+import { joinDetails } from "../../../utils/textFormats";
+import { InviteStaffSheet } from "./InviteStaffSheet";
+import { PinResetSuggestion } from "./PinResetSuggestion";
+import { RemoveStaffSheet } from "./RemoveStaffSheet";
+import { RowGroup } from "../../../components/base/RowGroup";
+
+export function VenueStaffScreen({ navigation, route }) {
+  const { venueId } = route.params;
+  const { data: venue } = useVenue(venueId);
+  const staffQuery = useVenueStaff(venueId);
+  const isDashboard = useActiveView().kind === "venue";
+  const [isInviting, setIsInviting] = useState(false);
+  const [staffToRemove, setStaffToRemove] = useState(null);
+
+  return (
+    <ScreenLayout
+      title="Staff"
+      subtitle={venue?.name}
+      onBack={navigation.goBack}
+      footer={
+        <ActionButton
+          label="Invite by e-mail"
+          icon={UserRoundPlus}
+          onPress={() => setIsInviting(true)}
+        />
+      }
+    >
+      <OfflineBanner query={staffQuery} />
+      {isDashboard && venue && <PinResetSuggestion venue={venue} />}
+      {staffQuery.data ? (
+        <StaffList staff={staffQuery.data} onRemove={setStaffToRemove} />
+      ) : (
+        <QueryFallback query={staffQuery} />
+      )}
+      {isInviting && <InviteStaffSheet venueId={venueId} onClose={() => setIsInviting(false)} />}
+      {staffToRemove && (
+        <RemoveStaffSheet staffMember={staffToRemove} onClose={() => setStaffToRemove(null)} />
+      )}
+    </ScreenLayout>
+  );
+}
+
+function StaffList({ staff, onRemove }) {
+  const { userId } = useAccount();
+  if (staff.length === 0) {
+    return (
+      <EmptyState
+        icon={UserRoundPlus}
+        title="Nobody runs this venue"
+        message="Invite a manager, and the venue can be reactivated."
+      />
+    );
+  }
+
+  const isRemovable = staff.length > 1;
+  return (
+    <>
+      <AppText color="foregroundMuted">
+        Everyone here can edit offers and events, read redemptions and reset the PIN. To confirm a
+        discount at the table, staff only need the PIN.
+      </AppText>
+      <RowGroup>
+        {staff.map((staffMember) => (
+          <ListRow
+            key={staffMember.id}
+            leading={<Avatar fullName={staffMember.email} size={40} />}
+            title={staffMember.email}
+            subtitle={joinDetails(
+              staffMember.userId === userId && "You",
+              `Added ${formatCopenhagenDate(new Date(staffMember.addedAt))}`
+            )}
+            trailing={
+              isRemovable && (
+                <IconButton
+                  icon={UserRoundMinus}
+                  label={`Remove ${staffMember.email}`}
+                  onPress={() => onRemove(staffMember)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      {!isRemovable && (
+        <AppText variant="caption" color="foregroundMuted">
+          The last person can&apos;t be removed. Invite someone else first.
+        </AppText>
+      )}
+    </>
+  );
+}

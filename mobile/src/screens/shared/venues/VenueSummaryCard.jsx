@@ -1,0 +1,50 @@
+import { VENUE_KIND_LABELS } from "@fyraften/domain";
+import { XStack, YStack } from "@tamagui/stacks";
+import BookOpen from "lucide-react-native/icons/book-open";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { AppText } from "../../../components/base/AppText";
+import { ContentCard } from "../../../components/base/ContentCard";
+import { Icon } from "../../../components/base/Icon";
+import { VenuePhoto } from "../../../components/brand/VenuePhoto";
+import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
+import { joinDetails } from "../../../utils/textFormats";
+
+/** `venue` is a venue or a partner request. `statusTag` is drawn over the photo. */
+export function VenueSummaryCard({ venue, statusTag }) {
+  const { name, kind, cuisines, address, neighbourhood, menuUrl } = venue;
+  return (
+    <ContentCard padding={0} gap={0}>
+      <VenuePhoto venue={venue} height={132}>
+        <YStack position="absolute" top={12} left={12} right={12}>
+          {statusTag}
+        </YStack>
+      </VenuePhoto>
+      <YStack padding={16} gap={6}>
+        <AppText variant="heading">{name}</AppText>
+        <SummaryLine
+          icon={VENUE_KIND_ICONS[kind]}
+          text={joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
+        />
+        <SummaryLine icon={MapPin} text={joinDetails(address, neighbourhood)} />
+        {Boolean(menuUrl) && (
+          <SummaryLine
+            icon={BookOpen}
+            text={menuUrl.replace(/^https:\/\//, "")}
+            numberOfLines={1}
+          />
+        )}
+      </YStack>
+    </ContentCard>
+  );
+}
+
+function SummaryLine({ icon, text, numberOfLines }) {
+  return (
+    <XStack gap={8} alignItems="center">
+      <Icon icon={icon} size={16} color="foregroundMuted" />
+      <AppText color="foregroundMuted" flex={1} numberOfLines={numberOfLines} selectable>
+        {text}
+      </AppText>
+    </XStack>
+  );
+}

@@ -1,0 +1,28 @@
+import { PIN_LENGTH } from "@fyraften/domain";
+import { BoundTextField } from "../../../components/forms/BoundFields";
+import { FONT_FAMILIES } from "../../../theme/designTokens";
+
+const PIN_STYLE = {
+  fontFamily: FONT_FAMILIES.bold,
+  fontSize: 32,
+  fontVariant: ["tabular-nums"],
+  letterSpacing: 16,
+  textAlign: "center"
+};
+
+export function BoundPinField({ form, ...fieldProps }) {
+  return (
+    <BoundTextField
+      form={form}
+      name="pin"
+      inputMode="numeric"
+      maxLength={PIN_LENGTH}
+      autoComplete="off"
+      autoFocus
+      enterKeyHint="done"
+      style={PIN_STYLE}
+      onSubmitEditing={form.submit}
+      {...fieldProps}
+    />
+  );
+}
