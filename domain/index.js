@@ -21,3 +21,4 @@ export * from "./club/index.js";
 export * from "./privacy/index.js";
 export * from "./map/index.js";
 export * from "./schedules/index.js";
+export * from "./profiles/index.js";

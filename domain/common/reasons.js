@@ -7,6 +7,7 @@ import { IMAGE_REASONS } from "../images/reasons.js";
 import { MEMBER_REASONS } from "../members/reasons.js";
 import { OFFER_REASONS } from "../offers/reasons.js";
 import { PRIVACY_REASONS } from "../privacy/reasons.js";
+import { PROFILE_REASONS } from "../profiles/reasons.js";
 import { REDEMPTION_REASONS } from "../redemptions/reasons.js";
 import { REPORT_REASONS } from "../reports/reasons.js";
 import { VENUE_REASONS } from "../venues/reasons.js";
@@ -28,6 +29,7 @@ export const REASONS = {
   ...MEMBER_REASONS,
   ...OFFER_REASONS,
   ...PRIVACY_REASONS,
+  ...PROFILE_REASONS,
   ...REDEMPTION_REASONS,
   ...REPORT_REASONS,
   ...VENUE_REASONS

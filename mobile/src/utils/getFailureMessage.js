@@ -7,6 +7,7 @@ import { IMAGE_MESSAGES } from "./failureMessages/imageMessages";
 import { MEMBER_MESSAGES } from "./failureMessages/memberMessages";
 import { OFFER_MESSAGES } from "./failureMessages/offerMessages";
 import { PRIVACY_MESSAGES } from "./failureMessages/privacyMessages";
+import { PROFILE_MESSAGES } from "./failureMessages/profileMessages";
 import { REDEMPTION_MESSAGES } from "./failureMessages/redemptionMessages";
 import { REPORT_MESSAGES } from "./failureMessages/reportMessages";
 import { VENUE_MESSAGES } from "./failureMessages/venueMessages";
@@ -33,6 +34,7 @@ export const FAILURE_MESSAGES = {
   ...MEMBER_MESSAGES,
   ...OFFER_MESSAGES,
   ...PRIVACY_MESSAGES,
+  ...PROFILE_MESSAGES,
   ...REDEMPTION_MESSAGES,
   ...REPORT_MESSAGES,
   ...VENUE_MESSAGES

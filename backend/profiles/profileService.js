@@ -1,0 +1,64 @@
+import { createInvalidInputError, DomainError } from "@fyraften/domain";
+import { createMemberRepository } from "../database/repositories/memberRepository.js";
+import { createProfileChangeRepository } from "../database/repositories/profileChangeRepository.js";
+import { createUserRepository } from "../database/repositories/userRepository.js";
+import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
+import { syncMemberCopies } from "../members/memberCopiesService.js";
+
+/** Changes the role and workplace, which need no review. */
+export async function updateProfile({ database, caller: { userId }, input, now }) {
+  await database.runTransaction(async (transaction) => {
+    await getOwnMember(transaction, userId);
+    await createMemberRepository(transaction).updateMember(userId, input);
+  });
+  await syncMemberCopies({ database, userId, now });
+}
+
+/** Sends a new name or photo to the reviewers. The card stays as it is until one approves. */
+export async function submitProfileChange({ database, fileStore, caller, input, now }) {
+  const imageUrls = await database.runTransaction(async (transaction) => {
+    const changes = createProfileChangeRepository(transaction);
+    const member = await getOwnMember(transaction, caller.userId);
+    const fullName = input.fullName === member.fullName ? null : input.fullName;
+    const photoUrl = input.photoUrl === member.photoUrl ? null : input.photoUrl;
+    if (!fullName && !photoUrl) {
+      throw createInvalidInputError("fullName", "Change your name or your photo first.");
+    }
+
+    const earlierChange = await changes.getChange(caller.userId);
+    if (photoUrl) {
+      const attachPhoto = await prepareImageAttachment(transaction, {
+        imageUrl: photoUrl,
+        caller,
+        purpose: "member_photo",
+        field: "photoUrl"
+      });
+      await attachPhoto();
+    }
+    const replacedUrls = [earlierChange?.photoUrl].filter((imageUrl) => imageUrl !== photoUrl);
+    await discardImages(transaction, replacedUrls);
+    await changes.setChange({ member, fullName, photoUrl, now });
+    return replacedUrls;
+  });
+  await deleteImages({ database, fileStore, imageUrls });
+}
+
+/** Removes the caller's waiting or rejected change, if there is one. */
+export async function withdrawProfileChange({ database, fileStore, caller }) {
+  const imageUrls = await database.runTransaction(async (transaction) => {
+    const changes = createProfileChangeRepository(transaction);
+    const withdrawnUrls = [(await changes.getChange(caller.userId))?.photoUrl];
+    await discardImages(transaction, withdrawnUrls);
+    await changes.deleteChange(caller.userId);
+    return withdrawnUrls;
+  });
+  await deleteImages({ database, fileStore, imageUrls });
+}
+
+// The card outlives the user document during a deletion, so both are read.
+async function getOwnMember(transaction, userId) {
+  const user = await createUserRepository(transaction).getUser(userId);
+  const member = user && (await createMemberRepository(transaction).getMember(userId));
+  if (!member) throw new DomainError("permission_denied", "the caller has no member document");
+  return member;
+}

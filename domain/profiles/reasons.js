@@ -1,0 +1,1 @@
+export const PROFILE_REASONS = { profile_change_outdated: "failed-precondition" };

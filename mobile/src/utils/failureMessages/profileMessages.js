@@ -1,0 +1,3 @@
+export const PROFILE_MESSAGES = {
+  profile_change_outdated: "This change was withdrawn, replaced or already decided."
+};
