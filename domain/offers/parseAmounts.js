@@ -3,7 +3,7 @@ const CURRENCY_PREFIX_PATTERN = /^(?:dkk|kr\.?)\s*/i;
 // ",-" is the Danish mark for whole kroner.
 const CURRENCY_SUFFIX_PATTERN = /(?:[.,][-–—])?\s*(?:dkk|kroner|kr\.?)?$/i;
 // A separator followed by three digits groups thousands, because an amount has at most 2 decimals.
-const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{0,2}))?$/;
+const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{0,2}))?$/;
 const PLAIN_NUMBER_PATTERN = /^(\d+|(?=[.,]\d))(?:[.,](\d{0,2}))?$/;
 
 /** Reads an amount in Danish or English notation, such as "1.250,50 kr". Returns null otherwise. */

@@ -1,0 +1,147 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
+import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { MAX_PUBLISHED_OFFER_COUNT } from "@fyraften/domain";
+import { createOfferRepository } from "../database/repositories/offerRepository.js";
+import { assertRefusal } from "../tests/assertRefusal.js";
+import { createTestBackend } from "../tests/createTestBackend.js";
+
+async function setUpVenue(testContext, venueFields) {
+  const backend = createTestBackend(testContext);
+  const venue = await createVenue(backend, venueFields);
+  const { venueId, staff } = venue;
+  return {
+    backend,
+    venue,
+    saveOffer: (fields) => createOffer(backend, venue, fields),
+    setStatus: ({ offerId }, status) =>
+      backend.call("setOfferStatus", staff, { venueId, offerId, status }),
+    getOffer: ({ offerId }) => createOfferRepository(backend.database).getOffer(venueId, offerId),
+    getCatalog: () => backend.database.get(`catalogVenues/${venueId}`)
+  };
+}
+
+async function setUpFullVenue(testContext, publishedCount) {
+  const context = await setUpVenue(testContext);
+  const offer = await context.saveOffer();
+  const storedOffer = await context.getOffer(offer);
+  await context.backend.database.runBulkWrite((writer) => {
+    for (let index = 1; index < publishedCount; index += 1) {
+      createOfferRepository(writer).setOffer({ ...storedOffer, id: `copy-${index}` });
+    }
+  });
+  return { ...context, offer };
+}
+
+test("a published offer reaches the catalog under a higher version", async (t) => {
+  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const { catalogVersion } = await getCatalog();
+
+  const { offerId } = await saveOffer();
+
+  const catalog = await getCatalog();
+  assert.equal(catalog.offers[0].id, offerId);
+  assert.ok(catalog.catalogVersion > catalogVersion);
+});
+
+test("a draft leaves the catalog untouched", async (t) => {
+  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const catalog = await getCatalog();
+
+  await saveOffer({ status: "draft" });
+
+  assert.deepEqual(await getCatalog(), catalog);
+});
+
+test("an edit replaces the offer in the catalog", async (t) => {
+  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const offer = await saveOffer();
+
+  await saveOffer({ ...offer, title: "Early bird" });
+
+  const titles = (await getCatalog()).offers.map(({ title }) => title);
+  assert.deepEqual(titles, ["Early bird"]);
+});
+
+test("an edit without a status keeps a colleague's pause", async (t) => {
+  const { saveOffer, setStatus, getOffer } = await setUpVenue(t);
+  const offer = await saveOffer();
+  await setStatus(offer, "paused");
+
+  await saveOffer({ ...offer, status: null });
+
+  assert.equal((await getOffer(offer)).status, "paused");
+});
+
+test("a repeated save with one clientId creates one offer", async (t) => {
+  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const clientId = randomUUID();
+
+  await saveOffer({ clientId });
+  await saveOffer({ clientId });
+
+  assert.equal((await getCatalog()).offers.length, 1);
+});
+
+test("another venue's offer cannot be edited through one's own venue", async (t) => {
+  const { backend, saveOffer } = await setUpVenue(t);
+  const { offerId } = await createOffer(backend, await createVenue(backend));
+
+  await assertRefusal(saveOffer({ offerId }), "not_found");
+});
+
+test("a paused offer leaves the catalog", async (t) => {
+  const { saveOffer, setStatus, getCatalog } = await setUpVenue(t);
+
+  await setStatus(await saveOffer(), "paused");
+
+  assert.deepEqual((await getCatalog()).offers, []);
+});
+
+test("a resumed offer returns to the catalog", async (t) => {
+  const { saveOffer, setStatus, getCatalog } = await setUpVenue(t);
+
+  await setStatus(await saveOffer({ status: "paused" }), "published");
+
+  assert.equal((await getCatalog()).offers[0].status, "published");
+});
+
+test("a draft with no window cannot be published", async (t) => {
+  const { saveOffer, setStatus } = await setUpVenue(t);
+  const offer = await saveOffer({ status: "draft", schedules: [] });
+
+  await assertRefusal(setStatus(offer, "published"), "invalid_input", { field: "schedules" });
+});
+
+test("a venue with no PIN cannot publish", async (t) => {
+  const { saveOffer } = await setUpVenue(t, { pin: null });
+
+  await assertRefusal(saveOffer(), "offer_pin_required");
+});
+
+test("a venue with no PIN can save a draft", async (t) => {
+  const { saveOffer, getOffer } = await setUpVenue(t, { pin: null });
+
+  const offer = await saveOffer({ status: "draft" });
+
+  assert.equal((await getOffer(offer)).status, "draft");
+});
+
+test("of two offers published together as the 50th, one is refused", async (t) => {
+  const { saveOffer } = await setUpFullVenue(t, MAX_PUBLISHED_OFFER_COUNT - 1);
+
+  const results = await Promise.allSettled([saveOffer(), saveOffer()]);
+
+  const reasons = results.flatMap((result) => result.reason?.details.reason ?? []);
+  assert.deepEqual(reasons, ["offer_limit_reached"]);
+});
+
+test("a published offer can be edited at the limit", async (t) => {
+  const { saveOffer, getOffer, offer } = await setUpFullVenue(t, MAX_PUBLISHED_OFFER_COUNT);
+
+  await saveOffer({ ...offer, title: "Early bird" });
+
+  assert.equal((await getOffer(offer)).title, "Early bird");
+});
