@@ -1,1 +1,3 @@
-export const AUTH_STACK = {};
+import { SignInCodeScreen } from "../../screens/auth/SignInCodeScreen";
+
+export const AUTH_STACK = { SignInCode: { component: SignInCodeScreen } };

@@ -1,5 +1,120 @@
+import { codeRequestSchema } from "@fyraften/domain";
+import { YStack } from "@tamagui/stacks";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "../../components/base/AppText";
+import { PressableArea } from "../../components/base/PressableArea";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
+import { useIsKeyboardVisible } from "../../components/base/useIsKeyboardVisible";
+import { VenueIllustration } from "../../components/brand/VenueIllustration";
+import { Wordmark } from "../../components/brand/Wordmark";
+import { SubmitButton } from "../../components/forms/BoundFields";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSignIn } from "../../state/auth/useSignIn";
+import { useSession } from "../../state/session/SessionProvider";
+import { isSameView, PARTNER_REQUEST_VIEW } from "../../state/session/views";
+import { RADII, SIZES } from "../../theme/designTokens";
+import { EmailField } from "../shared/codes/EmailField";
+import { LegalLinks } from "../shared/LegalLinks";
 
-export function WelcomeScreen() {
-  return <ScreenLayout title="Welcome" />;
+const ILLUSTRATION_SEED = "welcome-33";
+const MIN_ILLUSTRATION_HEIGHT = 120;
+const MEMBER_PITCH = {
+  title: "Your turn to be\nlooked after.",
+  message:
+    "Discounts, tastings and good company for everyone who works in Copenhagen's restaurants, bars and hotels.",
+  venueKind: "bar",
+  switchQuestion: "Run a venue?",
+  switchLabel: "Become a partner"
+};
+const PARTNER_PITCH = {
+  title: "Fill your tables\nwith the trade.",
+  message:
+    "Welcome Copenhagen's chefs, bartenders and waiters in the hours that suit you. Sign in, then tell us about your venue.",
+  venueKind: "restaurant",
+  switchQuestion: "Work in hospitality?",
+  switchLabel: "Become a member"
+};
+
+export function WelcomeScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const selectView = useSession((session) => session.selectView);
+  const isPartner = useSession((session) =>
+    isSameView(PARTNER_REQUEST_VIEW, session.preferredView)
+  );
+  const pitch = isPartner ? PARTNER_PITCH : MEMBER_PITCH;
+  const { requestCode } = useSignIn();
+  const form = useSchemaForm({
+    schema: codeRequestSchema,
+    defaultValues: { email: "" },
+    async onSubmit({ email }) {
+      await requestCode(email);
+      navigation.navigate("SignInCode");
+    }
+  });
+
+  // With the keyboard open only the form stays, so that its button is in view on a small phone.
+  return (
+    <ScreenLayout isFullBleed statusBarStyle="light" scrollViewProps={{ bounces: false }}>
+      <YStack
+        flexGrow={1}
+        minHeight={insets.top + (isKeyboardVisible ? RADII.card : MIN_ILLUSTRATION_HEIGHT)}
+      >
+        <VenueIllustration seed={ILLUSTRATION_SEED} kind={pitch.venueKind} variant="tall" />
+      </YStack>
+      <YStack backgroundColor="memberCard">
+        <YStack
+          gap={12}
+          paddingHorizontal="gutter"
+          paddingTop={20}
+          paddingBottom={isKeyboardVisible ? 12 : 0}
+          borderTopLeftRadius="card"
+          borderTopRightRadius="card"
+          backgroundColor="background"
+        >
+          <Wordmark size={26} />
+          {!isKeyboardVisible && <Pitch {...pitch} />}
+          <EmailField form={form} label="Your e-mail" placeholder="Your e-mail" isLabelHidden />
+          <SubmitButton form={form} label="Send me a code" />
+          {!isKeyboardVisible && (
+            <YStack marginTop={-6}>
+              <PitchSwitch
+                {...pitch}
+                onPress={() => selectView(isPartner ? null : PARTNER_REQUEST_VIEW)}
+              />
+              <LegalLinks />
+            </YStack>
+          )}
+        </YStack>
+      </YStack>
+    </ScreenLayout>
+  );
+}
+
+function Pitch({ title, message }) {
+  return (
+    <YStack gap={8}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText color="foregroundMuted">{message}</AppText>
+    </YStack>
+  );
+}
+
+function PitchSwitch({ switchQuestion, switchLabel, onPress }) {
+  return (
+    <PressableArea
+      aria-label={switchLabel}
+      style={{ minHeight: SIZES.touchTarget, justifyContent: "center" }}
+      onPress={onPress}
+    >
+      <AppText align="center">
+        {switchQuestion}{" "}
+        <AppText variant="bodyStrong" style={{ textDecorationLine: "underline" }}>
+          {switchLabel}
+        </AppText>
+      </AppText>
+    </PressableArea>
+  );
 }

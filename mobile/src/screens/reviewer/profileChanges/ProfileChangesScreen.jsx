@@ -1,0 +1,38 @@
+import Check from "lucide-react-native/icons/check";
+import { useState } from "react";
+import { EmptyState } from "../../../components/base/EmptyState";
+import { CardSeparator, QueryList } from "../../../components/base/QueryList";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { CardsSkeleton } from "../../../components/base/Skeleton";
+import { usePendingProfileChanges } from "../../../state/profiles/usePendingProfileChanges";
+import { DeclineChangeSheet } from "./DeclineChangeSheet";
+import { ProfileChangeCard } from "./ProfileChangeCard";
+
+export function ProfileChangesScreen({ navigation }) {
+  const query = usePendingProfileChanges();
+  const [declinedChange, setDeclinedChange] = useState(null);
+
+  return (
+    <ScreenLayout title="New names and photos" onBack={navigation.goBack} isScrollable={false}>
+      <QueryList
+        query={query}
+        // The key keeps a recycled card from showing another change's request state.
+        renderItem={({ item }) => (
+          <ProfileChangeCard key={item.changeId} change={item} onDecline={setDeclinedChange} />
+        )}
+        ItemSeparatorComponent={CardSeparator}
+        skeleton={<CardsSkeleton cardCount={2} cardHeight={280} />}
+        emptyState={
+          <EmptyState
+            icon={Check}
+            title="Nothing is waiting"
+            message="When a member asks for a new name or photo on their card, it shows up here."
+          />
+        }
+      />
+      {declinedChange && (
+        <DeclineChangeSheet change={declinedChange} onClose={() => setDeclinedChange(null)} />
+      )}
+    </ScreenLayout>
+  );
+}
