@@ -1,1 +1,3 @@
-export const VENUE_OFFER_STACK = {};
+import { OfferEditorScreen } from "../../screens/venue/offers/OfferEditorScreen";
+
+export const VENUE_OFFER_STACK = { OfferEditor: { component: OfferEditorScreen } };

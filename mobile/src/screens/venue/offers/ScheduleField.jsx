@@ -1,0 +1,68 @@
+import { copyWindows, getWindowError, WEEKDAYS_FROM_MONDAY } from "@fyraften/domain";
+import { YStack } from "@tamagui/stacks";
+import { useState } from "react";
+import { ContentCard } from "../../../components/base/ContentCard";
+import { FormField } from "../../../components/forms/FormField";
+import { WeeklyScheduleChart } from "../../../components/offers/WeeklyScheduleChart";
+import { CopyHoursSheet } from "./CopyHoursSheet";
+import { ScheduleDay } from "./ScheduleDay";
+
+/** Binds the schedule editor to `form`. Not a BoundField: each window shows its own error. */
+export function ScheduleField({ form, now }) {
+  const { field: refusedField, fieldMessage } = form.failure?.details ?? {};
+  const refusalMessage = refusedField === "schedules" ? fieldMessage : undefined;
+
+  return (
+    <form.api.Field name="schedules">
+      {(field) => (
+        <ScheduleEditor
+          schedules={field.state.value}
+          errorMessage={field.state.meta.errors[0]?.message ?? refusalMessage}
+          now={now}
+          onChange={field.handleChange}
+        />
+      )}
+    </form.api.Field>
+  );
+}
+
+function ScheduleEditor({ schedules, errorMessage, now, onChange }) {
+  const [sourceWeekday, setSourceWeekday] = useState(null);
+  const hasWindowError = schedules.some((window) => getWindowError(window, schedules));
+
+  function copyToWeekdays(targetWeekdays) {
+    onChange(copyWindows(schedules, sourceWeekday, targetWeekdays));
+    setSourceWeekday(null);
+  }
+
+  return (
+    <YStack gap={4}>
+      <FormField errorMessage={hasWindowError ? undefined : errorMessage}>
+        <ContentCard>
+          <WeeklyScheduleChart
+            schedules={schedules.filter(({ startTime, endTime }) => startTime !== endTime)}
+            now={now}
+          />
+        </ContentCard>
+      </FormField>
+      <YStack>
+        {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+          <ScheduleDay
+            key={weekday}
+            weekday={weekday}
+            schedules={schedules}
+            onChange={onChange}
+            onCopy={() => setSourceWeekday(weekday)}
+          />
+        ))}
+      </YStack>
+      {sourceWeekday !== null && (
+        <CopyHoursSheet
+          sourceWeekday={sourceWeekday}
+          onConfirm={copyToWeekdays}
+          onClose={() => setSourceWeekday(null)}
+        />
+      )}
+    </YStack>
+  );
+}
