@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@fyraften/domain";
+import { isInsideCity, MINUTE_MS } from "@fyraften/domain";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../state/ServicesContext";
 
@@ -26,7 +26,10 @@ export function useDevicePosition() {
     staleTime: MINUTE_MS
   });
 
-  /** Resolves to `{ permission, position }`, with a null position on a denial or without a fix. */
+  /**
+   * Resolves to `{ permission, position, problem }`. `problem` is "denied" or "noFix" with a null
+   * position, "outsideCity", or null.
+   */
   async function requestPosition({ isPrecise = false } = {}) {
     const answer = await location.requestPermission();
     const currentPosition =
@@ -35,8 +38,18 @@ export function useDevicePosition() {
         : null;
     queryClient.setQueryData(POSITION_KEY, currentPosition);
     queryClient.setQueryData(PERMISSION_KEY, answer);
-    return { permission: answer, position: currentPosition };
+    return {
+      permission: answer,
+      position: currentPosition,
+      problem: getProblem(answer, currentPosition)
+    };
   }
 
   return { permission, position: isGranted ? position : null, requestPosition };
+}
+
+function getProblem(permission, position) {
+  if (permission !== "granted") return "denied";
+  if (!position) return "noFix";
+  return isInsideCity(position) ? null : "outsideCity";
 }

@@ -1,0 +1,82 @@
+import { YStack } from "@tamagui/stacks";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { RADII, SIZES } from "../../theme/designTokens";
+import { usePalette } from "../../theme/usePalette";
+import { IconButton } from "../base/IconButton";
+import { useMapPalette } from "./useMapPalette";
+
+const ENTRY_OFFSET = 200;
+const DISMISS_OFFSET = 60;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/**
+ * A sheet that leaves the map above it usable, unlike the modal BottomSheet. Dragging `header`
+ * down closes it, and `children` scroll when they do not fit.
+ */
+export function MapSheet({ header, onClose, children }) {
+  const { surface } = usePalette();
+  const { shadow } = useMapPalette();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_OFFSET) scheduleOnRN(onClose);
+      else offset.set(withTiming(0, SLIDE_TIMING));
+    });
+  const colorStyle = { backgroundColor: surface, boxShadow: `0px -2px 16px ${shadow}` };
+
+  return (
+    <Animated.View style={[styles.sheet, colorStyle, slideStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <YStack
+            alignSelf="center"
+            width={40}
+            height={4}
+            borderRadius="round"
+            backgroundColor="borderSubtle"
+          />
+          {header}
+        </View>
+      </GestureDetector>
+      <View style={styles.closeButton}>
+        <IconButton
+          icon={X}
+          label="Close"
+          variant="bare"
+          color="foregroundMuted"
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    maxHeight: "52%",
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card
+  },
+  header: { gap: 12, paddingTop: 8, paddingBottom: 12, paddingHorizontal: SIZES.gutter },
+  closeButton: { position: "absolute", top: 14, right: 8 },
+  content: { paddingHorizontal: SIZES.gutter, paddingBottom: 16 }
+});
