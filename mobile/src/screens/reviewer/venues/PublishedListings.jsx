@@ -61,7 +61,8 @@ export function PublishedEvents({ venueId }) {
       {event && (
         <VenueNoteSheet
           title="Take down this event?"
-          message={`“${event.title}” is cancelled and its guest list is cleared. This can't be undone.`}
+          message={`“${event.title}” is cancelled and its guests are told by e-mail. This can't be undone.`}
+          noteLabel="Reason, for the audit log (optional)"
           submitLabel="Take down event"
           successMessage="Event taken down"
           functionName="cancelEvent"

@@ -9,6 +9,7 @@ import { useCallable } from "../../../state/queries/useCallable";
 export function VenueNoteSheet({
   title,
   message,
+  noteLabel = "Note to the venue",
   submitLabel,
   successMessage,
   functionName,
@@ -35,7 +36,7 @@ export function VenueNoteSheet({
       footer={<SubmitButton form={form} label={submitLabel} variant="danger" />}
     >
       <AppText color="foregroundMuted">{message}</AppText>
-      <BoundTextField form={form} name="note" label="Note to the venue" multiline />
+      <BoundTextField form={form} name="note" label={noteLabel} multiline />
     </BottomSheet>
   );
 }

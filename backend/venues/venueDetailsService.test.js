@@ -1,0 +1,82 @@
+import assert from "node:assert/strict";
+import test from "node:test";
+import { createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
+import { uploadTestImage } from "@fyraften/dev/fixtures/imageFixtures.js";
+import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
+import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { getImageUrl } from "@fyraften/domain";
+import { assertRefusal } from "../tests/assertRefusal.js";
+import { createTestBackend } from "../tests/createTestBackend.js";
+
+async function setUpVenue(t) {
+  const backend = createTestBackend(t);
+  const venue = await createVenue(backend);
+  const { venueId, staff } = venue;
+  return {
+    backend,
+    venue,
+    getCatalogVenue: () => backend.database.get(`catalogVenues/${venueId}`),
+    uploadPhoto: () => uploadTestImage(backend, staff, { purpose: "venue_photo", venueId }),
+    setPhoto: (photoUrl) => backend.call("setVenuePhoto", staff, { venueId, photoUrl })
+  };
+}
+
+test("an edit changes only that field of the catalog document, and raises its version", async (t) => {
+  const { backend, venue, getCatalogVenue } = await setUpVenue(t);
+  await createOffer(backend, venue);
+  const before = await getCatalogVenue();
+
+  await backend.call("updateVenue", venue.staff, { ...venue, address: "Istedgade 63" });
+
+  assert.deepEqual(await getCatalogVenue(), {
+    ...before,
+    address: "Istedgade 63",
+    catalogVersion: before.catalogVersion + 1
+  });
+});
+
+test("a new name reaches the venue's upcoming events", async (t) => {
+  const { backend, venue } = await setUpVenue(t);
+  const { eventId } = await createEvent(backend, venue);
+
+  await backend.call("updateVenue", venue.staff, { ...venue, name: "Morgenfrue" });
+
+  assert.equal((await backend.database.get(`events/${eventId}`)).venueName, "Morgenfrue");
+});
+
+test("a reviewer's edit is audited, and the staff's own is not", async (t) => {
+  const { backend, venue } = await setUpVenue(t);
+  const reviewer = await createReviewer(backend);
+
+  await backend.call("updateVenue", venue.staff, venue);
+  await backend.call("updateVenue", reviewer, venue);
+
+  const entries = await backend.listDocuments("auditEntries");
+  assert.deepEqual(
+    entries.map(({ action, reviewerUserId }) => [action, reviewerUserId]),
+    [["update_venue", reviewer.userId]]
+  );
+});
+
+test("a new photo is the only image left, and the catalog shows it", async (t) => {
+  const { backend, getCatalogVenue, uploadPhoto, setPhoto } = await setUpVenue(t);
+  await setPhoto(await uploadPhoto());
+  const photoUrl = await uploadPhoto();
+
+  await setPhoto(photoUrl);
+
+  const images = await backend.listDocuments("images");
+  assert.deepEqual(
+    images.map(({ id }) => getImageUrl(id)),
+    [photoUrl]
+  );
+  assert.equal((await getCatalogVenue()).photoUrl, photoUrl);
+});
+
+test("an image uploaded for another purpose cannot become the venue's photo", async (t) => {
+  const { backend, venue, setPhoto } = await setUpVenue(t);
+  const proofUrl = await uploadTestImage(backend, venue.staff, { purpose: "proof" });
+
+  await assertRefusal(setPhoto(proofUrl), "invalid_input", { field: "photoUrl" });
+});
