@@ -16,6 +16,13 @@ export function createAuthService(auth) {
       return auth.currentUser?.uid ?? null;
     },
 
+    /** Resolves to `{ userId, idToken }`, refreshing an expired token, or to null while signed out. */
+    async getCredentials() {
+      await auth.authStateReady();
+      const user = auth.currentUser;
+      return user && { userId: user.uid, idToken: await user.getIdToken() };
+    },
+
     subscribeToUserId: (listener) =>
       onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
 

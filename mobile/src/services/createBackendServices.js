@@ -1,10 +1,13 @@
 import { createAuthService } from "./createAuthService";
 import { createDatabaseService } from "./createDatabaseService";
 import { createFunctionsService } from "./createFunctionsService";
+import { createImageService } from "./createImageService";
 
 export function createBackendServices({ clients, functionsBaseUrl, connectivity, errorReporter }) {
+  const authService = createAuthService(clients.auth);
   return {
-    auth: createAuthService(clients.auth),
+    auth: authService,
+    images: createImageService({ authService, baseUrl: functionsBaseUrl, connectivity }),
     database: createDatabaseService(clients.firestore),
     functions: createFunctionsService({
       functions: clients.functions,

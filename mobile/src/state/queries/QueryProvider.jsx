@@ -1,4 +1,3 @@
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   focusManager,
   onlineManager,
@@ -9,11 +8,8 @@ import {
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
 import { useServices } from "../ServicesContext";
+import { createPersistOptions } from "./createPersistOptions";
 import { stopListenersWhenUnobserved } from "./liveQueryOptions";
-
-const PERSIST_THROTTLE_MS = 250;
-// Bounds the stored copy, which Android limits to about 2 MB.
-const MAX_STORED_QUERY_COUNT = 60;
 
 /** Provides a query cache that lives as long as this component, stored in `userStorage` if any. */
 export function QueryProvider({ userStorage, children }) {
@@ -49,36 +45,4 @@ function createQueryClient() {
   });
   stopListenersWhenUnobserved(queryClient);
   return queryClient;
-}
-
-function createPersistOptions(userStorage) {
-  return {
-    persister: createAsyncStoragePersister({
-      key: "queries",
-      storage: {
-        getItem: userStorage.getRecord,
-        setItem: userStorage.setRecord,
-        removeItem: userStorage.removeRecord
-      },
-      serialize: keepNewestQueries,
-      deserialize: (persistedClient) => persistedClient,
-      throttleTime: PERSIST_THROTTLE_MS
-    }),
-    maxAge: Infinity,
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-    dehydrateOptions: {
-      // The default would drop a query whose refetch failed.
-      shouldDehydrateQuery: (query) => query.meta?.isStored && query.state.data !== undefined,
-      // A mutation's variables can hold a PIN.
-      shouldDehydrateMutation: () => false
-    }
-  };
-}
-
-function keepNewestQueries(persistedClient) {
-  const queries = [...persistedClient.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MAX_STORED_QUERY_COUNT)
-    .map((query) => ({ ...query, state: { ...query.state, status: "success", error: null } }));
-  return { ...persistedClient, clientState: { mutations: [], queries } };
 }

@@ -5,9 +5,14 @@ const unsubscribeByQuery = new WeakMap();
 
 /**
  * Returns options for a query that a Firestore listener keeps current while it has observers.
- * With `isStored` its data is kept on the phone and shown until the server answers.
+ * With `isStored` its data is kept on the phone and shown until the server answers. With
+ * `isEssential` that copy is the last to be dropped for space.
  */
-export function liveQueryOptions(database, descriptor, { isStored = false, ...options } = {}) {
+export function liveQueryOptions(
+  database,
+  descriptor,
+  { isStored = false, isEssential = false, ...options } = {}
+) {
   function startListener({ client, queryKey, signal }) {
     const query = client.getQueryCache().find({ queryKey });
     stopListener(query);
@@ -35,7 +40,7 @@ export function liveQueryOptions(database, descriptor, { isStored = false, ...op
     queryKey: ["live", descriptor],
     queryFn: startListener,
     staleTime: (query) => (unsubscribeByQuery.has(query) ? Infinity : 0),
-    meta: { isStored },
+    meta: { isStored, isEssential },
     gcTime: isStored ? Infinity : 0,
     ...options
   });

@@ -1,18 +1,33 @@
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
+import { createPinLockStorage } from "../redemptions/createPinLockStorage";
+import { createRedemptionQueue } from "../redemptions/createRedemptionQueue";
 import { createRecordStorage } from "../storage/createRecordStorage";
 import { watchAccount } from "./watchAccount";
 
 const SESSION_KEY = "session";
+const USER_KEY_PREFIX = "user/";
+
+const storedSessionSchema = v.object({
+  account: v.object({
+    userId: v.string(),
+    checkedAt: v.string(),
+    access: v.object({ venueIds: v.array(v.string()) })
+  })
+});
 
 /**
  * Holds who is signed in. `status` is restoring, signedOut, signingIn or signedIn. The stored
  * session is shown without waiting for Auth, which can take a minute to start without signal.
  * `userStorage` belongs to one account, and is emptied and replaced when that account loses access.
+ * `redemptionQueue` outlives both, so that an unsent entry survives a suspension.
  */
 export function createSessionStore(services) {
-  const { auth, clock, imageCache } = services;
+  const { auth, clock, errorReporter, imageCache, photos } = services;
   const deviceStorage = createRecordStorage(services, "device/");
-  let stopAccountWatch;
+  const redemptionQueue = createRedemptionQueue(services);
+  let accountWatch = null;
+  let isSigningOut = false;
   // Auth and account events change storage, so each waits for the one before it.
   let lastTransition = Promise.resolve();
 
@@ -22,30 +37,38 @@ export function createSessionStore(services) {
     preferredView: null,
     userStorage: null,
     storageGeneration: 0,
+    redemptionQueue,
     start,
     signOut,
+    discardQueueAndSignOut,
+    recheckAccount,
     selectView
   }));
 
   function enqueueTransition(transition) {
-    lastTransition = lastTransition.then(transition).catch(services.errorReporter.reportError);
+    lastTransition = lastTransition.then(transition).catch(errorReporter.reportError);
     return lastTransition;
   }
 
   function start() {
+    const stopQueue = redemptionQueue.start();
     enqueueTransition(restoreSession);
-    const unsubscribe = auth.subscribeToUserId((userId) =>
-      enqueueTransition(() => handleUserId(userId))
-    );
+    const unsubscribe = auth.subscribeToUserId((userId) => {
+      // An Auth that is still starting reports its stored user once before it signs out.
+      if (!isSigningOut) enqueueTransition(() => handleUserId(userId));
+    });
     return () => {
+      stopQueue();
       unsubscribe();
-      enqueueTransition(() => stopAccountWatch?.());
+      enqueueTransition(stopAccountWatch);
     };
   }
 
   async function restoreSession() {
     const session = await deviceStorage.getRecord(SESSION_KEY);
-    if (!session) return store.setState({ status: "signedOut" });
+    if (!v.is(storedSessionSchema, session)) return store.setState({ status: "signedOut" });
+
+    redemptionQueue.setUserId(session.account.userId);
     store.setState({
       ...session,
       status: "signedIn",
@@ -54,23 +77,44 @@ export function createSessionStore(services) {
   }
 
   async function handleUserId(userId) {
-    stopAccountWatch?.();
+    stopAccountWatch();
     const { account } = store.getState();
     if (account && account.userId !== userId) await endSession();
     if (!userId) return store.setState({ status: "signedOut" });
 
-    if (!store.getState().account) store.setState({ status: "signingIn" });
-    stopAccountWatch = watchAccount(services, userId, (nextAccount) =>
-      nextAccount ? enqueueTransition(() => updateAccount(nextAccount)) : signOut()
+    if (!store.getState().account) {
+      store.setState({ status: "signingIn" });
+      // A lost session record leaves the records of its account behind.
+      await createRecordStorage(services, USER_KEY_PREFIX).destroy();
+    }
+    startAccountWatch(userId);
+  }
+
+  function startAccountWatch(userId) {
+    const stop = watchAccount(services, userId, (nextAccount) =>
+      nextAccount ? enqueueTransition(() => updateAccount(nextAccount)) : discardQueueAndSignOut()
     );
+    accountWatch = { userId, stop };
+  }
+
+  function stopAccountWatch() {
+    accountWatch?.stop();
+    accountWatch = null;
+  }
+
+  /** Makes the server confirm the account again, which renews `account.checkedAt`. */
+  function recheckAccount() {
+    enqueueTransition(() => accountWatch && handleUserId(accountWatch.userId));
   }
 
   async function updateAccount(nextAccount) {
-    const { status, account, storageGeneration } = store.getState();
-    if (status === "signedOut") return;
+    // The account can have been signed out or replaced while this update waited.
+    if (nextAccount.userId !== accountWatch?.userId) return;
 
+    const { account, storageGeneration } = store.getState();
     const hasLostAccess = account !== null && isAccessReduced(account.access, nextAccount.access);
     if (hasLostAccess) await clearUserData();
+    redemptionQueue.setUserId(nextAccount.userId);
     store.setState({
       status: "signedIn",
       account: { ...nextAccount, checkedAt: clock.getNow().toISOString() },
@@ -82,13 +126,26 @@ export function createSessionStore(services) {
     await saveSession();
   }
 
+  /** Unsent redemptions stay on the phone, hidden, until their account signs in again. */
   async function signOut() {
-    await enqueueTransition(endSession);
-    await auth.signOut();
+    isSigningOut = true;
+    try {
+      await enqueueTransition(endSession);
+      await auth.signOut();
+    } finally {
+      isSigningOut = false;
+    }
+  }
+
+  /** Leaves nothing of the account on the phone. A deleted account ends this way too. */
+  async function discardQueueAndSignOut() {
+    await redemptionQueue.discardEntries(store.getState().account?.userId ?? accountWatch?.userId);
+    await signOut();
   }
 
   async function endSession() {
-    stopAccountWatch?.();
+    stopAccountWatch();
+    redemptionQueue.setUserId(null);
     await clearUserData();
     await deviceStorage.removeRecord(SESSION_KEY);
     store.setState({ status: "signedOut", account: null, preferredView: null, userStorage: null });
@@ -105,11 +162,17 @@ export function createSessionStore(services) {
   }
 
   function clearUserData() {
-    return Promise.all([store.getState().userStorage?.destroy(), imageCache.clear()]);
+    return Promise.all([
+      store.getState().userStorage?.destroy(),
+      redemptionQueue.removeAcknowledgedEntries(),
+      createPinLockStorage(services).removeLocks(),
+      imageCache.clear().catch(errorReporter.reportError),
+      photos.deleteStoredPhotos().catch(errorReporter.reportError)
+    ]);
   }
 
   function createUserStorage({ userId }) {
-    return createRecordStorage(services, `user/${userId}/`);
+    return createRecordStorage(services, `${USER_KEY_PREFIX}${userId}/`);
   }
 
   return store;

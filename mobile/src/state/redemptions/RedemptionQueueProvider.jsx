@@ -1,3 +1,0 @@
-export function RedemptionQueueProvider({ children }) {
-  return children;
-}
