@@ -1,4 +1,4 @@
-import { getCopenhagenDate, getSearchTokens, normalizeSearchText } from "@fyraften/domain";
+import { getCopenhagenDate, getMemberSearchTokens, normalizeSearchText } from "@fyraften/domain";
 
 export function createMemberRepository(store) {
   return {
@@ -42,6 +42,6 @@ function getNameFields(fullName) {
   return {
     fullName,
     normalizedName: normalizeSearchText(fullName),
-    searchTokens: getSearchTokens(fullName)
+    searchTokens: getMemberSearchTokens(fullName)
   };
 }

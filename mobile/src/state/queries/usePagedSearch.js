@@ -4,10 +4,10 @@ import { usePagedLiveQuery } from "./usePagedLiveQuery";
 
 /**
  * Pages through the documents of `descriptor` whose `getText(row)` matches `searchText`. Firestore
- * matches one word against `searchTokens`, and the other words are matched here.
+ * matches one token against `searchTokens`, and the whole text is matched here.
  */
-export function usePagedSearch(descriptor, { searchText, getText }) {
-  const token = getQueryToken(searchText);
+export function usePagedSearch(descriptor, { searchText, getText, getToken = getQueryToken }) {
+  const token = getToken(searchText);
   const tokenFilters = token ? [["searchTokens", "array-contains", token]] : [];
   const query = usePagedLiveQuery({
     ...descriptor,

@@ -1,5 +1,60 @@
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Trash from "lucide-react-native/icons/trash-2";
+import { ContentSection } from "../../../components/base/ContentSection";
+import { ListRow } from "../../../components/base/ListRow";
+import { RowGroup } from "../../../components/base/RowGroup";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { StatusTag } from "../../../components/base/StatusTag";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useAuditLog } from "../../../state/club/useAuditLog";
+import { useUnfinishedDeletions } from "../../../state/club/useDeletionRequests";
+import { ProfileButton } from "../../account/ProfileButton";
+import { AuditEntryRow } from "./AuditEntryRow";
+import { ReviewersSection } from "./ReviewersSection";
 
-export function ClubScreen() {
-  return <ScreenLayout title="Club" />;
+const RECENT_ENTRY_COUNT = 3;
+
+export function ClubScreen({ navigation }) {
+  const now = useCurrentTime();
+  const { data: recentEntries = [] } = useAuditLog({ pageSize: RECENT_ENTRY_COUNT });
+  const { data: unfinishedDeletions = [] } = useUnfinishedDeletions();
+  const unfinishedCount = unfinishedDeletions.length;
+
+  return (
+    <ScreenLayout
+      title="Club"
+      subtitle="Who runs it, and what they did"
+      headerTrailing={<ProfileButton />}
+    >
+      <RowGroup>
+        <ListRow
+          icon={Trash}
+          title="Deletion requests"
+          subtitle="Each is due within 30 days"
+          trailing={
+            unfinishedCount > 0 ? (
+              <StatusTag tone="warning" label={`${unfinishedCount} open`} />
+            ) : undefined
+          }
+          onPress={() => navigation.navigate("DeletionRequests")}
+        />
+        <ListRow
+          icon={ScrollText}
+          title="Audit log"
+          subtitle="Every reviewer action"
+          onPress={() => navigation.navigate("AuditLog")}
+        />
+      </RowGroup>
+      <ReviewersSection />
+      {recentEntries.length > 0 && (
+        <ContentSection title="Latest activity">
+          <RowGroup>
+            {recentEntries.map((entry) => (
+              <AuditEntryRow key={entry.id} entry={entry} now={now} />
+            ))}
+          </RowGroup>
+        </ContentSection>
+      )}
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,65 @@
+import { newReviewerSchema } from "@fyraften/domain";
+import { toast } from "@tamagui/toast";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { ActionButton } from "../../../components/base/ActionButton";
+import { ContentSection } from "../../../components/base/ContentSection";
+import { FailureBanner } from "../../../components/base/FailureBanner";
+import { OfflineBanner } from "../../../components/base/OfflineBanner";
+import { RowGroup } from "../../../components/base/RowGroup";
+import { RowsSkeleton } from "../../../components/base/Skeleton";
+import { useReviewerAddition, useReviewers } from "../../../state/club/useReviewers";
+import { EmailSheet } from "./EmailSheet";
+import { ReviewerRow } from "./ReviewerRow";
+
+export function ReviewersSection() {
+  const query = useReviewers();
+  const reviewers = query.data;
+  const addition = useReviewerAddition();
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function addReviewer({ email }) {
+    await addition.mutateAsync({ email });
+    toast(`${email} is now a reviewer`);
+  }
+
+  return (
+    <ContentSection
+      title="Reviewers"
+      trailing={
+        <ActionButton
+          label="Add"
+          aria-label="Add a reviewer"
+          icon={Plus}
+          variant="quiet"
+          isCompact
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <OfflineBanner query={query} />
+      {query.isPending && <RowsSkeleton rowCount={2} />}
+      {!reviewers && <FailureBanner error={query.error} onRetry={() => query.refetch()} />}
+      {reviewers && (
+        <RowGroup>
+          {reviewers.map((reviewer) => (
+            <ReviewerRow
+              key={reviewer.userId}
+              reviewer={reviewer}
+              isLastReviewer={reviewers.length === 1}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <EmailSheet
+        isOpen={isAdding}
+        title="Add a reviewer"
+        message="A reviewer sees every application and its proof, and can suspend members and change venues. We tell them by e-mail."
+        schema={newReviewerSchema}
+        submitLabel="Add reviewer"
+        onClose={() => setIsAdding(false)}
+        onSubmit={addReviewer}
+      />
+    </ContentSection>
+  );
+}

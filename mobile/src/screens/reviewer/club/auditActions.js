@@ -1,0 +1,37 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Flag from "lucide-react-native/icons/flag";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Store from "lucide-react-native/icons/store";
+import TicketPercent from "lucide-react-native/icons/ticket-percent";
+import Trash from "lucide-react-native/icons/trash-2";
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
+
+/** The sentence and icon of each audit entry's `action`. */
+export const AUDIT_ACTIONS = {
+  application_approved: { label: "Approved an application", icon: UserRoundCheck },
+  application_rejected: { label: "Rejected an application", icon: UserRoundX },
+  profile_change_approved: { label: "Approved a new name or photo", icon: UserRoundCheck },
+  profile_change_rejected: { label: "Declined a new name or photo", icon: UserRoundX },
+  member_suspended: { label: "Suspended a member", icon: UserRoundX },
+  member_reinstated: { label: "Reinstated a member", icon: UserRoundCheck },
+  report_closed: { label: "Closed a report", icon: Flag },
+  account_deleted: { label: "Deleted an account on request", icon: Trash },
+  reviewer_added: { label: "Added a reviewer", icon: ShieldCheck },
+  reviewer_removed: { label: "Removed a reviewer", icon: ShieldCheck },
+  approve_partner_request: { label: "Approved a partner request", icon: Store },
+  decline_partner_request: { label: "Declined a partner request", icon: Store },
+  create_venue: { label: "Created a venue", icon: Store },
+  update_venue: { label: "Edited a venue", icon: Store },
+  deactivate_venue: { label: "Deactivated a venue", icon: Store },
+  reactivate_venue: { label: "Reactivated a venue", icon: Store },
+  invite_staff: { label: "Invited staff", icon: Store },
+  remove_staff: { label: "Removed staff", icon: Store },
+  take_down_offer: { label: "Took down an offer", icon: TicketPercent },
+  take_down_event: { label: "Took down an event", icon: CalendarX }
+};
+
+/** An entry written by a newer backend can have an action that this build does not know. */
+export function getAuditAction(action) {
+  return AUDIT_ACTIONS[action] ?? { label: action.replace(/_/g, " "), icon: ShieldCheck };
+}

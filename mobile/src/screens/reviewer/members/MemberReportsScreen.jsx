@@ -1,0 +1,45 @@
+import Flag from "lucide-react-native/icons/flag";
+import { EmptyState } from "../../../components/base/EmptyState";
+import { CardSeparator, QueryList } from "../../../components/base/QueryList";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { CardsSkeleton } from "../../../components/base/Skeleton";
+import { useOpenReports } from "../../../state/members/useMemberReports";
+import { ReportCard } from "./ReportCard";
+
+export function MemberReportsScreen({ navigation }) {
+  const query = useOpenReports();
+
+  return (
+    <ScreenLayout
+      title="Reports"
+      subtitle="Open, oldest first"
+      onBack={navigation.goBack}
+      isScrollable={false}
+    >
+      <QueryList
+        query={query}
+        skeleton={<CardsSkeleton cardHeight={160} />}
+        ItemSeparatorComponent={CardSeparator}
+        // The key stops a recycled cell from carrying one report's call state to another.
+        renderItem={({ item }) => (
+          <ReportCard
+            key={item.id}
+            report={item}
+            onViewMember={() =>
+              navigation.navigate("MemberReview", { memberUserId: item.reportedUserId })
+            }
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Flag}
+            title="No open reports"
+            message="When a member reports someone, it shows up here."
+            actionLabel="Back to members"
+            onAction={navigation.goBack}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
