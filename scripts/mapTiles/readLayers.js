@@ -3,7 +3,16 @@ import { join } from "node:path";
 import { projectPosition } from "@fyraften/domain";
 import { getBoundingRectangle } from "./geometry.js";
 
-const LAYER_NAMES = ["parks", "water", "buildings", "paths", "rail", "roads", "stations", "places"];
+export const LAYER_NAMES = [
+  "parks",
+  "water",
+  "buildings",
+  "paths",
+  "rail",
+  "roads",
+  "stations",
+  "places"
+];
 // How many array levels of `coordinates` to remove, to get a list of lines or rings.
 const FLATTEN_DEPTHS = {
   Point: -1,
