@@ -16,13 +16,18 @@ import { ThemeProvider } from "./src/theme/ThemeProvider";
 
 /** The entry point builds `services` and supplies the safe-area insets. */
 export function App({ services }) {
+  function handleRenderError(error) {
+    services.splashScreen.hide();
+    services.errorReporter.reportError(error);
+  }
+
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ServicesContext value={services}>
         <SessionProvider>
           <DeviceProvider>
             <ThemeProvider>
-              <ErrorBoundary onError={services.errorReporter.reportError}>
+              <ErrorBoundary onError={handleRenderError}>
                 <AccountScope />
                 <ToastHost />
               </ErrorBoundary>

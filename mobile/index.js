@@ -8,8 +8,9 @@ import { createFirebaseClients, FUNCTIONS_REGION } from "./src/services/createFi
 
 const { firebase, bugsnag, contactEmail } = Constants.expoConfig.extra;
 
-const errorReporter = createErrorReporter(bugsnag);
+// Bugsnag subscribes to NetInfo, which the device services must configure first.
 const deviceServices = createDeviceServices();
+const errorReporter = createErrorReporter(bugsnag);
 const backendServices = createBackendServices({
   clients: createFirebaseClients({
     options: firebase,

@@ -46,10 +46,16 @@ function getIpAddress({ headers, ip }) {
 
 function parseInput(schema, data) {
   const result = v.safeParse(schema, data, { abortEarly: true, message: "Check this value." });
-  if (result.success) return result.output;
+  if (result.success) return replaceLoneSurrogates(result.output);
 
   const [issue] = result.issues;
   throw createInvalidInputError(v.getDotPath(issue) ?? "input", issue.message);
+}
+
+// Firestore cannot store half of a surrogate pair, which a length limit can cut from an emoji.
+function replaceLoneSurrogates(input) {
+  const replaceText = (_key, value) => (typeof value === "string" ? value.toWellFormed() : value);
+  return JSON.parse(JSON.stringify(input, replaceText));
 }
 
 async function convertError(error, functionName, errorReporter) {

@@ -2,7 +2,7 @@ import { Timestamp } from "firebase-admin/firestore";
 
 // Firestore aborts a transaction under contention; the default of 5 attempts is too few when a
 // whole guest list or review queue writes one counter.
-const MAX_TRANSACTION_ATTEMPT_COUNT = 15;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
 /**
  * Returns a store over `firestore`, plus runTransaction and runBulkWrite, whose callbacks get a

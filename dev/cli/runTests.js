@@ -10,7 +10,8 @@ const NODE_TEST_DIRECTORIES = ["domain", "backend", "database", "dev", "scripts"
 const SUITE_COMMANDS = {
   node: ["node", "--test", "--test-reporter=spec", ...listNodeTestFiles()],
   screens: ["npx", "jest", "--config", "mobile/jest.config.js"],
-  journeys: ["npx", "playwright", "test", "--config", "e2e/playwright.config.js"]
+  journeys: ["npx", "playwright", "test", "--config", "e2e/playwright.config.js"],
+  indexes: ["node", "--test", "--test-reporter=spec", "database/tests/checkAppQueries.js"]
 };
 
 const requestedNames = process.argv.slice(2);

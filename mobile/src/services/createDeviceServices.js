@@ -7,7 +7,7 @@ import { WebView } from "react-native-webview";
 import { appLifecycle } from "./appLifecycle";
 import { createConnectivity } from "./createConnectivity";
 import { DateTimePicker, isPickerDialog } from "./DateTimePicker";
-import { fileSharing } from "./fileSharing";
+import { deleteSharedFiles, fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
 import { linking } from "./linking";
 import { location } from "./location";
@@ -24,7 +24,7 @@ export function createDeviceServices() {
     dateTimePicker: { Picker: DateTimePicker, isDialog: isPickerDialog },
     fileSharing,
     haptics,
-    imageCache: { clear: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]) },
+    imageCache: { clear: clearCachedFiles },
     keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
     linking,
     location,
@@ -34,4 +34,9 @@ export function createDeviceServices() {
     storage: AsyncStorage,
     WebView
   };
+}
+
+async function clearCachedFiles() {
+  deleteSharedFiles();
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }

@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   highlight: "#FFD57A",
   onBright: "#2A1740",
   memberCard: "#2A1740",
+  redaction: "#000000",
   scrim: "#160E2299"
 };
 

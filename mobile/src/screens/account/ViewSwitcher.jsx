@@ -40,7 +40,10 @@ export function ViewSwitcher() {
     <ContentSection title="Switch to">
       <RowGroup>
         {otherViews.map((view) => {
-          const onPress = () => selectView(view);
+          const onPress = () =>
+            selectView(
+              view.kind === "partnerRequest" ? { ...view, previousView: activeView } : view
+            );
           if (view.kind === "venue")
             return <VenueViewRow key={view.venueId} venueId={view.venueId} onPress={onPress} />;
 

@@ -3,11 +3,11 @@ import { useCallable } from "../queries/useCallable";
 import { useSession } from "../session/SessionProvider";
 
 export function useAccountDeletion() {
-  const signOutDeletedAccount = useSession((session) => session.signOutDeletedAccount);
+  const discardQueueAndSignOut = useSession((session) => session.discardQueueAndSignOut);
 
   return useCallable("requestDeletion", {
     async onSuccess() {
-      await signOutDeletedAccount();
+      await discardQueueAndSignOut();
       toast("Your account is closed, and your data is being deleted.");
     }
   });
