@@ -7,9 +7,13 @@ const DEFAULT_PAGE_SIZE = 25;
 
 /**
  * Reads an ordered collection one live page at a time. An `orderBy` field that ends in "At" is an
- * instant. With `isStored` the first page is kept on the phone.
+ * instant. With `isStored` the first page is kept on the phone, under `firstPageKey` if given,
+ * which a descriptor that holds the current time needs.
  */
-export function usePagedLiveQuery(descriptor, { pageSize = DEFAULT_PAGE_SIZE, isStored } = {}) {
+export function usePagedLiveQuery(
+  descriptor,
+  { pageSize = DEFAULT_PAGE_SIZE, isStored, firstPageKey } = {}
+) {
   const { database } = useServices();
   const orderBy = [...descriptor.orderBy, ["id", descriptor.orderBy.at(-1)[1]]];
   const descriptorKey = hashKey([descriptor]);
@@ -28,7 +32,11 @@ export function usePagedLiveQuery(descriptor, { pageSize = DEFAULT_PAGE_SIZE, is
       liveQueryOptions(
         database,
         { ...descriptor, orderBy, ...range },
-        { isStored: isStored && ranges.length === 1, placeholderData: completePages[index] }
+        {
+          isStored: isStored && ranges.length === 1,
+          placeholderData: completePages[index],
+          ...(firstPageKey && ranges.length === 1 && { queryKey: firstPageKey })
+        }
       )
     ),
     combine: combinePages
