@@ -6,6 +6,7 @@ import { EVENT_KINDS } from "./eventRules.js";
 
 export const MAX_EVENT_TITLE_LENGTH = 60;
 export const MAX_EVENT_DESCRIPTION_LENGTH = 1000;
+export const MAX_CANCELLATION_NOTE_LENGTH = 500;
 const MAX_CAPACITY = 5000;
 const MAX_DURATION_MS = 7 * DAY_MS;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
@@ -88,7 +89,7 @@ export const eventFormSchema = v.pipe(
 export const cancelEventSchema = v.object({
   venueId: idSchema,
   eventId: idSchema,
-  note: v.nullish(createTextSchema({ maxLength: 500 }), "")
+  note: v.nullish(createTextSchema({ maxLength: MAX_CANCELLATION_NOTE_LENGTH }), "")
 });
 
 export const eventReferenceSchema = v.object({ eventId: idSchema });

@@ -1,0 +1,85 @@
+import { YStack } from "@tamagui/stacks";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import { SIZES } from "../../theme/designTokens";
+import { AppText } from "../base/AppText";
+import { ContentCard } from "../base/ContentCard";
+import { useDevice } from "../base/DeviceContext";
+import { Divider } from "../base/Divider";
+import { EmptyState } from "../base/EmptyState";
+import { FailureBanner } from "../base/FailureBanner";
+import { QueryList } from "../base/QueryList";
+import { RowsSkeleton, Skeleton, SkeletonBlock } from "../base/Skeleton";
+
+/** An event's `header` above its paged guests, with the loading and failure states of both. */
+export function GuestList({ eventQuery, guestQuery, header, emptyMessage, renderGuest, onBack }) {
+  const event = eventQuery.data;
+  const hasGuestList = event?.status === "published";
+
+  if (event === null) {
+    return (
+      <YStack flex={1} paddingHorizontal={SIZES.gutter}>
+        <EmptyState
+          icon={CalendarX}
+          title="We can't find this event"
+          message="The link may be old or mistyped."
+          actionLabel="Go back"
+          onAction={onBack}
+        />
+      </YStack>
+    );
+  }
+  return (
+    <QueryList
+      query={eventQuery}
+      rows={(hasGuestList && guestQuery.data) || []}
+      skeleton={<EventSkeleton />}
+      header={
+        <>
+          {header}
+          {hasGuestList && (
+            <AppText role="heading" variant="subhead" style={{ marginTop: 8 }}>
+              Guest list
+            </AppText>
+          )}
+        </>
+      }
+      emptyState={
+        hasGuestList ? <GuestListFallback query={guestQuery} emptyMessage={emptyMessage} /> : null
+      }
+      renderItem={({ item }) => renderGuest(item)}
+      ItemSeparatorComponent={Divider}
+      ListFooterComponent={guestQuery.isFetchingNextPage ? <RowsSkeleton rowCount={2} /> : null}
+      onEndReached={guestQuery.fetchNextPage}
+    />
+  );
+}
+
+function GuestListFallback({ query, emptyMessage }) {
+  const { isOnline } = useDevice();
+  if (!query.data && isOnline) {
+    return query.error ? (
+      <FailureBanner error={query.error} onRetry={() => query.refetch()} />
+    ) : (
+      <RowsSkeleton rowCount={3} />
+    );
+  }
+  return (
+    <ContentCard variant="muted">
+      <AppText>
+        {query.data ? emptyMessage : "The guest list loads as soon as you have signal."}
+      </AppText>
+    </ContentCard>
+  );
+}
+
+function EventSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={180} borderRadius="card" />
+      <SkeletonBlock height={30} width="75%" />
+      <SkeletonBlock height={44} />
+      <SkeletonBlock height={44} />
+      <SkeletonBlock height={44} />
+    </Skeleton>
+  );
+}

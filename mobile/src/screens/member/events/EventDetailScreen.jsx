@@ -1,0 +1,51 @@
+import { isEventOpen } from "@fyraften/domain";
+import UserRound from "lucide-react-native/icons/user-round";
+import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { StatusTag } from "../../../components/base/StatusTag";
+import { GuestList } from "../../../components/events/GuestList";
+import { PersonRow } from "../../../components/members/PersonRow";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useEvent } from "../../../state/events/useEvent";
+import { useMemberGuestList } from "../../../state/events/useGuestList";
+import { useOpenMember } from "../friends/useOpenMember";
+import { EventOverview } from "./EventOverview";
+import { RsvpControls } from "./RsvpControls";
+
+export function EventDetailScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const now = useCurrentTime();
+  const eventQuery = useEvent(eventId);
+  const guestQuery = useMemberGuestList(eventId);
+  const event = eventQuery.data;
+
+  return (
+    <ScreenLayout
+      title="Event"
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={event && isEventOpen(event, now) && <RsvpControls event={event} />}
+    >
+      <GuestList
+        eventQuery={eventQuery}
+        guestQuery={guestQuery}
+        header={event && <EventOverview event={event} now={now} />}
+        emptyMessage="No names on the list yet."
+        renderGuest={(guest) => <GuestRow guest={guest} />}
+        onBack={() => navigation.goBack()}
+      />
+    </ScreenLayout>
+  );
+}
+
+function GuestRow({ guest }) {
+  const openMember = useOpenMember();
+  if (guest.isSelf)
+    return <PersonRow person={guest} trailing={<StatusTag label="You" icon={UserRound} />} />;
+  return (
+    <PersonRow
+      person={guest}
+      trailing={guest.isFriend ? <StatusTag tone="success" label="Friend" /> : undefined}
+      onPress={() => openMember(guest)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { JOB_ROLE_LABELS } from "@fyraften/domain";
+import { ContentCard } from "../../../components/base/ContentCard";
+import { PersonRow } from "../../../components/members/PersonRow";
+import { joinDetails } from "../../../utils/textFormats";
+import { RequestAnswerButtons } from "./RequestAnswerButtons";
+import { useFriendRequestControls } from "./useFriendRequestControls";
+import { useOpenMember } from "./useOpenMember";
+
+export function FriendRequestCard({ request }) {
+  const openMember = useOpenMember();
+  const controls = useFriendRequestControls(request, request);
+
+  return (
+    <ContentCard variant="muted" paddingTop={4} paddingHorizontal={14} paddingBottom={14} gap={4}>
+      <PersonRow
+        person={request}
+        subtitle={joinDetails(JOB_ROLE_LABELS[request.jobRole], "wants to add you")}
+        onPress={() => openMember(request)}
+      />
+      {controls.feedback}
+      <RequestAnswerButtons fullName={request.fullName} controls={controls} isCompact />
+    </ContentCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { JOB_ROLE_LABELS } from "@fyraften/domain";
+import { XStack, YStack } from "@tamagui/stacks";
+import Clock from "lucide-react-native/icons/clock";
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import { ActionButton } from "../../../components/base/ActionButton";
+import { StatusTag } from "../../../components/base/StatusTag";
+import { PersonRow } from "../../../components/members/PersonRow";
+import { joinDetails } from "../../../utils/textFormats";
+import { useFriendRequestControls } from "./useFriendRequestControls";
+import { useOpenMember } from "./useOpenMember";
+
+/** A member, and where things stand with them. `friendship` is undefined for a stranger. */
+export function MemberSearchResult({ member, friendship }) {
+  const openMember = useOpenMember();
+  const controls = useFriendRequestControls(member, friendship);
+
+  return (
+    <YStack>
+      <XStack alignItems="center" gap={8}>
+        <PersonRow
+          person={member}
+          subtitle={joinDetails(JOB_ROLE_LABELS[member.jobRole], member.memberNumber)}
+          trailing={null}
+          style={{ flex: 1 }}
+          onPress={() => openMember(member)}
+        />
+        <RelationControl member={member} relation={friendship?.relation} controls={controls} />
+      </XStack>
+      {controls.feedback}
+    </YStack>
+  );
+}
+
+function RelationControl({ member: { fullName }, relation, controls }) {
+  if (relation === "friend") return <StatusTag tone="success" label="Friends" alignSelf="center" />;
+  if (relation === "outgoing")
+    return <StatusTag icon={Clock} label="Requested" alignSelf="center" />;
+  if (relation === "incoming") {
+    return (
+      <ActionButton
+        label="Accept"
+        aria-label={`Accept ${fullName}`}
+        isCompact
+        {...controls.getButtonProps("accept")}
+      />
+    );
+  }
+  return (
+    <ActionButton
+      label="Add"
+      aria-label={`Add ${fullName}`}
+      icon={UserRoundPlus}
+      isCompact
+      {...controls.getButtonProps("send")}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useMutation } from "@tanstack/react-query";
+import { useServices } from "../ServicesContext";
+
+/** The mutation's variable is send, withdraw, accept or decline. */
+export function useFriendRequestAction({ memberNumber, friendshipId }) {
+  const { functions, haptics } = useServices();
+  const calls = {
+    send: ["sendFriendRequest", { memberNumber }],
+    withdraw: ["withdrawFriendRequest", { friendshipId }],
+    accept: ["respondToFriendRequest", { friendshipId, isAccepted: true }],
+    decline: ["respondToFriendRequest", { friendshipId, isAccepted: false }]
+  };
+  return useMutation({
+    mutationFn: (action) => functions.call(...calls[action]),
+    onSuccess: () => void haptics.playTap(),
+    onError: () => void haptics.playError()
+  });
+}

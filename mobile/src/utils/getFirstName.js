@@ -1,0 +1,3 @@
+export function getFirstName(fullName) {
+  return fullName.split(" ")[0];
+}
