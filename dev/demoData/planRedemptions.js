@@ -31,7 +31,7 @@ export function planRedemptions({ members, venues, now }) {
   for (let daysAgo = 0; daysAgo < HISTORY_DAY_COUNT; daysAgo += 1) {
     const date = addCalendarDays(getCopenhagenTime(now).date, -daysAgo);
     const busyCount = BUSY_WEEKDAY_COUNTS[new Date(date).getUTCDay()];
-    const lanterneCount = daysAgo < BUSY_DAY_COUNT ? busyCount : Math.round(busyCount / 6);
+    const lanterneCount = daysAgo < BUSY_DAY_COUNT ? busyCount : Math.round(busyCount / 2);
     planner.addVisits({ date, count: lanterneCount, members: regulars, venues: [lanterne] });
 
     // Freja has none today, so that she can use every live offer.

@@ -19,7 +19,9 @@ export function useRedemptionReport(range, { isPreset }) {
     { range, isPreset }
   );
   const dailyTotals = useDailyTotals(venueId, { range, isPreset });
-  return { redemptions, refusals, dailyTotals };
+  const refetch = () =>
+    Promise.all([redemptions, refusals, dailyTotals].map((query) => query.refetch()));
+  return { redemptions: { ...redemptions, refetch }, refusals, dailyTotals };
 }
 
 function useRowsInRange({ collection, where }, { range, isPreset }) {

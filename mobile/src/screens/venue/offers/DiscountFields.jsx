@@ -7,9 +7,9 @@ import { buildPreviewOffer } from "./offerFormValues";
 
 const TYPE_LABELS = { percent: "Percent", fixed: "Amount", item: "Free item" };
 const VALUE_FIELDS = {
-  percent: { label: "Percent off", unit: "%", placeholder: "20" },
-  fixed: { label: "Amount off", unit: "kr", placeholder: "100" },
-  item: { label: "The item's price", unit: "kr", placeholder: "65" }
+  percent: { label: "Percent off", unit: "%", placeholder: "For example 20" },
+  fixed: { label: "Amount off", unit: "kr", placeholder: "For example 100" },
+  item: { label: "The item's price", unit: "kr", placeholder: "For example 65" }
 };
 
 export function DiscountFields({ form }) {
@@ -32,7 +32,7 @@ export function DiscountFields({ form }) {
           label="Average bill (optional)"
           hint="Used only to estimate what a member saves."
           unit="kr"
-          placeholder="400"
+          placeholder="For example 400"
         />
       )}
       <EstimatedSaving form={form} />

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 
-export function MissingPinBanner() {
+export function MissingPinBanner({ tone }) {
   const navigation = useNavigation();
   return (
     <AlertBanner
-      tone="warning"
-      message="You need a PIN before you can publish. Staff type it to confirm a discount."
+      tone={tone}
+      message="You need a PIN before you can publish."
       actionLabel="Set PIN"
       onAction={() => navigation.navigate("VenuePin")}
     />

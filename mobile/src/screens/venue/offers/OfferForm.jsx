@@ -1,4 +1,4 @@
-import { MAX_OFFER_TEXT_LENGTH, MAX_OFFER_TITLE_LENGTH } from "@fyraften/domain";
+import { MAX_OFFER_TITLE_LENGTH } from "@fyraften/domain";
 import { useStore } from "@tanstack/react-form";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
@@ -6,6 +6,7 @@ import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { DetailFields } from "./DetailFields";
 import { DiscountFields } from "./DiscountFields";
 import { EndDateField } from "./EndDateField";
 import { MissingPinBanner, TakedownBanner } from "./OfferBanners";
@@ -22,6 +23,8 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
     initialValues
   });
   const isDraft = !offer || offer.status === "draft";
+  // This refusal is shown with a link to the PIN screen, and goes away once a PIN is set.
+  const isPinRefused = form.failure?.reason === "offer_pin_required";
   const isSavingDraft =
     useStore(form.api.store, (state) => state.values.status === "draft") && form.isSubmitting;
 
@@ -42,23 +45,26 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
         )
       }
       footer={
-        <SubmitButton
-          form={form}
-          hasErrorSummary
-          label={isDraft ? "Publish" : "Save changes"}
-          isLoading={form.isSubmitting && !isSavingDraft}
-          onPress={() => submitWithStatus(isDraft ? "published" : null)}
-        />
+        <>
+          {isPinRefused && !venue.hasPin && <MissingPinBanner tone="danger" />}
+          <SubmitButton
+            form={isPinRefused ? { ...form, failure: null } : form}
+            hasErrorSummary
+            label={isDraft ? "Publish" : "Save changes"}
+            isLoading={form.isSubmitting && !isSavingDraft}
+            onPress={() => submitWithStatus(isDraft ? "published" : null)}
+          />
+        </>
       }
     >
-      {!venue.hasPin && <MissingPinBanner />}
+      {!venue.hasPin && !isPinRefused && <MissingPinBanner tone="warning" />}
       {Boolean(offer?.takedownNote) && <TakedownBanner note={offer.takedownNote} />}
       <OfferPreview form={form} venue={venue} now={now} />
       <BoundTextField
         form={form}
         name="title"
         label="Title"
-        placeholder="Late shift cocktails"
+        placeholder="For example Late shift cocktails"
         maxLength={MAX_OFFER_TITLE_LENGTH}
         enterKeyHint="done"
       />
@@ -69,34 +75,7 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
       <EndDateField form={form} now={now} />
 
       <SectionHeading title="Details" />
-      <BoundTextField
-        form={form}
-        name="description"
-        label="Description (optional)"
-        placeholder="What do members get?"
-        maxLength={MAX_OFFER_TEXT_LENGTH}
-        multiline
-      />
-      <BoundTextField
-        form={form}
-        name="terms"
-        label="Terms (optional)"
-        placeholder="For the member and one guest. Not with other offers."
-        maxLength={MAX_OFFER_TEXT_LENGTH}
-        multiline
-      />
-      <BoundTextField
-        form={form}
-        name="menuUrl"
-        label="Menu link (optional)"
-        hint={venue.menuUrl && "Leave it empty to show your venue's menu."}
-        placeholder="yourvenue.dk/menu"
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="url"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <DetailFields form={form} venue={venue} />
       <DiscardChangesSheet {...discardSheetProps} />
     </ScreenLayout>
   );

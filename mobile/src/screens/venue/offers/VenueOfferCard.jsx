@@ -1,4 +1,4 @@
-import { formatCalendarDate } from "@fyraften/domain";
+import { formatCalendarDate, hasOfferEnded } from "@fyraften/domain";
 import { useNavigation } from "@react-navigation/native";
 import { XStack, YStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
@@ -13,7 +13,6 @@ import { FailureBanner } from "../../../components/base/FailureBanner";
 import { IconButton } from "../../../components/base/IconButton";
 import { DiscountTag } from "../../../components/offers/DiscountTag";
 import { useCallable } from "../../../state/queries/useCallable";
-import { joinDetails } from "../../../utils/textFormats";
 import { formatScheduleSummary } from "./formatScheduleSummary";
 import { TakedownBanner } from "./OfferBanners";
 import { OfferStatusTag } from "./OfferStatusTag";
@@ -31,6 +30,8 @@ export function VenueOfferCard({ offer, venue, now }) {
     onSuccess: (_result, { status }) => toast(STATUS_TOASTS[status])
   });
   const { label, icon, nextStatus } = STATUS_ACTIONS[offer.status];
+  const needsEditing =
+    nextStatus === "published" && (Boolean(offer.takedownNote) || hasOfferEnded(offer, venue, now));
   const changeStatus = () =>
     statusChange.mutate({ venueId: venue.id, offerId: offer.id, status: nextStatus });
 
@@ -47,26 +48,21 @@ export function VenueOfferCard({ offer, venue, now }) {
       </XStack>
       <YStack gap={2}>
         <AppText variant="heading">{offer.title}</AppText>
-        <AppText variant="caption" color="foregroundMuted" numberOfLines={3}>
-          {joinDetails(
-            formatScheduleSummary(offer.schedules),
-            offer.endDate && `Last day ${formatCalendarDate(offer.endDate)}`
-          )}
-        </AppText>
+        <ScheduleSummary offer={offer} />
       </YStack>
       {Boolean(offer.takedownNote) && <TakedownBanner note={offer.takedownNote} />}
-      <FailureBanner error={statusChange.error} onRetry={changeStatus} />
-      <XStack gap={8}>
+      <FailureBanner error={statusChange.error} />
+      <XStack flexWrap="wrap" gap={8}>
         <ActionButton
           isCompact
           variant="quiet"
-          flex={1}
+          style={{ flexGrow: 1 }}
           icon={Pencil}
           label="Edit"
           aria-label={`Edit ${offer.title}`}
           onPress={() => openEditor({ offerId: offer.id })}
         />
-        {!offer.takedownNote && (
+        {!needsEditing && (
           <ActionButton
             isCompact
             variant={nextStatus === "published" ? "secondary" : "quiet"}
@@ -84,5 +80,20 @@ export function VenueOfferCard({ offer, venue, now }) {
         />
       </XStack>
     </ContentCard>
+  );
+}
+
+function ScheduleSummary({ offer: { schedules, endDate } }) {
+  const texts = formatScheduleSummary(schedules);
+  if (endDate) texts.push(`Last day ${formatCalendarDate(endDate)}`);
+
+  return (
+    <XStack accessible flexWrap="wrap" columnGap={14}>
+      {texts.map((text) => (
+        <AppText key={text} variant="caption" color="foregroundMuted">
+          {text}
+        </AppText>
+      ))}
+    </XStack>
   );
 }

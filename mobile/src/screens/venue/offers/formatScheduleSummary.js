@@ -1,7 +1,6 @@
 import { formatScheduleWindow, WEEKDAY_SHORT_LABELS, WEEKDAYS_FROM_MONDAY } from "@fyraften/domain";
-import { joinDetails } from "../../../utils/textFormats";
 
-/** Returns, for example, "Mon–Thu 17:00–22:00 · Sun all day", joining days with equal hours. */
+/** Returns, for example, ["Mon–Thu 17:00–22:00", "Sun all day"], joining days with equal hours. */
 export function formatScheduleSummary(schedules) {
   const dayRuns = [];
   for (const weekday of WEEKDAYS_FROM_MONDAY) {
@@ -9,10 +8,10 @@ export function formatScheduleSummary(schedules) {
     if (dayRuns.at(-1)?.hours === hours) dayRuns.at(-1).weekdays.push(weekday);
     else dayRuns.push({ hours, weekdays: [weekday] });
   }
-  const runTexts = dayRuns.map(
-    ({ weekdays, hours }) => hours && `${formatDays(weekdays)} ${hours}`
-  );
-  return joinDetails(...runTexts) || "No hours yet";
+  const runTexts = dayRuns
+    .filter(({ hours }) => hours !== "")
+    .map(({ weekdays, hours }) => `${formatDays(weekdays)} ${hours}`);
+  return runTexts.length > 0 ? runTexts : ["No hours yet"];
 }
 
 function formatDayHours(schedules, weekday) {

@@ -61,6 +61,9 @@ function renderItem({ item }) {
 }
 
 function describeEmptyRange(range, today) {
-  if (range.toDate !== today) return `Nothing for ${formatDateRange(range)}. Try other dates.`;
-  return "Each discount shows up here the moment your staff confirm it with the PIN.";
+  const nextStep =
+    range.toDate === today
+      ? "A discount shows up the moment staff confirm it."
+      : "Try other dates.";
+  return `Nothing for ${formatDateRange(range)}. ${nextStep}`;
 }
