@@ -10,7 +10,6 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_PIXEL_COUNT = 25_000_000;
 const THUMBNAIL_SIDE = 384;
 const JPEG_QUALITY = 82;
-const NOT_JPEG_MESSAGE = "We couldn't read that photo. Choose a JPEG.";
 
 /**
  * Returns `{ full, thumbnail }`: upright JPEGs without metadata, black inside `redactions`.
@@ -20,18 +19,23 @@ export async function reencodeImage({ buffer, purpose, redactions }) {
   if (buffer.length > MAX_IMAGE_BYTES) {
     throw createInvalidInputError("base64", IMAGE_TOO_LARGE_MESSAGE);
   }
-  if (!buffer.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
-    throw createInvalidInputError("base64", NOT_JPEG_MESSAGE);
-  }
+  if (!buffer.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) throwUnreadableError();
 
   const { default: sharp } = await import("sharp");
-  const { data, info } = await sharp(buffer, { limitInputPixels: MAX_PIXEL_COUNT, failOn: "error" })
+  const source = sharp(buffer, { limitInputPixels: false, failOn: "error" });
+  const { width, height } = await source.metadata().catch(throwUnreadableError);
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw createInvalidInputError(
+      "base64",
+      "That photo has too many pixels. Choose a smaller one."
+    );
+  }
+
+  const { data, info } = await source
     .autoOrient()
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw createInvalidInputError("base64", NOT_JPEG_MESSAGE);
-    });
+    .catch(throwUnreadableError);
 
   // Painted before resizing, which would otherwise blend covered pixels into their neighbours.
   for (const redaction of redactions) paintBlack(data, info, redaction);
@@ -57,4 +61,8 @@ function paintBlack(pixels, { width, height, channels }, redaction) {
   for (let row = top; row < bottom; row += 1) {
     pixels.fill(0, (row * width + left) * channels, (row * width + right) * channels);
   }
+}
+
+function throwUnreadableError() {
+  throw createInvalidInputError("base64", "We couldn't read that photo. Choose a JPEG.");
 }

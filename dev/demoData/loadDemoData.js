@@ -6,6 +6,7 @@ import { seedEvents } from "./seedEvents.js";
 import { seedFriendships } from "./seedFriendships.js";
 import { seedPartnerRequests } from "./seedPartnerRequests.js";
 import { seedPeople } from "./seedPeople.js";
+import { seedProfileChanges } from "./seedProfileChanges.js";
 import { seedRedemptions } from "./seedRedemptions.js";
 import { seedVenues } from "./seedVenues.js";
 
@@ -18,6 +19,7 @@ const SEED_STEPS = [
   seedEvents,
   seedFriendships,
   seedPartnerRequests,
+  seedProfileChanges,
   seedClub
 ];
 

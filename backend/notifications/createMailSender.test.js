@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { text as readText } from "node:stream/consumers";
+import test from "node:test";
+import { SMTPServer } from "smtp-server";
+import { createMailSender } from "./createMailSender.js";
+
+const MESSAGE = { to: "anna@example.com", subject: "Hello", text: "Plain", html: "<p>Rich</p>" };
+
+async function startSmtpServer(t, options) {
+  const rawMessages = [];
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, session, callback) {
+      rawMessages.push(await readText(stream));
+      callback();
+    },
+    ...options
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  t.after(() => new Promise((resolve) => server.close(resolve)));
+
+  const smtpUrl = `smtp://127.0.0.1:${server.server.address().port}`;
+  return { rawMessages, ...createMailSender(() => ({ smtpUrl, from: "hello@example.com" })) };
+}
+
+test("a mail has a text part and an HTML part", async (t) => {
+  const { sendMail, rawMessages } = await startSmtpServer(t);
+
+  await sendMail(MESSAGE);
+
+  assert.deepEqual(rawMessages[0].match(/text\/\w+/g), ["text/plain", "text/html"]);
+});
+
+test("a line break in the subject adds no header", async (t) => {
+  const { sendMail, rawMessages } = await startSmtpServer(t);
+
+  await sendMail({ ...MESSAGE, subject: "Hello\r\nX-Injected: yes" });
+
+  assert.doesNotMatch(rawMessages[0], /^X-Injected/m);
+});
+
+test("a refused recipient is reported without the address", async (t) => {
+  const { sendMail } = await startSmtpServer(t, {
+    onRcptTo: ({ address }, session, callback) =>
+      callback(Object.assign(new Error(`${address} is unknown`), { responseCode: 550 }))
+  });
+
+  await assert.rejects(sendMail(MESSAGE), {
+    isRecipientRefused: true,
+    message: "SMTP RCPT TO failed with code EENVELOPE, responseCode 550"
+  });
+});
