@@ -108,7 +108,8 @@ function createDurationCheck(isValid, message) {
   return v.forward(
     v.partialCheck(
       [["startsAt"], ["endsAt"]],
-      ({ startsAt, endsAt }) => isValid(Date.parse(endsAt) - Date.parse(startsAt)),
+      ({ startsAt, endsAt }) =>
+        !isIsoInstant(startsAt) || isValid(Date.parse(endsAt) - Date.parse(startsAt)),
       message
     ),
     ["endsAt"]
