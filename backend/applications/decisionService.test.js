@@ -70,7 +70,8 @@ test("approval deletes the proof and keeps the photo", async (t) => {
 test("20 concurrent approvals give 20 different numbers", async (t) => {
   const backend = createTestBackend(t);
   const reviewer = await createReviewer(backend);
-  const applicants = await Promise.all(Array.from({ length: 20 }, () => createApplicant(backend)));
+  const applicants = [];
+  while (applicants.length < 20) applicants.push(await createApplicant(backend));
 
   const results = await Promise.all(
     applicants.map(({ applicationId }) =>

@@ -67,9 +67,8 @@ export function PendingScreen({ query }) {
         />
       )}
       <ContentCard padding={0} gap={0} borderRadius="card">
-        <YStack height={isRejected ? 130 : 190}>
+        <YStack height={190}>
           <VenueIllustration seed={application.workplace} kind="restaurant" />
-          <StatusTag label={label} tone={tone} position="absolute" top={12} left={12} />
         </YStack>
         <YStack padding={16} gap={16}>
           <XStack alignItems="center" gap={12}>
@@ -80,6 +79,10 @@ export function PendingScreen({ query }) {
             </YStack>
           </XStack>
           <Divider />
+          <XStack alignItems="center" justifyContent="space-between" gap={12}>
+            <AppText variant="subhead">Status</AppText>
+            <StatusTag label={label} tone={tone} />
+          </XStack>
           <ApplicationSteps application={application} />
         </YStack>
       </ContentCard>

@@ -1,0 +1,71 @@
+import { createAccount } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { createApplicant, deleteApplications } from "@fyraften/dev/fixtures/applicationFixtures.js";
+import { CPR_NUMBER_AREA, dragOverProof, fillApplication } from "../../support/applicationSteps.js";
+
+const PAY_AREA = { from: { x: 0.7, y: 0.48 }, to: { x: 0.94, y: 0.87 } };
+
+export async function captureApplicationForm({ backend, openPhone }) {
+  const phone = await openPhone({
+    account: await createAccount(backend),
+    settings: { isCameraDenied: true }
+  });
+  await phone.getButton("Submit application").waitFor();
+  await phone.capture("application-empty");
+
+  await phone.press("Submit application");
+  await phone.press("Add photo with the camera");
+  await phone.getText("Enter your full name.").waitFor();
+  await phone.capture("application-invalid");
+
+  await fillApplication(phone, "Ida Vestergaard");
+  await phone.getButton("Add box").waitFor();
+  await phone.capture("application-cover-empty");
+  await dragOverProof(phone, PAY_AREA);
+  await dragOverProof(phone, CPR_NUMBER_AREA);
+  await phone.capture("application-cover-boxes");
+
+  await phone.press("Done");
+  await phone.getText("Become a partner").scrollIntoViewIfNeeded();
+  await phone.capture("application-proof");
+
+  await phone.page.route("**/uploadImage", (route) => route.abort());
+  await phone.press("Submit application");
+  await phone.getButton("Try again").waitFor();
+  await phone.capture("application-upload-failed");
+}
+
+export async function capturePending({ openPhone }) {
+  const phone = await openPhone({ login: "pending" });
+  await phone.getText("Pending").waitFor();
+  await phone.capture("pending");
+
+  await phone.setAirplaneMode(true);
+  await phone.capture("pending-offline");
+}
+
+export async function captureLongPending({ backend, openPhone }) {
+  const account = await createApplicant(backend, {
+    fullName: "Anne-Marie Wilhelmina Østergaard-Kristoffersen de la Cruz y Fernández O'Neill",
+    workplace: "Restaurant and wine bar at the top of the old harbour master's house in Nordhavn"
+  });
+  const phone = await openPhone({ account });
+  await phone.getText("Pending").waitFor();
+  await phone.capture("pending-long");
+  await deleteApplications(backend, [account.applicationId]);
+}
+
+export async function captureRejected({ openPhone }) {
+  const phone = await openPhone({ login: "rejected" });
+  await phone.getText("Rejected").waitFor();
+  await phone.capture("pending-rejected");
+
+  await phone.press("Resubmit");
+  await phone.getButton("Submit application").waitFor();
+  await phone.capture("application-prefilled");
+}
+
+export async function captureSuspended({ openPhone }) {
+  const phone = await openPhone({ login: "suspended" });
+  await phone.page.getByText("From the club").waitFor();
+  await phone.capture("suspended");
+}
