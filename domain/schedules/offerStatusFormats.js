@@ -5,7 +5,7 @@ import { getOfferPeriods } from "./offerPeriods.js";
 import { getScheduleClock } from "./scheduleClock.js";
 import { WEEKDAY_LABELS } from "./scheduleWindows.js";
 
-const COUNTDOWN_MINUTES = 60;
+const COUNTDOWN_MINUTES = 59;
 // A start up to this long after midnight belongs to tonight rather than to "tomorrow".
 const NIGHT_END_MINUTE = MINUTES_PER_DAY + 5 * 60;
 

@@ -45,7 +45,12 @@ export function OfferCardLayout(props) {
       </VenuePhoto>
       <YStack gap={2} paddingHorizontal={18} paddingTop={12} paddingBottom={16}>
         <XStack gap={12}>
-          <AppText variant="heading" flex={1} numberOfLines={2} style={{ paddingTop: 1 }}>
+          <AppText
+            variant="heading"
+            flex={1}
+            numberOfLines={2}
+            style={{ minWidth: 0, paddingTop: 1 }}
+          >
             {venue.name}
           </AppText>
           <DiscountTag offer={offer} />

@@ -15,7 +15,7 @@ export function OfferSummaryCard({ offer, venue, status, now, onPress }) {
   return (
     <ContentCard gap={8} label={label} onPress={onPress}>
       <XStack gap={12}>
-        <AppText variant="subhead" flex={1} style={{ paddingTop: 3 }}>
+        <AppText variant="subhead" flex={1} style={{ minWidth: 0, paddingTop: 3 }}>
           {offer.title}
         </AppText>
         <DiscountTag offer={offer} />

@@ -13,6 +13,8 @@ import { VenuePhoto } from "../brand/VenuePhoto";
 
 const BAR_PADDING = 8;
 const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.23;
+// Lifts the illustration's shop front clear of the content that overlaps it.
+const ILLUSTRATION_BOTTOM_INSET = RADII.card - 4;
 
 /**
  * A screen whose content scrolls under the photo of `venue`. The bar with the back button and
@@ -52,7 +54,7 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
         borderColor={isCollapsed ? "borderSubtle" : "transparent"}
         backgroundColor={isCollapsed ? "background" : "transparent"}
       >
-        <IconButton icon={ArrowLeft} label="Back" variant="filled" onPress={() => onBack()} />
+        <IconButton icon={ArrowLeft} label="Back" onPress={() => onBack()} />
         {isCollapsed && (
           <AppText
             variant="subhead"
@@ -65,9 +67,15 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
         {trailing}
       </XStack>
       <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
-        <VenuePhoto venue={venue} height={photoHeight}>
-          {Boolean(venue.photoUrl) && <StatusBarScrim height={barHeight} />}
-        </VenuePhoto>
+        <YStack
+          height={photoHeight}
+          paddingBottom={venue.photoUrl ? 0 : ILLUSTRATION_BOTTOM_INSET}
+          backgroundColor="memberCard"
+        >
+          <VenuePhoto venue={venue} flex={1}>
+            {Boolean(venue.photoUrl) && <StatusBarScrim height={barHeight} />}
+          </VenuePhoto>
+        </YStack>
         <YStack
           gap={16}
           marginTop={-RADII.card}

@@ -7,7 +7,14 @@ import { useCatalogContext } from "./CatalogProvider";
 export function useCatalog() {
   const { catalogStore, syncCatalog } = useCatalogContext();
   const { activeVenues, error, syncedAtMs } = useStore(catalogStore);
-  return { data: activeVenues, error, dataUpdatedAt: syncedAtMs, refetch: syncCatalog };
+
+  // With nothing to show, a retry returns to the loading state, as a query's does.
+  function refetch() {
+    if (!activeVenues) catalogStore.setState({ error: null });
+    return syncCatalog();
+  }
+
+  return { data: activeVenues, error, dataUpdatedAt: syncedAtMs, refetch };
 }
 
 /** Returns the phone's copy of an active venue, or undefined. It sends no request. */

@@ -5,7 +5,7 @@ import { MAX_FAVOURITE_COUNT } from "../../../state/catalog/createFavouriteStore
 import { useFavourite } from "../../../state/catalog/useFavourite";
 import { useServices } from "../../../state/ServicesContext";
 
-export function FavouriteButton({ venue }) {
+export function FavouriteButton({ venue, variant }) {
   const { haptics } = useServices();
   const { isFavourite, toggleFavourite } = useFavourite(venue.id);
 
@@ -20,7 +20,7 @@ export function FavouriteButton({ venue }) {
       label={`Favourite ${venue.name}`}
       role="checkbox"
       aria-checked={isFavourite}
-      variant="filled"
+      variant={variant}
       color={isFavourite ? "onDanger" : "foreground"}
       fill={isFavourite ? "onDanger" : undefined}
       onPress={handlePress}

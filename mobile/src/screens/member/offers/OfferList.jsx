@@ -85,7 +85,7 @@ const OfferRow = memo(function OfferRow(cardProps) {
         onPress={() => navigation.navigate("OfferDetail", { venueId: venue.id, offerId: offer.id })}
       />
       <YStack position="absolute" top={10} right={10}>
-        <FavouriteButton venue={venue} />
+        <FavouriteButton venue={venue} variant="filled" />
       </YStack>
     </YStack>
   );

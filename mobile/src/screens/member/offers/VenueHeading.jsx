@@ -5,6 +5,8 @@ import { useDevicePosition } from "../../../hooks/useDevicePosition";
 import { getStreetAddress } from "../../../utils/offerTexts";
 import { joinDetails } from "../../../utils/textFormats";
 
+const MAX_TITLE_LENGTH = 32;
+
 /** The venue's name with `badge` beside it, or below when the name is long, and where it is. */
 export function VenueHeading({ venue, badge }) {
   const { position } = useDevicePosition();
@@ -19,7 +21,11 @@ export function VenueHeading({ venue, badge }) {
         columnGap={12}
         rowGap={6}
       >
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={venue.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          style={{ maxWidth: "100%" }}
+        >
           {venue.name}
         </AppText>
         <YStack>{badge}</YStack>
