@@ -7,13 +7,14 @@ export async function exportEventData({ database, userId }) {
   const events = await createEventRepository(database).getEvents(
     attendances.map(({ eventId }) => eventId)
   );
-  return attendances.map(({ status, createdAt }, index) => ({
+  const entries = attendances.map(({ status, createdAt }, index) => ({
     title: events[index].title,
     venueName: events[index].venueName,
     startsAt: events[index].startsAt.toISOString(),
     status,
     joinedAt: createdAt.toISOString()
   }));
+  return { events: entries };
 }
 
 /** Frees the member's capacity for the waiting list. */

@@ -94,6 +94,8 @@ async function pruneEndedAttendances({ database, userId, now }) {
   const attendees = createAttendeeRepository(database);
   const eventIds = await attendees.listMirroredEventIds(userId);
   const events = await createEventRepository(database).getEvents(eventIds);
-  const endedEvents = events.filter((event) => !isEventOpen(event, now));
-  await Promise.all(endedEvents.map((event) => attendees.removeMirroredEvent(userId, event.id)));
+  const endedIds = eventIds.filter(
+    (_, index) => !events[index] || !isEventOpen(events[index], now)
+  );
+  await Promise.all(endedIds.map((eventId) => attendees.removeMirroredEvent(userId, eventId)));
 }

@@ -23,7 +23,7 @@ export function useMemberGuestList(eventId) {
   // A friend can be on a page that has not been read, so friends are read by id.
   const unpagedGuests = useLiveDocuments(
     `events/${eventId}/rsvps`,
-    guests.hasNextPage ? [userId, ...friendIds] : []
+    guests.hasNextPage || guests.isFetchingNextPage ? [userId, ...friendIds] : []
   );
   if (!blockedUserIds.data) return blockedUserIds;
   if (!guests.data) return guests;

@@ -35,7 +35,8 @@ const OWN_STATUS_TEXTS = {
 export function RsvpControls({ event }) {
   const ownStatus = useAttendance().data?.[event.id];
   const change = useSetAttendance(event.id);
-  const isFull = isEventFull(event);
+  // The member's own RSVP can fill the event a moment before the own status arrives.
+  const isFull = isEventFull(event) && !(change.isPending && change.variables === "going");
   const isRefusedAsFull = change.error?.reason === "event_full";
   useAnnouncement(change.isSuccess ? (OWN_STATUS_TEXTS[ownStatus]?.statusLabel ?? null) : null);
 

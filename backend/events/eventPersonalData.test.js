@@ -1,0 +1,31 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createEventScenario } from "../tests/createEventScenario.js";
+import { eraseEventData, exportEventData } from "./eventPersonalData.js";
+
+const FULL_EVENT = { capacity: 1, guestCount: 1, waitingCount: 1 };
+
+test("the export lists the events that a member waits for", async (t) => {
+  const { backend, event, waiting } = await createEventScenario(t, FULL_EVENT);
+
+  const { events } = await exportEventData({ ...backend, userId: waiting[0].userId });
+
+  assert.deepEqual(
+    events.map(({ title, status }) => [title, status]),
+    [[event.title, "waiting"]]
+  );
+});
+
+test("erasing a guest promotes the waiting list and leaves no copy", async (t) => {
+  const { backend, guests, waiting, listGuestIds, getStoredEvent } = await createEventScenario(
+    t,
+    FULL_EVENT
+  );
+  const [{ userId }] = guests;
+
+  await eraseEventData({ ...backend, userId, now: backend.clock.getNow() });
+
+  const remainingData = [await getStoredEvent(), await backend.listDocuments("eventAttendances")];
+  assert.deepEqual(await listGuestIds(), [waiting[0].userId]);
+  assert.ok(!JSON.stringify(remainingData).includes(userId));
+});

@@ -1,0 +1,29 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { assertRefusal } from "../tests/assertRefusal.js";
+import { createFriendScenario } from "../tests/createFriendScenario.js";
+
+const NOTE = "Lent the card to a friend.";
+
+test("a report reaches the club with both names and the note", async (t) => {
+  const { backend, freja, jonas } = await createFriendScenario(t);
+
+  await backend.call("reportMember", freja, { memberNumber: jonas.memberNumber, note: NOTE });
+
+  const [{ reporterName, reportedName, note, status }] =
+    await backend.listDocuments("memberReports");
+  assert.deepEqual(
+    [reporterName, reportedName, note, status],
+    ["Freja Holm", "Jonas Krogh", NOTE, "open"]
+  );
+});
+
+test("the 11th report of a day is refused", async (t) => {
+  const { backend, freja, jonas, setDailyCount } = await createFriendScenario(t);
+  await setDailyCount("memberReport", freja, 10);
+
+  await assertRefusal(
+    backend.call("reportMember", freja, { memberNumber: jonas.memberNumber, note: NOTE }),
+    "member_report_limit_reached"
+  );
+});
