@@ -90,5 +90,8 @@ export default [
     files: ["mobile/tests/**"],
     languageOptions: { globals: { ...globals.jest, backend: "readonly" } }
   },
-  { files: ["dev/preview/**", "e2e/**"], languageOptions: { globals: globals.browser } }
+  {
+    files: ["dev/preview/**", "e2e/**", "benchmarks/**"],
+    languageOptions: { globals: globals.browser }
+  }
 ];

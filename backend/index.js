@@ -1,7 +1,6 @@
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { getStorage } from "firebase-admin/storage";
 import { defineSecret, defineString } from "firebase-functions/params";
 import { SIGN_IN_LIMITS } from "./auth/signInLimits.js";
 import { createErrorReporter } from "./createErrorReporter.js";
@@ -25,7 +24,7 @@ const functions = createFunctions({
   getHmacSecret: () => hmacSecret.value(),
   getContactEmail: () => contactEmail.value(),
   mailSender: createMailSender(() => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value() })),
-  fileStore: createBucketFileStore(() => getStorage().bucket()),
+  fileStore: createBucketFileStore(getBucket),
   errorReporter: createErrorReporter(() => bugsnagApiKey.value()),
   signInLimits: SIGN_IN_LIMITS,
   functionOptions: {
@@ -34,6 +33,12 @@ const functions = createFunctions({
     secrets: [hmacSecret, smtpUrl, bugsnagApiKey]
   }
 });
+
+// Only the image functions need Cloud Storage, so it stays out of every other cold start.
+async function getBucket() {
+  const { getStorage } = await import("firebase-admin/storage");
+  return getStorage().bucket();
+}
 
 // An ES module must name each export. A test fails when a function is missing here.
 export const {

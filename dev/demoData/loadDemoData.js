@@ -1,5 +1,5 @@
 import { connectDemoBackend } from "../backend/connectDemoBackend.js";
-import { LOOPBACK_HOST, PORTS } from "../devSettings.js";
+import { runWithoutTriggers } from "../backend/runWithoutTriggers.js";
 import { seedApplications } from "./seedApplications.js";
 import { seedClub } from "./seedClub.js";
 import { seedEvents } from "./seedEvents.js";
@@ -25,21 +25,12 @@ const SEED_STEPS = [
 
 export async function loadDemoData({ photoDirectory }) {
   const backend = await connectDemoBackend();
-  await sendHubCommand("disableBackgroundTriggers");
+  await runWithoutTriggers(async () => {
+    const context = { backend, photoDirectory };
+    for (const seedStep of SEED_STEPS) Object.assign(context, await seedStep(context));
 
-  const context = { backend, photoDirectory };
-  for (const seedStep of SEED_STEPS) Object.assign(context, await seedStep(context));
-
-  // The demo's history is invented, so the mail that it queued is never sent.
-  await backend.firestore.recursiveDelete(backend.firestore.collection("mailQueue"));
-  await sendHubCommand("enableBackgroundTriggers");
+    // The demo's history is invented, so the mail that it queued is never sent.
+    await backend.firestore.recursiveDelete(backend.firestore.collection("mailQueue"));
+  });
   await backend.close();
-}
-
-async function sendHubCommand(command) {
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${PORTS.emulatorHub}/functions/${command}`,
-    { method: "PUT" }
-  );
-  if (!response.ok) throw new Error(`${command} failed with HTTP status ${response.status}`);
 }

@@ -9,9 +9,18 @@ const ENVIRONMENT_LOG = /^Failed to load resource|^\[Reanimated\] Reduced motion
 
 /**
  * Opens the app in a browser context of its own, signed in as `account` if given. `now` sets the
- * phone's clock, `settings` holds preview settings, and other options go to the context.
+ * phone's clock, `settings` holds preview settings, `prepareContext` runs before the page loads,
+ * and other options go to the context.
  */
-export async function openPhone({ browser, backend, account, now, settings, ...contextOptions }) {
+export async function openPhone({
+  browser,
+  backend,
+  account,
+  now,
+  settings,
+  prepareContext,
+  ...contextOptions
+}) {
   const context = await browser.newContext({
     viewport: DEFAULT_VIEWPORT,
     timezoneId: "America/New_York",
@@ -28,6 +37,8 @@ export async function openPhone({ browser, backend, account, now, settings, ...c
   );
   // Hot reloading would restart the app in the middle of a journey.
   await context.routeWebSocket(new RegExp(`:${PORTS.preview}/`), () => {});
+
+  await prepareContext?.(context);
 
   const page = await context.newPage();
   const consoleProblems = collectConsoleProblems(page);
