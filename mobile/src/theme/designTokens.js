@@ -64,7 +64,8 @@ const night = {
   neutral: "#4B3568"
 };
 
-export const PALETTES = { light, dark, night };
+// `day` stays light in dark mode, where Tamagui would let a nested "light" follow the system.
+export const PALETTES = { light, dark, night, day: light };
 
 /** The background and text colour of each status tone, as palette keys. */
 export const STATUS_TONES = {

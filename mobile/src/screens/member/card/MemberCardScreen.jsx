@@ -1,3 +1,4 @@
+import { YStack } from "@tamagui/stacks";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { QueryFallback } from "../../../components/base/QueryFallback";
@@ -6,6 +7,7 @@ import { Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsMembershipCheckOverdue } from "../../../state/session/useIsMembershipCheckOverdue";
 import { useOwnMember } from "../../../state/useOwnMember";
+import { SIZES } from "../../../theme/designTokens";
 import { ProfileButton } from "../../account/ProfileButton";
 import { CHECK_OVERDUE_NOTICE } from "../redeem/blockedNotices";
 import { RedemptionNotices } from "../redeem/RedemptionNotices";
@@ -46,7 +48,19 @@ export function MemberCardScreen() {
 function CardSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={480} borderRadius="card" />
+      <YStack
+        alignItems="center"
+        gap={16}
+        paddingVertical={56}
+        borderRadius="card"
+        borderWidth={SIZES.outline}
+        borderColor="neutral"
+      >
+        <SkeletonBlock width={180} height={180} borderRadius="round" />
+        <SkeletonBlock width="55%" height={28} />
+        <SkeletonBlock width="30%" />
+        <SkeletonBlock width="50%" height={40} />
+      </YStack>
       <SkeletonBlock height={72} borderRadius="panel" />
     </Skeleton>
   );

@@ -8,8 +8,9 @@ import { joinDetails } from "../../../utils/textFormats";
 import { CardPhoto } from "../card/CardPhoto";
 import { LiveRing, LiveTime } from "../card/LiveClock";
 
-const MAX_LARGE_NAME_LENGTH = 22;
+const MAX_SHORT_NAME_LENGTH = 18;
 const LARGE_NAME_STYLE = { fontSize: 24, lineHeight: 28 };
+const SMALL_NAME_STYLE = { fontSize: 14, lineHeight: 17 };
 const TIME_STYLE = { fontSize: 20, lineHeight: 26 };
 const NUMBER_STYLE = { fontSize: 19, lineHeight: 26 };
 
@@ -30,7 +31,8 @@ export function ConfirmTopBar({ isCloseDisabled, onClose }) {
 
 export function MemberIdentity({ member, isCompact }) {
   const jobRole = JOB_ROLE_LABELS[member.jobRole];
-  const isNameLarge = !isCompact && member.fullName.length <= MAX_LARGE_NAME_LENGTH;
+  const isNameLong = member.fullName.length > MAX_SHORT_NAME_LENGTH;
+  const isNameLarge = !isCompact && !isNameLong;
 
   return (
     <XStack alignItems="center" gap={isCompact ? 10 : 16}>
@@ -43,7 +45,7 @@ export function MemberIdentity({ member, isCompact }) {
         <AppText
           variant={isNameLarge ? "heading" : "subhead"}
           numberOfLines={isCompact ? 2 : 4}
-          style={isNameLarge && LARGE_NAME_STYLE}
+          style={[isNameLarge && LARGE_NAME_STYLE, isCompact && isNameLong && SMALL_NAME_STYLE]}
         >
           {member.fullName}
         </AppText>
@@ -57,6 +59,7 @@ export function MemberIdentity({ member, isCompact }) {
   );
 }
 
+/** A compact panel leaves the terms out, so that the whole keypad fits below it. */
 export function OfferPanel({ venue, offer, isCompact }) {
   return (
     <YStack
@@ -65,19 +68,14 @@ export function OfferPanel({ venue, offer, isCompact }) {
       borderRadius="panel"
       backgroundColor="highlight"
     >
-      <AppText variant="caption" color="onBright" align="center">
+      <AppText variant="caption" color="onBright" align="center" numberOfLines={isCompact ? 2 : 3}>
         {joinDetails(venue.name, offer.title)}
       </AppText>
       <AppText variant={isCompact ? "heading" : "title"} color="onBright" align="center">
         {formatDiscount(offer)}
       </AppText>
-      {Boolean(offer.terms) && (
-        <AppText
-          variant="caption"
-          color="onBright"
-          align="center"
-          numberOfLines={isCompact ? 1 : 2}
-        >
+      {!isCompact && Boolean(offer.terms) && (
+        <AppText variant="caption" color="onBright" align="center" numberOfLines={2}>
           {offer.terms}
         </AppText>
       )}

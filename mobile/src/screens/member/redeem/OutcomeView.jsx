@@ -56,9 +56,10 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
     paddingTop: isCompact ? 4 : 36
   };
   return (
-    <Theme name="light">
+    <Theme name="day">
       <ScreenLayout
         backgroundColor={color}
+        statusBarStyle="dark"
         scrollViewProps={{ contentContainerStyle, alwaysBounceVertical: false }}
         footer={<ActionButton label="Done" onPress={closeScreen} />}
       >
