@@ -63,18 +63,26 @@ export function parseTileKey(tileKey) {
 /**
  * Returns the keys of the tiles to mount for `viewport`, in drawing order: the detail level over an
  * underlay of the level below. One of the two stays mounted through a change of level in either
- * direction, so the map is never blank while the new level decodes.
+ * direction, so the map is never blank while the new level decodes. Any room that is left goes to
+ * the two levels below those, which do the same for a jump over several levels.
  */
 export function getVisibleTileKeys(viewport, zoom = getDetailZoom(viewport.resolution)) {
-  const underlayZoom = Math.max(zoom - 1, MIN_MAP_ZOOM);
-  const tiles = [
-    ...listCoveringTiles(underlayZoom, getViewportRectangle(viewport, UNDERLAY_MARGIN)),
-    ...listCoveringTiles(zoom, getViewportRectangle(viewport, DETAIL_MARGIN))
-  ];
-  const tileKeys = [...new Set(tiles.map(formatTileKey))].sort();
-  return tileKeys.length > MAX_MOUNTED_TILE_COUNT
-    ? getVisibleTileKeys(viewport, zoom - 1)
-    : tileKeys;
+  const listKeys = (level, margin) =>
+    listCoveringTiles(Math.max(level, MIN_MAP_ZOOM), getViewportRectangle(viewport, margin)).map(
+      formatTileKey
+    );
+  const requiredKeys = new Set([
+    ...listKeys(zoom, DETAIL_MARGIN),
+    ...listKeys(zoom - 1, UNDERLAY_MARGIN)
+  ]);
+  if (requiredKeys.size > MAX_MOUNTED_TILE_COUNT) return getVisibleTileKeys(viewport, zoom - 1);
+
+  const tileKeys = new Set([
+    ...requiredKeys,
+    ...listKeys(zoom - 2, DETAIL_MARGIN),
+    ...listKeys(zoom - 3, DETAIL_MARGIN)
+  ]);
+  return [...tileKeys].slice(0, MAX_MOUNTED_TILE_COUNT).sort();
 }
 
 function listCoveringTiles(zoom, rectangle) {

@@ -5,11 +5,9 @@ import { getTranslation } from "./cameraMotion";
 const ANCHOR_SIZE = 52;
 
 /** Centres its child on world `x` and `y`, at a constant size. */
-export function MapAnchor({ camera, x, y, zIndex = 0, children }) {
+export function MapAnchor({ camera, x, y, style, children }) {
   const transformStyle = useAnimatedStyle(() => ({ transform: getTranslation(camera, x, y) }));
-  return (
-    <Animated.View style={[styles.anchor, { zIndex }, transformStyle]}>{children}</Animated.View>
-  );
+  return <Animated.View style={[styles.anchor, style, transformStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

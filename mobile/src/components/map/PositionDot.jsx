@@ -10,7 +10,7 @@ export function PositionDot({ controller, position }) {
   const dotColors = { backgroundColor: palette.position, borderColor: palette.positionOutline };
 
   return (
-    <MapAnchor camera={controller.camera} {...projectPosition(position)} zIndex={4}>
+    <MapAnchor camera={controller.camera} {...projectPosition(position)} style={styles.anchor}>
       <View
         accessible
         role="img"
@@ -24,6 +24,7 @@ export function PositionDot({ controller, position }) {
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: 12, borderRadius: RADII.round, pointerEvents: "none" },
+  anchor: { zIndex: 4, pointerEvents: "none" },
+  halo: { padding: 12, borderRadius: RADII.round },
   dot: { width: 20, height: 20, borderRadius: RADII.round, borderWidth: 3 }
 });

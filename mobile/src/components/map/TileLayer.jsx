@@ -16,6 +16,9 @@ import { TILE_SOURCES } from "../../../assets/map/tileSources";
 import { getTranslation } from "./cameraMotion";
 import { useMapThemeName } from "./useMapPalette";
 
+// Neighbours overlap by one pixel, or a seam shows between them at a fractional offset.
+const OVERLAP_SCALE = (TILE_SIZE + StyleSheet.hairlineWidth) / TILE_SIZE;
+
 export function TileLayer({ controller }) {
   const themeName = useMapThemeName();
   const tileKeys = useStore(controller.viewportStore, useShallow(getVisibleTileKeys));
@@ -33,7 +36,7 @@ const MapTile = memo(function MapTile({ tileKey, themeName, camera }) {
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       ...getTranslation(camera, (left + right) / 2, (top + bottom) / 2),
-      { scale: tileResolution / camera.resolution.get() }
+      { scale: (OVERLAP_SCALE * tileResolution) / camera.resolution.get() }
     ]
   }));
 

@@ -7,6 +7,8 @@ import { VENUE_KIND_ICONS } from "../brand/venueKindIcons";
 import { MapAnchor } from "./MapAnchor";
 import { MapPin } from "./MapPin";
 
+const Z_INDEXES = { other: 1, tonight: 2, selected: 3 };
+
 /** One venue's pin or a cluster's count. `tonightCount` of its venues have an offer tonight. */
 export const VenueMarker = memo(function VenueMarker({
   camera,
@@ -16,11 +18,11 @@ export const VenueMarker = memo(function VenueMarker({
   onPress
 }) {
   const { x, y, venues, isSeparable } = marker;
-  const isTonight = tonightCount > 0;
+  const variant = getPinVariant(isSelected, tonightCount);
   const isCluster = venues.length > 1;
 
   return (
-    <MapAnchor camera={camera} x={x} y={y} zIndex={isSelected ? 3 : Number(isTonight) + 1}>
+    <MapAnchor camera={camera} x={x} y={y} style={{ zIndex: Z_INDEXES[variant] }}>
       <PressableArea
         testID="map-marker"
         aria-label={formatMarkerLabel(venues, tonightCount)}
@@ -32,15 +34,16 @@ export const VenueMarker = memo(function VenueMarker({
         <MapPin
           icon={isCluster ? undefined : VENUE_KIND_ICONS[venues[0].kind]}
           count={venues.length}
-          variant={isSelected ? "selected" : getVariant(isTonight)}
+          variant={variant}
         />
       </PressableArea>
     </MapAnchor>
   );
 });
 
-function getVariant(isTonight) {
-  return isTonight ? "tonight" : "other";
+function getPinVariant(isSelected, tonightCount) {
+  if (isSelected) return "selected";
+  return tonightCount > 0 ? "tonight" : "other";
 }
 
 function formatMarkerLabel(venues, tonightCount) {
