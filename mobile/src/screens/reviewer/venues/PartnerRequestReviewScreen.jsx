@@ -7,13 +7,12 @@ import { AlertBanner } from "../../../components/base/AlertBanner";
 import { AppText } from "../../../components/base/AppText";
 import { Avatar } from "../../../components/base/Avatar";
 import { ContentCard } from "../../../components/base/ContentCard";
-import { DetailRow } from "../../../components/base/DetailRow";
-import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { ListRow } from "../../../components/base/ListRow";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { PositionPreview } from "../../../components/map/PositionPreview";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { usePartnerRequest } from "../../../state/venues/usePartnerRequests";
@@ -21,6 +20,7 @@ import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { PartnerRequestTag } from "../../shared/venues/PartnerRequestTag";
 import { VenueFallbackScreen } from "../../shared/venues/VenueFallbackScreen";
 import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
+import { DECLINE_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
 
 const TITLE = "Partner request";
@@ -58,11 +58,9 @@ export function PartnerRequestReviewScreen({ navigation, route }) {
           subtitle={request.email}
         />
         {request.message !== "" && <AppText selectable>{request.message}</AppText>}
-        <Divider />
-        <DetailRow
-          label="Position"
-          value={`${request.lat.toFixed(5)}, ${request.lng.toFixed(5)}`}
-        />
+      </ContentCard>
+      <ContentCard padding={0} accessible role="img" aria-label="The venue's position on the map">
+        <PositionPreview position={request} />
       </ContentCard>
     </ScreenLayout>
   );
@@ -103,19 +101,19 @@ function DecisionControls({ request, onDecided }) {
           onPress={() => approveRequest.mutate(input, { onSuccess: handleApproval })}
         />
       </XStack>
-      {isDeclining && (
-        <VenueNoteSheet
-          title="Decline this request?"
-          message={`${request.contactName} gets your note, and can change the request and send it again.`}
-          submitLabel="Decline request"
-          successMessage="Request declined"
-          functionName="declinePartnerRequest"
-          schema={declinePartnerRequestSchema}
-          input={input}
-          onSuccess={onDecided}
-          onClose={() => setIsDeclining(false)}
-        />
-      )}
+      <VenueNoteSheet
+        isOpen={isDeclining}
+        presets={DECLINE_PRESETS}
+        title="Decline this request?"
+        message={`${request.contactName} gets your note, and can change the request and send it again.`}
+        submitLabel="Decline request"
+        successMessage="Request declined"
+        functionName="declinePartnerRequest"
+        schema={declinePartnerRequestSchema}
+        input={input}
+        onSuccess={onDecided}
+        onClose={() => setIsDeclining(false)}
+      />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { useServices } from "../../../state/ServicesContext";
 import { usePublishedEvents, usePublishedOffers } from "../../../state/venues/useVenue";
 import { joinDetails } from "../../../utils/textFormats";
 import { RowGroup } from "../../../components/base/RowGroup";
+import { TAKE_DOWN_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
 
 export function PublishedOffers({ venueId }) {
@@ -31,6 +32,8 @@ export function PublishedOffers({ venueId }) {
       />
       {offer && (
         <VenueNoteSheet
+          isOpen
+          presets={TAKE_DOWN_PRESETS}
           title="Take down this offer?"
           message={`“${offer.title}” disappears for members at once. The venue's staff get your note.`}
           submitLabel="Take down offer"
@@ -60,9 +63,11 @@ export function PublishedEvents({ venueId }) {
       />
       {event && (
         <VenueNoteSheet
+          isOpen
+          presets={TAKE_DOWN_PRESETS}
           title="Take down this event?"
           message={`“${event.title}” is cancelled and its guests are told by e-mail. This can't be undone.`}
-          noteLabel="Reason, for the audit log (optional)"
+          label="Reason, for the audit log (optional)"
           submitLabel="Take down event"
           successMessage="Event taken down"
           functionName="cancelEvent"

@@ -1,42 +1,34 @@
 import { toast } from "@tamagui/toast";
-import { AppText } from "../../../components/base/AppText";
-import { BottomSheet } from "../../../components/base/BottomSheet";
-import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import * as v from "valibot";
 import { useCallable } from "../../../state/queries/useCallable";
+import { NoteSheet } from "../NoteSheet";
 
-/** Asks for a note, then calls `functionName` with `input` and that note. */
+/** Asks for a note, then calls `functionName`, whose input `schema` describes, with `input` too. */
 export function VenueNoteSheet({
-  title,
-  message,
-  noteLabel = "Note to the venue",
-  submitLabel,
-  successMessage,
   functionName,
   schema,
   input,
+  successMessage,
   onSuccess,
-  onClose
+  onClose,
+  ...sheetProps
 }) {
   const callable = useCallable(functionName);
-  const form = useSchemaForm({ schema, defaultValues: { ...input, note: "" }, onSubmit: sendNote });
 
-  async function sendNote(values) {
-    await callable.mutateAsync(values);
+  async function sendNote({ note }) {
+    await callable.mutateAsync({ ...input, note });
     toast(successMessage);
     onClose();
     onSuccess?.();
   }
 
   return (
-    <BottomSheet
-      isOpen
-      title={title}
+    <NoteSheet
+      label="Note to the venue"
+      schema={v.pick(schema, ["note"])}
+      onSubmit={sendNote}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={submitLabel} variant="danger" />}
-    >
-      <AppText color="foregroundMuted">{message}</AppText>
-      <BoundTextField form={form} name="note" label={noteLabel} multiline />
-    </BottomSheet>
+      {...sheetProps}
+    />
   );
 }

@@ -16,6 +16,7 @@ import { VenueManagementRows } from "../../shared/venues/VenueManagementRows";
 import { VenueStatusTag } from "../../shared/venues/VenueStatusTag";
 import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
 import { PublishedEvents, PublishedOffers } from "./PublishedListings";
+import { DEACTIVATION_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
 
 const TITLE = "Venue";
@@ -63,18 +64,18 @@ function DeactivateRow({ venue }) {
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      {isConfirming && (
-        <VenueNoteSheet
-          title="Deactivate this venue?"
-          message={`${venue.name} and its offers disappear for members at once. Its staff keep the dashboard and get your note.`}
-          submitLabel="Deactivate"
-          successMessage="Venue deactivated"
-          functionName="deactivateVenue"
-          schema={deactivateVenueSchema}
-          input={{ venueId: venue.id }}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <VenueNoteSheet
+        isOpen={isConfirming}
+        presets={DEACTIVATION_PRESETS}
+        title="Deactivate this venue?"
+        message={`${venue.name} and its offers disappear for members at once. Its staff keep the dashboard and get your note.`}
+        submitLabel="Deactivate"
+        successMessage="Venue deactivated"
+        functionName="deactivateVenue"
+        schema={deactivateVenueSchema}
+        input={{ venueId: venue.id }}
+        onClose={() => setIsConfirming(false)}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { VenueStatusTag } from "../../shared/venues/VenueStatusTag";
 /** A list row for a venue or a partner request. */
 export function VenueRow({
   venue,
-  subtitle = joinDetails(venue.address, venue.neighbourhood),
+  subtitle = joinDetails(venue.neighbourhood, venue.address),
   onPress
 }) {
   return (

@@ -9,23 +9,22 @@ import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
 import { joinDetails } from "../../../utils/textFormats";
 
-/** `venue` is a venue or a partner request. `statusTag` is drawn over the photo. */
+/** `venue` is a venue or a partner request. */
 export function VenueSummaryCard({ venue, statusTag }) {
   const { name, kind, cuisines, address, neighbourhood, menuUrl } = venue;
   return (
     <ContentCard padding={0} gap={0}>
-      <VenuePhoto venue={venue} height={132}>
-        <YStack position="absolute" top={12} left={12} right={12}>
-          {statusTag}
-        </YStack>
-      </VenuePhoto>
+      <VenuePhoto venue={venue} height={132} />
       <YStack padding={16} gap={6}>
-        <AppText variant="heading">{name}</AppText>
+        <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
+          <AppText variant="heading">{name}</AppText>
+          {statusTag}
+        </XStack>
         <SummaryLine
           icon={VENUE_KIND_ICONS[kind]}
           text={joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
         />
-        <SummaryLine icon={MapPin} text={joinDetails(address, neighbourhood)} />
+        <SummaryLine icon={MapPin} text={joinDetails(neighbourhood, address)} />
         {Boolean(menuUrl) && (
           <SummaryLine
             icon={BookOpen}

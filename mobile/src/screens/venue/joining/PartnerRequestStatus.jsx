@@ -7,9 +7,9 @@ import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
 
 const STATUS_TEXTS = {
   pending: {
-    title: "Your request is with the club",
+    title: "Request sent",
     message:
-      "Someone reads every request by hand. We'll e-mail you, and your dashboard opens here as soon as it is approved."
+      "The club reads every request by hand. We'll e-mail you, and your dashboard opens here as soon as it is approved."
   },
   declined: { title: "Not this time", message: "You can change your request and send it again." },
   approved: { title: "You're a partner", message: "Your dashboard is ready." }

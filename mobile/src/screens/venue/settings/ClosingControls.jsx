@@ -14,13 +14,15 @@ import { useTonight } from "./useTonight";
 export function ClosingControls({ venue }) {
   const navigation = useNavigation();
   const { nightDate, hasWindowAfterMidnight } = useTonight(venue.id);
-  const setClosedDates = useCallable("setClosedDates");
+  const setClosedDates = useCallable("setClosedDates", { onMutate: () => venue.updatedAt });
   const nextDate = addCalendarDays(nightDate, 1);
   const [nextRange] = getClosedRanges(venue.closedDates, nightDate);
 
-  // While a change is in flight, the controls show its outcome.
+  // A change shows from the tap until the listener delivers it, which can follow the response.
   function isClosedOn(date) {
-    const pendingChange = setClosedDates.isPending ? setClosedDates.variables : null;
+    const { isPending, isSuccess, context: previousUpdatedAt, variables } = setClosedDates;
+    const isUndelivered = isPending || (isSuccess && previousUpdatedAt === venue.updatedAt);
+    const pendingChange = isUndelivered ? variables : null;
     return pendingChange?.fromDate === date
       ? pendingChange.isClosed
       : venue.closedDates.includes(date);

@@ -58,7 +58,7 @@ function VenuePinForm({ venue }) {
         <ListRow
           icon={EyeOff}
           title="We can't show it again"
-          subtitle="If it is forgotten or overheard, choose a new one."
+          subtitle="Forgotten or overheard? Just reset it."
         />
       </RowGroup>
     </VenueFormLayout>
