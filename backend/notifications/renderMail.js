@@ -1,6 +1,6 @@
 import escapeHtml from "escape-html";
 
-const TAGLINE = "Fyraften, the club for Copenhagen's hospitality workers";
+const TAGLINE = "Fyraften, for Copenhagen's hospitality workers";
 // Mail clients ignore style sheets and web fonts, so the app's palette is repeated inline.
 const STYLES = {
   page: "margin:0;padding:24px 12px;background:#F4EEFA;font-family:Figtree,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;color:#2A1740",

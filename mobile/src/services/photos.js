@@ -27,17 +27,12 @@ export const photos = {
 
   /** Converts any image into an upright JPEG for `purpose`. Resolves to `{ uri, width, height }`. */
   async preparePhoto({ uri, purpose }) {
-    const image = await renderForPurpose(uri, purpose);
-    try {
-      const file = await saveWithinLimit(image);
-      const directory = getPhotoDirectory();
-      directory.create({ idempotent: true });
-      await file.move(directory);
-      deleteCachedCopy(uri);
-      return { uri: file.uri, width: image.width, height: image.height };
-    } finally {
-      image.release();
-    }
+    const image = await renderForPurpose(uri, purpose).finally(() => deleteCachedCopy(uri));
+    const file = await saveWithinLimit(image);
+    const directory = getPhotoDirectory();
+    directory.create({ idempotent: true });
+    await file.move(directory);
+    return { uri: file.uri, width: image.width, height: image.height };
   },
 
   /** Resolves to null when the system has evicted the file. */
@@ -65,8 +60,7 @@ function getPickedUri(result) {
 async function renderForPurpose(uri, purpose) {
   const context = ImageManipulator.manipulate(uri);
   try {
-    const original = await context.renderAsync();
-    const { width, height } = original;
+    const { width, height } = await context.renderAsync();
     const { crop, size } = getPhotoGeometry({ purpose, width, height });
     return await context.crop(crop).resize(size).renderAsync();
   } finally {

@@ -5,7 +5,6 @@ import { AppText } from "../../components/base/AppText";
 import { PressableArea } from "../../components/base/PressableArea";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { useIsKeyboardVisible } from "../../components/base/useIsKeyboardVisible";
-import { VenueIllustration } from "../../components/brand/VenueIllustration";
 import { Wordmark } from "../../components/brand/Wordmark";
 import { SubmitButton } from "../../components/forms/BoundFields";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -15,8 +14,8 @@ import { isSameView, PARTNER_REQUEST_VIEW } from "../../state/session/views";
 import { RADII, SIZES } from "../../theme/designTokens";
 import { EmailField } from "../shared/codes/EmailField";
 import { LegalLinks } from "../shared/LegalLinks";
+import { WelcomeIllustration } from "./WelcomeIllustration";
 
-const ILLUSTRATION_SEED = "welcome-33";
 const MIN_ILLUSTRATION_HEIGHT = 120;
 const MEMBER_PITCH = {
   title: "Your turn to be\nlooked after.",
@@ -29,7 +28,7 @@ const MEMBER_PITCH = {
 const PARTNER_PITCH = {
   title: "Fill your tables\nwith the trade.",
   message:
-    "Welcome Copenhagen's chefs, bartenders and waiters in the hours that suit you. Sign in, then tell us about your venue.",
+    "Welcome the city's chefs, bartenders and waiters when it suits you. Sign in and tell us about your venue.",
   venueKind: "restaurant",
   switchQuestion: "Work in hospitality?",
   switchLabel: "Become a member"
@@ -56,12 +55,10 @@ export function WelcomeScreen({ navigation }) {
   // With the keyboard open only the form stays, so that its button is in view on a small phone.
   return (
     <ScreenLayout isFullBleed statusBarStyle="light" scrollViewProps={{ bounces: false }}>
-      <YStack
-        flexGrow={1}
+      <WelcomeIllustration
+        venueKind={pitch.venueKind}
         minHeight={insets.top + (isKeyboardVisible ? RADII.card : MIN_ILLUSTRATION_HEIGHT)}
-      >
-        <VenueIllustration seed={ILLUSTRATION_SEED} kind={pitch.venueKind} variant="tall" />
-      </YStack>
+      />
       <YStack backgroundColor="memberCard">
         <YStack
           gap={12}

@@ -48,6 +48,6 @@ function Identity({ label, fullName, photoUrl }) {
 }
 
 function getChangeLabel({ fullName, photoUrl }) {
-  if (fullName && photoUrl) return "New name and photo";
+  if (fullName && photoUrl) return "Both new";
   return fullName ? "New name" : "New photo";
 }

@@ -20,7 +20,7 @@ export function ProfileChangeStatus({ change }) {
       <>
         <AlertBanner
           tone="warning"
-          title="Your last change was declined"
+          title="Change declined"
           message={change.reviewerNote}
           actionLabel="Dismiss"
           onAction={() => withdrawal.mutate()}
@@ -35,7 +35,7 @@ export function ProfileChangeStatus({ change }) {
       <StatusTag label="Waiting for review" tone="highlight" icon={Hourglass} />
       <ProfileComparison change={change} />
       <AppText variant="caption" color="foregroundMuted">
-        Your card keeps working as it is. We'll e-mail you when a reviewer has decided.
+        Your card keeps working as it is. We'll write when a reviewer has decided.
       </AppText>
       <ActionButton
         label="Withdraw"

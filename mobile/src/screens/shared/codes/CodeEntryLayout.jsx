@@ -5,18 +5,21 @@ import { toast } from "@tamagui/toast";
 import { useMutation } from "@tanstack/react-query";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import * as v from "valibot";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { Icon } from "../../../components/base/Icon";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { useIsKeyboardVisible } from "../../../components/base/useIsKeyboardVisible";
 import { FormField } from "../../../components/forms/FormField";
 import { useServices } from "../../../state/ServicesContext";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { CodeInput } from "./CodeInput";
 import { ResendButton } from "./ResendButton";
+
+// On a lower screen the badge would push the boxes under the keyboard.
+const MIN_BADGE_WINDOW_HEIGHT = 800;
 
 /** Asks for the code of `challenge`, and verifies it as soon as its last digit is in. */
 export function CodeEntryLayout({ challenge, requestCode, verifyCode, actionLabel, onVerified }) {
@@ -83,24 +86,29 @@ export function CodeEntryLayout({ challenge, requestCode, verifyCode, actionLabe
   );
 }
 
-// The badge gives way to the keyboard, so that the boxes stay in view on a small phone.
 function CodeInstructions({ email }) {
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasBadge = useWindowDimensions().height >= MIN_BADGE_WINDOW_HEIGHT;
 
   return (
-    <YStack gap={8} alignItems="flex-start">
-      {!isKeyboardVisible && (
-        <YStack marginVertical={8} padding={18} borderRadius="round" backgroundColor="highlight">
+    <YStack gap={8}>
+      {hasBadge && (
+        <YStack
+          alignSelf="flex-start"
+          marginVertical={8}
+          padding={18}
+          borderRadius="round"
+          backgroundColor="highlight"
+        >
           <Icon icon={MailOpen} size={28} color="onBright" />
         </YStack>
       )}
       <AppText role="heading" variant="title">
         Check your e-mail
       </AppText>
-      <AppText color="foregroundMuted" style={{ alignSelf: "stretch" }}>
-        We sent a 6-digit code to <AppText variant="bodyStrong">{email}</AppText>. It works for 10
-        minutes.
-      </AppText>
+      <YStack>
+        <AppText color="foregroundMuted">We sent a 6-digit code to</AppText>
+        <AppText variant="bodyStrong">{email}</AppText>
+      </YStack>
     </YStack>
   );
 }

@@ -6,9 +6,15 @@ import { AppText } from "../../../components/base/AppText";
 import { InputFrame } from "../../../components/forms/InputFrame";
 
 /** Six boxes under one real input, so that paste, autofill and screen readers work as usual. */
-export function CodeInput({ value, onChange, isInvalid, ...inputProps }) {
+export function CodeInput({ value, onChange, isInvalid }) {
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  const activeIndex = isFocused && !isInvalid ? value.length : null;
+
+  // A paste or an autofill is appended to the digits already typed, and must replace them.
+  function handleChangeText(text) {
+    const appendedCode = text.startsWith(value) ? extractCode(text.slice(value.length)) : "";
+    onChange(appendedCode.length === CODE_LENGTH ? appendedCode : extractCode(text));
+  }
 
   return (
     <YStack>
@@ -16,13 +22,13 @@ export function CodeInput({ value, onChange, isInvalid, ...inputProps }) {
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <InputFrame
             key={index}
-            isFocused={isFocused && index === activeIndex}
+            isFocused={index === activeIndex}
             isInvalid={isInvalid}
             flex={1}
             minHeight={60}
             paddingHorizontal={0}
             justifyContent="center"
-            backgroundColor={isFocused && index === activeIndex ? "surfaceMuted" : "surface"}
+            backgroundColor={index === activeIndex ? "surfaceMuted" : "surface"}
           >
             <AppText variant="title" isTabular>
               {value[index]}
@@ -37,10 +43,9 @@ export function CodeInput({ value, onChange, isInvalid, ...inputProps }) {
         autoComplete="one-time-code"
         keyboardType="number-pad"
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        {...inputProps}
       />
     </YStack>
   );

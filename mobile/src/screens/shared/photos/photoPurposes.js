@@ -10,7 +10,7 @@ export const PHOTO_PURPOSES = {
     aspectRatio: 1,
     facing: "front",
     cameraTitle: "Your photo",
-    guidance: "Face the light, so that staff can recognise you."
+    guidance: "Face the light, so staff recognise you."
   },
   proof: {
     noun: "proof",
