@@ -25,6 +25,10 @@ export async function captureOfferList({ openPhone }) {
   await phone.press("Valby", "checkbox");
   await phone.capture("offers-neighbourhood-sheet");
   await phone.press("Done");
+  await phone.press("Cuisine");
+  await phone.press("Sushi", "checkbox");
+  await phone.press("Mexican", "checkbox");
+  await phone.press("Done");
   await phone.setAirplaneMode(true);
   await phone.getText("No offers match these filters").waitFor();
   await phone.capture("offers-empty-offline");

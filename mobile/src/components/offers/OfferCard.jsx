@@ -5,6 +5,7 @@ import {
   getOfferStatus
 } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
@@ -12,8 +13,7 @@ import { VenuePhoto } from "../brand/VenuePhoto";
 import { DiscountTag } from "./DiscountTag";
 import { OfferBadge } from "./OfferBadge";
 import { OfferHours } from "./OfferHours";
-
-export const OFFER_PHOTO_HEIGHT = 148;
+import { useOfferPhotoHeight } from "./useOfferPhotoHeight";
 
 /** An offer as members see it at `now`. With `onPress` it is a button. */
 export function OfferCard({ offer, venue, now, onPress }) {
@@ -33,12 +33,13 @@ export function OfferCard({ offer, venue, now, onPress }) {
 /** Takes what depends on the time as text, so that a list can skip the cards that did not change. */
 export function OfferCardLayout(props) {
   const { offer, venue, isLive, badgeText, hoursText, distanceText, onPress } = props;
+  const photoHeight = useOfferPhotoHeight();
   const details = joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText);
   const label = [venue.name, offer.title, formatDiscount(offer), badgeText, hoursText, details];
 
   return (
     <ContentCard padding={0} gap={0} borderRadius="card" label={label.join(", ")} onPress={onPress}>
-      <VenuePhoto venue={venue} height={OFFER_PHOTO_HEIGHT}>
+      <VenuePhoto venue={venue} height={photoHeight}>
         <YStack position="absolute" top={12} left={12} right={60}>
           <OfferBadge isLive={isLive} label={badgeText} inactiveTone="plain" />
         </YStack>
@@ -47,6 +48,7 @@ export function OfferCardLayout(props) {
         <XStack gap={12}>
           <AppText
             variant="heading"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             flex={1}
             numberOfLines={2}
             style={{ minWidth: 0, paddingTop: 1 }}

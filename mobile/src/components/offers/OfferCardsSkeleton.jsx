@@ -1,16 +1,17 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import { ContentCard } from "../base/ContentCard";
 import { Skeleton, SkeletonBlock } from "../base/Skeleton";
-import { OFFER_PHOTO_HEIGHT } from "./OfferCard";
+import { useOfferPhotoHeight } from "./useOfferPhotoHeight";
 
 const CARD_COUNT = 3;
 
 export function OfferCardsSkeleton() {
+  const photoHeight = useOfferPhotoHeight();
   return (
     <Skeleton gap={12}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <ContentCard key={index} padding={0} gap={0} borderRadius="card">
-          <SkeletonBlock height={OFFER_PHOTO_HEIGHT} borderRadius={0} />
+          <SkeletonBlock height={photoHeight} borderRadius={0} />
           <YStack gap={10} padding={18}>
             <XStack justifyContent="space-between">
               <SkeletonBlock width="45%" height={20} />

@@ -1,6 +1,5 @@
-import { listOffers, searchOffers, sortOffersByDistance } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { SearchField } from "../../../components/forms/SearchField";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -15,6 +14,7 @@ import { NearestChip } from "./NearestChip";
 import { NoOffersState } from "./NoOffersState";
 import { OfferFilterChips } from "./OfferFilterChips";
 import { OfferList } from "./OfferList";
+import { useOfferListings } from "./useOfferListings";
 
 export function OffersScreen() {
   const now = useCurrentTime();
@@ -24,17 +24,13 @@ export function OffersScreen() {
   const [query, setQuery] = useState("");
   const [isNearestFirst, setIsNearestFirst] = useState(false);
   const sortOrigin = isNearestFirst ? position : null;
-
-  const allListings = useMemo(() => listOffers(catalog.data ?? [], now), [catalog.data, now]);
-  const liveCount = allListings.filter(({ status }) => status.isLive).length;
-  const sortedListings = useMemo(
-    () => (sortOrigin ? sortOffersByDistance(allListings, sortOrigin) : allListings),
-    [allListings, sortOrigin]
-  );
-  const listings = useMemo(
-    () => searchOffers(sortedListings, { query, filters, now }),
-    [sortedListings, query, filters, now]
-  );
+  const { listings, offerCount, liveCount } = useOfferListings({
+    venues: catalog.data,
+    query,
+    filters,
+    sortOrigin,
+    now
+  });
   const { favouriteVenueIds, ...selection } = filters;
 
   function clearSearchAndFilters() {
@@ -65,7 +61,7 @@ export function OffersScreen() {
         header={<RedemptionNotices />}
         emptyState={
           <NoOffersState
-            offerCount={allListings.length}
+            offerCount={offerCount}
             liveCount={liveCount}
             filters={filters}
             onClear={clearSearchAndFilters}
