@@ -19,7 +19,7 @@ const APPLICANTS = [
   { fullName: "Mateo Fernández", jobRole: "chef", workplace: "Hotel Havnelys", ageHours: 58 },
   { fullName: "Freja Holm", jobRole: "barista", workplace: "Mølle Kaffe", ageHours: 51 },
   {
-    fullName: "Yusuf Demir",
+    fullName: "Emre Kaplan",
     jobRole: "bartender",
     workplace: "Bar Lanterne",
     ageHours: 80,

@@ -1,9 +1,10 @@
 import { addReviewer } from "@fyraften/backend/club/reviewerService.js";
 import { suspendMember } from "@fyraften/backend/members/suspensionService.js";
 import { DAY_MS } from "@fyraften/domain";
-import { createMember } from "../fixtures/accountFixtures.js";
 import { createMemberReport } from "../fixtures/memberReportFixtures.js";
+import { createMemberWithPhoto } from "../fixtures/profileFixtures.js";
 import { TEST_LOGINS } from "../testLogins.js";
+import { drawPortrait } from "./drawPortrait.js";
 
 export async function seedClub({ backend, reviewer, members }) {
   const getPastInstant = (dayCount) => new Date(backend.clock.getNow() - dayCount * DAY_MS);
@@ -15,7 +16,8 @@ export async function seedClub({ backend, reviewer, members }) {
     now: getPastInstant(12)
   });
 
-  const suspendedMember = await createMember(backend, {
+  const suspendedMember = await createMemberWithPhoto(backend, {
+    buffer: await drawPortrait("Kasper Brandt"),
     email: TEST_LOGINS.suspended.email,
     fullName: "Kasper Brandt",
     jobRole: "waiter",

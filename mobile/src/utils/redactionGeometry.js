@@ -14,8 +14,8 @@ export function createBox(start, end) {
 export function moveBox(box, offset) {
   return {
     ...box,
-    x: clamp(box.x + offset.x, 0, 1 - box.width),
-    y: clamp(box.y + offset.y, 0, 1 - box.height)
+    x: clampValue(box.x + offset.x, 0, 1 - box.width),
+    y: clampValue(box.y + offset.y, 0, 1 - box.height)
   };
 }
 
@@ -23,8 +23,8 @@ export function moveBox(box, offset) {
 export function resizeBox(box, offset) {
   return {
     ...box,
-    width: clamp(box.width + offset.x, MIN_BOX_SIZE.width, 1 - box.x),
-    height: clamp(box.height + offset.y, MIN_BOX_SIZE.height, 1 - box.y)
+    width: clampValue(box.width + offset.x, MIN_BOX_SIZE.width, 1 - box.x),
+    height: clampValue(box.height + offset.y, MIN_BOX_SIZE.height, 1 - box.y)
   };
 }
 
@@ -42,11 +42,11 @@ export function getContainedSize(image, frame) {
 }
 
 function getSpan(from, to, minLength) {
-  const [start, end] = [clamp(from, 0, 1), clamp(to, 0, 1)];
+  const [start, end] = [clampValue(from, 0, 1), clampValue(to, 0, 1)];
   const length = Math.max(Math.abs(end - start), minLength);
-  return [clamp((start + end - length) / 2, 0, 1 - length), length];
+  return [clampValue((start + end - length) / 2, 0, 1 - length), length];
 }
 
-function clamp(value, min, max) {
+function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }

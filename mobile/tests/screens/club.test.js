@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp";
 import { fillField, openTab, pressControl } from "../support/userActions";
 
@@ -11,7 +11,7 @@ async function openReviewerTab(title) {
 
 async function openMember({ fullName }, searchText) {
   await fillField("Name or member number", searchText);
-  await pressControl(new RegExp(fullName));
+  await waitFor(() => fireEvent.press(screen.getByText(fullName)));
 }
 
 function createNamedMember() {

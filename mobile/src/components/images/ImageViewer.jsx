@@ -2,11 +2,13 @@ import { XStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { Modal, StyleSheet, useWindowDimensions } from "react-native";
+import { useState } from "react";
+import { Modal, StyleSheet } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../../theme/usePalette";
+import { AppText } from "../base/AppText";
 import { IconButton } from "../base/IconButton";
 import { RemoteImage } from "../base/RemoteImage";
 import { useZoomGesture } from "./useZoomGesture";
@@ -31,12 +33,37 @@ export function ImageViewer({ isOpen, onClose, ...imageProps }) {
 function ViewerContent({ imageUrl, label, onClose }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { gesture, imageStyle, zoomBy } = useZoomGesture(useWindowDimensions());
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const { gesture, imageStyle, zoomBy } = useZoomGesture(frame);
 
   return (
-    <GestureHandlerRootView style={[styles.container, { backgroundColor: palette.neutral }]}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+      <XStack
+        alignItems="center"
+        gap={8}
+        paddingHorizontal="gutter"
+        paddingTop={insets.top + 8}
+        paddingBottom={12}
+      >
+        <IconButton icon={X} label="Close" onPress={onClose} />
+        <AppText role="heading" variant="subhead" flex={1} numberOfLines={1}>
+          {label}
+        </AppText>
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)} />
+      </XStack>
       <GestureDetector gesture={gesture}>
-        <Animated.View accessible role="img" aria-label={label} style={styles.container}>
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.frame, { backgroundColor: palette.neutral, marginBottom: insets.bottom }]}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+        >
           <Animated.View style={[StyleSheet.absoluteFill, styles.image, imageStyle]}>
             <RemoteImage
               imageUrl={imageUrl}
@@ -47,22 +74,11 @@ function ViewerContent({ imageUrl, label, onClose }) {
           </Animated.View>
         </Animated.View>
       </GestureDetector>
-      <XStack position="absolute" top={insets.top + 8} left={20}>
-        <IconButton icon={X} label="Close" onPress={onClose} />
-      </XStack>
-      <XStack position="absolute" bottom={insets.bottom + 16} right={20} gap={8}>
-        <IconButton
-          icon={ZoomOut}
-          label="Zoom out"
-          onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
-        />
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)} />
-      </XStack>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: "hidden" },
+  frame: { flex: 1, overflow: "hidden" },
   image: { pointerEvents: "none" }
 });

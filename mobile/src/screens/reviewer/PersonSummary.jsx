@@ -1,6 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import { AppText } from "../../components/base/AppText";
 import { Avatar } from "../../components/base/Avatar";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { formatJob } from "../../utils/formatJob";
 
 const LONG_NAME_LENGTH = 22;
@@ -14,7 +15,12 @@ export function PersonSummary({ person, detail }) {
     <XStack alignItems="center" gap={16}>
       <Avatar fullName={fullName} photoUrl={photoUrl} size={88} borderRadius="panel" />
       <YStack flex={1}>
-        <AppText role="heading" variant="heading" style={nameStyle}>
+        <AppText
+          role="heading"
+          variant="heading"
+          style={nameStyle}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
           {fullName}
         </AppText>
         <AppText>{formatJob(person)}</AppText>

@@ -21,7 +21,7 @@ export function ProofFrame({ proofUrl, nextProofUrl }) {
   return (
     <YStack
       flexGrow={1}
-      minHeight={200}
+      minHeight={160}
       borderRadius="panel"
       backgroundColor="neutral"
       overflow="hidden"
@@ -40,7 +40,10 @@ function ProofLayer({ imageUrl, isVisible }) {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
-    <View aria-hidden={!isVisible} style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}>
+    <View
+      aria-hidden={!isVisible}
+      style={[StyleSheet.absoluteFill, isVisible ? styles.visible : styles.hidden]}
+    >
       {status === "failed" ? (
         <ProofMessage message="The proof didn't load.">
           <ActionButton
@@ -103,5 +106,6 @@ function ProofMessage({ message, children }) {
 
 const styles = StyleSheet.create({
   button: { flex: 1, padding: 16 },
+  visible: { zIndex: 1 },
   hidden: { opacity: 0, pointerEvents: "none" }
 });
