@@ -19,7 +19,7 @@ export function getWindowError(window, schedules) {
   return `${describeWindow(window)} overlaps ${describeWindow(overlappingWindow)}.`;
 }
 
-function isEmptyWindow({ startTime, endTime }) {
+export function isEmptyWindow({ startTime, endTime }) {
   return startTime === endTime;
 }
 

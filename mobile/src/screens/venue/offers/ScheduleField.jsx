@@ -1,4 +1,4 @@
-import { copyWindows, getWindowError, WEEKDAYS_FROM_MONDAY } from "@fyraften/domain";
+import { copyWindows, getWindowError, isEmptyWindow, WEEKDAYS_FROM_MONDAY } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { useState } from "react";
 import { ContentCard } from "../../../components/base/ContentCard";
@@ -40,7 +40,7 @@ function ScheduleEditor({ schedules, errorMessage, now, onChange }) {
       <FormField errorMessage={hasWindowError ? undefined : errorMessage}>
         <ContentCard>
           <WeeklyScheduleChart
-            schedules={schedules.filter(({ startTime, endTime }) => startTime !== endTime)}
+            schedules={schedules.filter((window) => !isEmptyWindow(window))}
             now={now}
           />
         </ContentCard>

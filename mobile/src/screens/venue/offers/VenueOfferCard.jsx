@@ -52,7 +52,7 @@ export function VenueOfferCard({ offer, venue, now }) {
       </YStack>
       {Boolean(offer.takedownNote) && <TakedownBanner note={offer.takedownNote} />}
       <FailureBanner error={statusChange.error} />
-      <XStack flexWrap="wrap" gap={8}>
+      <XStack flexWrap="wrap" alignItems="center" gap={8}>
         <ActionButton
           isCompact
           variant="quiet"

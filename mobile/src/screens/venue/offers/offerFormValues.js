@@ -1,4 +1,5 @@
 import {
+  isEmptyWindow,
   MAX_OFFER_TITLE_LENGTH,
   parseDkkAmount,
   parsePercentage,
@@ -53,6 +54,6 @@ export function buildPreviewOffer(values) {
     title: values.title.trim() || "Your offer's title",
     discountValue: parseDiscountValue(values.discountValue) ?? 0,
     avgSpendDkk: parseDkkAmount(values.avgSpendDkk),
-    schedules: values.schedules.filter(({ startTime, endTime }) => startTime !== endTime)
+    schedules: values.schedules.filter((window) => !isEmptyWindow(window))
   };
 }
