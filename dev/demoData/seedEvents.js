@@ -49,7 +49,7 @@ const DEMO_EVENTS = [
     venueName: "Bar Lanterne",
     title: "Clarified cocktails workshop",
     kind: "talk",
-    description: "Milk punch, agar and a lot of patience.",
+    description: "Milk punch and agar, step by step, with a bottle to take home.",
     dayOffset: 12,
     startHour: 13,
     durationHours: 3,

@@ -1,9 +1,9 @@
-import { JOB_ROLE_LABELS } from "@fyraften/domain";
+import { getJobLabel } from "../../utils/getJobLabel";
 import { Avatar } from "../base/Avatar";
 import { ListRow } from "../base/ListRow";
 
 /** A member's photo and name above `subtitle`, by default the job. Other props go to ListRow. */
-export function PersonRow({ person, subtitle = JOB_ROLE_LABELS[person.jobRole], ...rowProps }) {
+export function PersonRow({ person, subtitle = getJobLabel(person), ...rowProps }) {
   return (
     <ListRow
       title={person.fullName}

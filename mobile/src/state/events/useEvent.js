@@ -1,12 +1,12 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMemo } from "react";
 import { useLiveQuery } from "../queries/useLiveQuery";
 import { EVENT_LIST_KEY } from "./useEventLists";
 
 /** Starts from the newest list that holds the event, so that it opens at once, offline too. */
 export function useEvent(eventId) {
   const queryClient = useQueryClient();
-  const [listedCopy] = useState(() => findListedCopy(queryClient, eventId));
+  const listedCopy = useMemo(() => findListedCopy(queryClient, eventId), [queryClient, eventId]);
   return useLiveQuery({ document: `events/${eventId}` }, listedCopy);
 }
 

@@ -10,7 +10,6 @@ import { ClosedEventBanner, EventFacts } from "../../../components/events/EventF
 import { EventPhoto } from "../../../components/events/EventPhoto";
 import { useCatalogVenue } from "../../../state/catalog/useCatalog";
 import { useShareCalendarFile } from "../../../state/events/useEventActions";
-import { joinDetails } from "../../../utils/textFormats";
 
 export function EventOverview({ event, now }) {
   const navigation = useNavigation();
@@ -28,7 +27,7 @@ export function EventOverview({ event, now }) {
         <ListRow
           icon={MapPin}
           title={event.venueName}
-          subtitle={joinDetails(venue?.address, venue?.neighbourhood)}
+          subtitle={venue?.address}
           onPress={venue && (() => navigation.navigate("VenueDetail", { venueId: venue.id }))}
         />
       </EventFacts>

@@ -7,8 +7,8 @@ import { FilterChip } from "../../../components/base/FilterChip";
 import { ListHeading } from "../../../components/base/ListHeading";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { CompactEventCard } from "../../../components/events/CompactEventCard";
+import { EventCardsSkeleton } from "../../../components/events/EventCardsSkeleton";
 import { FeaturedEventCard } from "../../../components/events/FeaturedEventCard";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useCatalog } from "../../../state/catalog/useCatalog";
@@ -81,7 +81,7 @@ export function EventsScreen({ navigation }) {
             />
           </ChipRow>
         }
-        skeleton={<CardsSkeleton cardHeight={240} cardCount={2} />}
+        skeleton={<EventCardsSkeleton />}
         emptyState={
           isOwnOnly ? (
             <EmptyState

@@ -23,7 +23,7 @@ const OWN_STATUS_TEXTS = {
   waiting: {
     tone: "highlight",
     statusLabel: "On the waiting list",
-    hint: "If a place comes free, it's yours and we'll e-mail you.",
+    hint: "Free places go to the list in turn. We'll e-mail you.",
     leaveLabel: "Leave the list",
     confirmTitle: "Leave the waiting list?",
     confirmMessage: "If you join again later, you start at the back.",
@@ -37,21 +37,14 @@ export function RsvpControls({ event }) {
   const change = useSetAttendance(event.id);
   // The member's own RSVP can fill the event a moment before the own status arrives.
   const isFull = isEventFull(event) && !(change.isPending && change.variables === "going");
-  const isRefusedAsFull = change.error?.reason === "event_full";
   useAnnouncement(change.isSuccess ? (OWN_STATUS_TEXTS[ownStatus]?.statusLabel ?? null) : null);
 
   if (ownStatus)
     return <LeaveControls texts={OWN_STATUS_TEXTS[ownStatus]} isFull={isFull} change={change} />;
   return (
     <>
-      {isFull && (
-        <AlertBanner
-          tone={isRefusedAsFull ? "danger" : "warning"}
-          title="Event full"
-          message="Join the list, and a free place goes to you in turn."
-        />
-      )}
-      {!(isFull && isRefusedAsFull) && <FailureBanner error={change.error} />}
+      {isFull && !change.error && <AlertBanner tone="warning" message="Event full" />}
+      <FailureBanner error={change.error} />
       <ActionButton
         label={isFull ? "Join the waiting list" : "RSVP"}
         isLoading={change.isPending}

@@ -1,4 +1,3 @@
-import { JOB_ROLE_LABELS } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -17,10 +16,12 @@ import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useFriendships } from "../../../state/friends/useFriendships";
 import { useVisitFeed } from "../../../state/friends/useVisitFeed";
+import { getJobLabel } from "../../../utils/getJobLabel";
 import { formatRelativeDate, joinDetails } from "../../../utils/textFormats";
 import { ColleagueOptionsSheet } from "./ColleagueOptionsSheet";
 import { ColleagueRequestControls } from "./ColleagueRequestControls";
 
+const MAX_TITLE_NAME_LENGTH = 28;
 const RELATION_TAGS = {
   friend: { tone: "success", label: "Friends" },
   outgoing: { icon: Clock, label: "Requested" },
@@ -73,9 +74,7 @@ export function ColleagueScreen({ navigation, route }) {
         emptyState={
           <ContentCard variant="muted">
             <AppText align="center">
-              {isFriend
-                ? "No visits to show."
-                : "Once you're friends, you can see where each other has been."}
+              {isFriend ? "No visits to show." : "Become friends to see where they've been."}
             </AppText>
           </ContentCard>
         }
@@ -97,11 +96,16 @@ function ColleagueHeader({ member, relation }) {
   return (
     <YStack alignItems="center" gap={4} paddingBottom={8}>
       <Avatar fullName={member.fullName} photoUrl={member.photoUrl} size={108} marginBottom={8} />
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant={member.fullName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}
+        align="center"
+        style={{ alignSelf: "stretch" }}
+      >
         {member.fullName}
       </AppText>
       <AppText color="foregroundMuted" align="center" isTabular>
-        {joinDetails(JOB_ROLE_LABELS[member.jobRole], member.memberNumber)}
+        {joinDetails(getJobLabel(member), member.memberNumber)}
       </AppText>
       {relation && <StatusTag {...RELATION_TAGS[relation]} alignSelf="center" marginTop={6} />}
     </YStack>

@@ -1,6 +1,6 @@
-import { JOB_ROLE_LABELS } from "@fyraften/domain";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { PersonRow } from "../../../components/members/PersonRow";
+import { getJobLabel } from "../../../utils/getJobLabel";
 import { joinDetails } from "../../../utils/textFormats";
 import { RequestAnswerButtons } from "./RequestAnswerButtons";
 import { useFriendRequestControls } from "./useFriendRequestControls";
@@ -14,7 +14,7 @@ export function FriendRequestCard({ request }) {
     <ContentCard variant="muted" paddingTop={4} paddingHorizontal={14} paddingBottom={14} gap={4}>
       <PersonRow
         person={request}
-        subtitle={joinDetails(JOB_ROLE_LABELS[request.jobRole], "wants to add you")}
+        subtitle={joinDetails(getJobLabel(request), "wants to add you")}
         onPress={() => openMember(request)}
       />
       {controls.feedback}

@@ -1,10 +1,10 @@
-import { JOB_ROLE_LABELS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { PersonRow } from "../../../components/members/PersonRow";
+import { getJobLabel } from "../../../utils/getJobLabel";
 import { joinDetails } from "../../../utils/textFormats";
 import { useFriendRequestControls } from "./useFriendRequestControls";
 import { useOpenMember } from "./useOpenMember";
@@ -19,7 +19,7 @@ export function MemberSearchResult({ member, friendship }) {
       <XStack alignItems="center" gap={8}>
         <PersonRow
           person={member}
-          subtitle={joinDetails(JOB_ROLE_LABELS[member.jobRole], member.memberNumber)}
+          subtitle={joinDetails(getJobLabel(member), member.memberNumber)}
           trailing={null}
           style={{ flex: 1 }}
           onPress={() => openMember(member)}

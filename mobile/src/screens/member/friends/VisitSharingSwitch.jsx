@@ -6,7 +6,7 @@ export function VisitSharingSwitch({ isOn, ...switchProps }) {
     <SwitchRow
       icon={UsersRound}
       title="Share my visits with friends"
-      subtitle={isOn ? "Friends see the venue and the date." : "Your visits are private."}
+      subtitle={isOn ? "They see the venue and date." : "Your visits are private."}
       isOn={isOn}
       {...switchProps}
     />
