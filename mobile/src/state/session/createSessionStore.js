@@ -6,6 +6,7 @@ import { createRecordStorage } from "../storage/createRecordStorage";
 import { watchAccount } from "./watchAccount";
 
 const SESSION_KEY = "session";
+const SIGN_OUT_KEY = "isSignOutPending";
 const USER_KEY_PREFIX = "user/";
 
 const storedSessionSchema = v.object({
@@ -23,7 +24,7 @@ const storedSessionSchema = v.object({
  * `redemptionQueue` outlives both, so that an unsent entry survives a suspension.
  */
 export function createSessionStore(services) {
-  const { auth, clock, errorReporter, imageCache, photos } = services;
+  const { appLifecycle, auth, clock, errorReporter, imageCache, photos } = services;
   const deviceStorage = createRecordStorage(services, "device/");
   const redemptionQueue = createRedemptionQueue(services);
   let accountWatch = null;
@@ -53,18 +54,25 @@ export function createSessionStore(services) {
   function start() {
     const stopQueue = redemptionQueue.start();
     enqueueTransition(restoreSession);
-    const unsubscribe = auth.subscribeToUserId((userId) => {
-      // An Auth that is still starting reports its stored user once before it signs out.
-      if (!isSigningOut) enqueueTransition(() => handleUserId(userId));
-    });
+    const stopAuthWatch = auth.subscribeToUserId((userId) =>
+      enqueueTransition(() => handleUserId(userId))
+    );
+    const stopLifecycleWatch = appLifecycle.subscribe(
+      (isForeground) => isForeground && recheckAccount()
+    );
     return () => {
       stopQueue();
-      unsubscribe();
+      stopAuthWatch();
+      stopLifecycleWatch();
       enqueueTransition(stopAccountWatch);
     };
   }
 
   async function restoreSession() {
+    // Auth signs out only once it has started, and the app can be closed before then.
+    if (await deviceStorage.getRecord(SIGN_OUT_KEY))
+      return void signOut().catch(errorReporter.reportError);
+
     const session = await deviceStorage.getRecord(SESSION_KEY);
     if (!v.is(storedSessionSchema, session)) return store.setState({ status: "signedOut" });
 
@@ -77,6 +85,9 @@ export function createSessionStore(services) {
   }
 
   async function handleUserId(userId) {
+    // An Auth that is still starting reports its stored user once before it signs out.
+    if (isSigningOut) return;
+
     stopAccountWatch();
     const { account } = store.getState();
     if (account && account.userId !== userId) await endSession();
@@ -85,7 +96,7 @@ export function createSessionStore(services) {
     if (!store.getState().account) {
       store.setState({ status: "signingIn" });
       // A lost session record leaves the records of its account behind.
-      await createRecordStorage(services, USER_KEY_PREFIX).destroy();
+      await removeAllUserRecords();
     }
     startAccountWatch(userId);
   }
@@ -130,11 +141,13 @@ export function createSessionStore(services) {
   async function signOut() {
     isSigningOut = true;
     try {
+      await deviceStorage.setRecord(SIGN_OUT_KEY, true);
       await enqueueTransition(endSession);
       await auth.signOut();
     } finally {
       isSigningOut = false;
     }
+    await deviceStorage.removeRecord(SIGN_OUT_KEY);
   }
 
   /** Leaves nothing of the account on the phone. A deleted account ends this way too. */
@@ -163,12 +176,16 @@ export function createSessionStore(services) {
 
   function clearUserData() {
     return Promise.all([
-      store.getState().userStorage?.destroy(),
+      store.getState().userStorage?.destroy() ?? removeAllUserRecords(),
       redemptionQueue.removeAcknowledgedEntries(),
       createPinLockStorage(services).removeLocks(),
       imageCache.clear().catch(errorReporter.reportError),
       photos.deleteStoredPhotos().catch(errorReporter.reportError)
     ]);
+  }
+
+  function removeAllUserRecords() {
+    return createRecordStorage(services, USER_KEY_PREFIX).destroy();
   }
 
   function createUserStorage({ userId }) {
