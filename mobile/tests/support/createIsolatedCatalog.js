@@ -27,11 +27,11 @@ export async function createIsolatedCatalog(venues) {
     bindFirestoreToConnectivity(firestore, services.connectivity);
     const catalogDatabase = createDatabaseService(firestore);
 
-    function read(descriptor) {
+    function routeRead(descriptor) {
       const isCatalog = (descriptor.collection ?? descriptor.document).startsWith("catalogVenues");
       return (isCatalog ? catalogDatabase : services.database).read(descriptor);
     }
-    return { ...services, database: { ...services.database, read } };
+    return { ...services, database: { ...services.database, read: routeRead } };
   }
 
   await saveVenues(venues);

@@ -19,14 +19,14 @@ function createPhoneAndServer(venues) {
   async function startApp() {
     const userStorage = createRecordStorage({ storage, errorReporter: { reportError() {} } }, "");
     const store = createCatalogStore({ database: { read }, userStorage });
-    await store.getState().restore();
+    await store.getState().restoreCatalog();
     const getVenues = () => store.getState().activeVenues;
     return { ...store.getState(), getVenues, getNames: () => getVenues().map(({ name }) => name) };
   }
 
   async function startAndSync() {
     const app = await startApp();
-    await app.sync();
+    await app.syncCatalog();
     return app;
   }
 
@@ -47,7 +47,7 @@ test("a sync that finds nothing new keeps the venue list's identity", async () =
   const app = await createPhoneAndServer(buildCatalogVenues(3)).startAndSync();
   const venues = app.getVenues();
 
-  await app.sync();
+  await app.syncCatalog();
 
   expect(app.getVenues()).toBe(venues);
 });
@@ -82,7 +82,7 @@ test("a change that full storage refused is fetched again after a restart", asyn
   const app = await startAndSync();
   publish(buildCatalogVenue(1, { name: "Renamed", catalogVersion: 2 }));
   jest.spyOn(storage, "multiSet").mockRejectedValueOnce(new Error("disk is full"));
-  await app.sync();
+  await app.syncCatalog();
 
   const restartedApp = await startAndSync();
 

@@ -12,7 +12,7 @@ function createPhoneAndServer(favouriteVenueIds) {
 
   async function startApp() {
     const store = createFavouriteStore({ database, userStorage, userId: "freja" });
-    await store.getState().restore();
+    await store.getState().restoreFavourites();
     return { ...store.getState(), getVenueIds: () => store.getState().venueIds };
   }
   return { server, database, startApp };
@@ -22,7 +22,7 @@ test("a change that was not sent survives a restart", async () => {
   const { server, startApp } = createPhoneAndServer([]);
   (await startApp()).toggleFavourite("lanterne");
 
-  await (await startApp()).sync();
+  await (await startApp()).syncFavourites();
 
   expect(server.favouriteVenueIds).toEqual(["lanterne"]);
 });
@@ -30,11 +30,11 @@ test("a change that was not sent survives a restart", async () => {
 test("a sync keeps what another phone added", async () => {
   const { server, startApp } = createPhoneAndServer(["lanterne"]);
   const app = await startApp();
-  await app.sync();
+  await app.syncFavourites();
   server.favouriteVenueIds = ["lanterne", "surdej"];
   app.toggleFavourite("lanterne");
 
-  await app.sync();
+  await app.syncFavourites();
 
   expect(server.favouriteVenueIds).toEqual(["surdej"]);
 });
@@ -45,7 +45,7 @@ test("a change that is undone during its write stays undone", async () => {
   app.toggleFavourite("lanterne");
   database.write.mockImplementationOnce(async () => app.toggleFavourite("lanterne"));
 
-  await app.sync();
+  await app.syncFavourites();
 
   expect(app.getVenueIds()).toEqual([]);
 });
@@ -53,7 +53,7 @@ test("a change that is undone during its write stays undone", async () => {
 test("a sync without changes writes nothing", async () => {
   const { database, startApp } = createPhoneAndServer(["lanterne"]);
 
-  await (await startApp()).sync();
+  await (await startApp()).syncFavourites();
 
   expect(database.write).not.toHaveBeenCalled();
 });
@@ -61,7 +61,7 @@ test("a sync without changes writes nothing", async () => {
 test("favourite number 201 is refused", async () => {
   const venueIds = Array.from({ length: 200 }, (_, index) => `venue-${index}`);
   const app = await createPhoneAndServer(venueIds).startApp();
-  await app.sync();
+  await app.syncFavourites();
 
   expect(app.toggleFavourite("lanterne")).toBe(false);
   expect(app.getVenueIds()).toEqual(venueIds);

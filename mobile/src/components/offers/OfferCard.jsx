@@ -45,13 +45,17 @@ export function OfferCardLayout(props) {
         </YStack>
       </VenuePhoto>
       <YStack gap={2} paddingHorizontal={18} paddingTop={12} paddingBottom={16}>
-        <XStack gap={12}>
+        <XStack
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap={12}
+          rowGap={4}
+        >
           <AppText
             variant="heading"
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            flex={1}
             numberOfLines={2}
-            style={{ minWidth: 0, paddingTop: 1 }}
           >
             {venue.name}
           </AppText>

@@ -14,10 +14,14 @@ export function OfferSummaryCard({ offer, venue, status, now, onPress }) {
 
   return (
     <ContentCard gap={8} label={label} onPress={onPress}>
-      <XStack gap={12}>
-        <AppText variant="subhead" flex={1} style={{ minWidth: 0, paddingTop: 3 }}>
-          {offer.title}
-        </AppText>
+      <XStack
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        columnGap={12}
+        rowGap={4}
+      >
+        <AppText variant="subhead">{offer.title}</AppText>
         <DiscountTag offer={offer} />
       </XStack>
       {Boolean(offer.description) && (

@@ -73,7 +73,7 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
           backgroundColor="memberCard"
         >
           <VenuePhoto venue={venue} flex={1}>
-            {Boolean(venue.photoUrl) && <StatusBarScrim height={barHeight} />}
+            <StatusBarScrim height={barHeight} />
           </VenuePhoto>
         </YStack>
         <YStack
@@ -92,7 +92,7 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
   );
 }
 
-// Keeps the white status bar legible over a bright photo.
+// Keeps the white status bar legible over a bright picture.
 function StatusBarScrim({ height }) {
   const color = usePalette().memberCard;
   const gradientId = useId();

@@ -24,14 +24,16 @@ export function CatalogProvider({ children }) {
 
   useEffect(() => {
     if (isRestored) return;
-    Promise.all([catalog.restore(), favourites.restore()]).finally(() => setIsRestored(true));
+    Promise.all([catalog.restoreCatalog(), favourites.restoreFavourites()]).finally(() =>
+      setIsRestored(true)
+    );
   }, [catalog, favourites, isRestored]);
 
   const isEnabled = isRestored && account?.access.memberStatus === "active";
-  const syncCatalog = useBackgroundSync({ name: "catalog", sync: catalog.sync, isEnabled });
+  const syncCatalog = useBackgroundSync({ name: "catalog", sync: catalog.syncCatalog, isEnabled });
   const syncFavourites = useBackgroundSync({
     name: "favourites",
-    sync: favourites.sync,
+    sync: favourites.syncFavourites,
     isEnabled
   });
   const context = useMemo(

@@ -17,19 +17,19 @@ export function createCatalogStore({ database, userStorage }) {
     activeVenues: undefined,
     syncedAtMs: 0,
     error: null,
-    restore,
-    sync,
+    restoreCatalog,
+    syncCatalog,
     refreshVenue
   }));
 
-  async function restore() {
+  async function restoreCatalog() {
     const stored = await loadCatalog(userStorage);
     syncedVersion = stored.syncedVersion;
     mergeVenues(stored.venues);
     store.setState({ syncedAtMs: stored.syncedAtMs });
   }
 
-  async function sync() {
+  async function syncCatalog() {
     try {
       let rowCount;
       do rowCount = await syncNextPage();

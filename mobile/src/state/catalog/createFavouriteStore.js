@@ -16,12 +16,12 @@ export function createFavouriteStore({ database, userStorage, userId }) {
   const store = createStore(() => ({
     venueIds: [],
     pendingChanges: {},
-    restore,
-    sync,
+    restoreFavourites,
+    syncFavourites,
     toggleFavourite
   }));
 
-  async function restore() {
+  async function restoreFavourites() {
     const { venueIds, pendingChanges } = (await userStorage.getRecord(FAVOURITES_KEY)) ?? {};
     if (Array.isArray(venueIds) && pendingChanges) store.setState({ venueIds, pendingChanges });
   }
@@ -37,7 +37,7 @@ export function createFavouriteStore({ database, userStorage, userId }) {
   }
 
   // Syncs run one at a time, so that an older list never overwrites a newer one.
-  function sync() {
+  function syncFavourites() {
     lastSync = lastSync.then(exchangeChanges, exchangeChanges);
     return lastSync;
   }

@@ -9,12 +9,12 @@ export function useCatalog() {
   const { activeVenues, error, syncedAtMs } = useStore(catalogStore);
 
   // With nothing to show, a retry returns to the loading state, as a query's does.
-  function refetch() {
+  function refetchCatalog() {
     if (!activeVenues) catalogStore.setState({ error: null });
     return syncCatalog();
   }
 
-  return { data: activeVenues, error, dataUpdatedAt: syncedAtMs, refetch };
+  return { data: activeVenues, error, dataUpdatedAt: syncedAtMs, refetch: refetchCatalog };
 }
 
 /** Returns the phone's copy of an active venue, or undefined. It sends no request. */
