@@ -4,12 +4,17 @@ import { createUserRepository } from "../database/repositories/userRepository.js
 import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
 
 export async function submitApplication({ database, fileStore, caller, input, now }) {
+  const { userId } = caller;
+  const latestAttempt = await createApplicationRepository(database).findLatestAttempt(userId);
+  const attemptNumber = (latestAttempt?.attemptNumber ?? 0) + 1;
+
   const { applicationId, replacedImageUrls } = await database.runTransaction(
     async (transaction) => {
       const applications = createApplicationRepository(transaction);
-      const user = await createUserRepository(transaction).getUser(caller.userId);
-      const previousAttempt = await applications.findLatestAttempt(caller.userId);
-      assertCanApply(user, previousAttempt);
+      const user = await createUserRepository(transaction).getUser(userId);
+      const previousAttempt = await applications.getAttempt(userId, attemptNumber - 1);
+      const concurrentAttempt = await applications.getAttempt(userId, attemptNumber);
+      assertCanApply({ user, previousAttempt, concurrentAttempt });
 
       await attachImages(transaction, { caller, input });
       const replacedImageUrls = previousAttempt
@@ -17,8 +22,8 @@ export async function submitApplication({ database, fileStore, caller, input, no
         : [];
       const applicationId = await applications.createApplication({
         ...input,
-        userId: caller.userId,
-        attemptNumber: (previousAttempt?.attemptNumber ?? 0) + 1,
+        userId,
+        attemptNumber,
         now
       });
       return { applicationId, replacedImageUrls };
@@ -29,13 +34,13 @@ export async function submitApplication({ database, fileStore, caller, input, no
   return { applicationId };
 }
 
-function assertCanApply(user, previousAttempt) {
+function assertCanApply({ user, previousAttempt, concurrentAttempt }) {
   if (!user) throw new DomainError("permission_denied", "the caller has no user document");
   if (user.memberStatus !== null) {
     throw new DomainError("already_member", `memberStatus is ${user.memberStatus}, expected null`);
   }
-  if (previousAttempt?.status === "pending") {
-    throw new DomainError("application_pending", `application ${previousAttempt.id} is pending`);
+  if (concurrentAttempt || previousAttempt?.status === "pending") {
+    throw new DomainError("application_pending", "the caller has a pending application");
   }
 }
 

@@ -97,6 +97,20 @@ test("a second application is refused while one is pending", async (t) => {
   await assertRefusal(resubmitApplication(backend, applicant), "application_pending");
 });
 
+test("two submissions at once store one application", async (t) => {
+  const backend = createTestBackend(t);
+  const account = await createAccount(backend);
+  const input = await buildApplicationInput(backend, account);
+
+  const results = await Promise.allSettled([
+    backend.call("submitApplication", account, input),
+    backend.call("submitApplication", account, input)
+  ]);
+
+  assert.equal((await backend.listDocuments("applications")).length, 1);
+  assert.equal(results.find(({ reason }) => reason).reason.details.reason, "application_pending");
+});
+
 test("a member cannot apply", async (t) => {
   const backend = createTestBackend(t);
   const account = await createMember(backend);

@@ -33,9 +33,11 @@ export async function addReviewer({ database, auth, caller, input, now }) {
 
 export async function removeReviewer({ database, auth, caller, input, now }) {
   const userId = input.reviewerUserId;
+  const reviewerIds = (await createUserRepository(database).listReviewers()).map(({ id }) => id);
 
   await database.runTransaction(async (transaction) => {
-    const reviewers = await createUserRepository(transaction).listReviewers();
+    const users = await createUserRepository(transaction).getUsers(reviewerIds);
+    const reviewers = users.filter((user) => user?.role === "reviewer");
     const user = reviewers.find(({ id }) => id === userId);
     if (!user) throw new DomainError("not_found", `user ${userId} is not a reviewer`);
     if (reviewers.length === 1) throw new DomainError("last_reviewer", "reviewer count is 1");

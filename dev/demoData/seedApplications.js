@@ -26,16 +26,16 @@ const APPLICANTS = [
     rejectionNote: "We couldn't read your proof. Please send a sharper photo, or a screenshot.",
     isResubmitted: true
   },
-  { fullName: "Anne-Marie O'Neill", jobRole: "sommelier", workplace: "Vinkælderen", ageHours: 27 },
+  { fullName: "Camille Moreau", jobRole: "sommelier", workplace: "Vinkælderen", ageHours: 27 },
   {
     email: TEST_LOGINS.pending.email,
-    fullName: "Clara Winther",
+    fullName: "Alberte Skov",
     jobRole: "barista",
     workplace: "Mølle Kaffe",
     ageHours: 20
   },
-  { fullName: "Priya Nair", jobRole: "manager", workplace: "Hotel Havnelys", ageHours: 6 },
-  { fullName: "Oskar Lindqvist", jobRole: "other", workplace: "Salt & Siv", ageHours: 1 },
+  { fullName: "Meera Joshi", jobRole: "manager", workplace: "Hotel Havnelys", ageHours: 6 },
+  { fullName: "Linus Åkesson", jobRole: "other", workplace: "Salt & Siv", ageHours: 1 },
   {
     email: TEST_LOGINS.rejected.email,
     fullName: "Viktor Bach",

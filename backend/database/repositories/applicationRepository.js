@@ -8,6 +8,11 @@ export function createApplicationRepository(store) {
   return {
     getApplication: (applicationId) => store.get(`applications/${applicationId}`),
 
+    getApplications: (ids) => store.getAll(ids.map((id) => `applications/${id}`)),
+
+    getAttempt: (userId, attemptNumber) =>
+      store.get(`applications/${getAttemptId(userId, attemptNumber)}`),
+
     listAttempts: (userId) => store.list(queryAttempts(userId)),
 
     findLatestAttempt: async (userId) =>
@@ -17,7 +22,7 @@ export function createApplicationRepository(store) {
       store.list(store.collection("applications").where("proofExpiresAt", "<=", now).limit(limit)),
 
     async createApplication({ now, ...fields }) {
-      const applicationId = store.createId();
+      const applicationId = getAttemptId(fields.userId, fields.attemptNumber);
       await store.create(`applications/${applicationId}`, {
         ...fields,
         normalizedName: normalizeSearchText(fields.fullName),
@@ -36,4 +41,9 @@ export function createApplicationRepository(store) {
 
     deleteApplication: (applicationId) => store.delete(`applications/${applicationId}`)
   };
+}
+
+// Two concurrent submissions address the same document, so only one of them can create it.
+function getAttemptId(userId, attemptNumber) {
+  return `${userId}_${attemptNumber}`;
 }
