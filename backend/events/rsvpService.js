@@ -1,6 +1,7 @@
 import { DomainError, isEventFull, isEventOpen } from "@fyraften/domain";
 import { createAttendeeRepository } from "../database/repositories/attendeeRepository.js";
 import { createEventRepository } from "../database/repositories/eventRepository.js";
+import { retryOnFailedPrecondition } from "../database/retryOnFailedPrecondition.js";
 import { getActiveCaller, getPublicProfile } from "../members/memberProfiles.js";
 import { getActiveVenue, getExistingEvent, requireOpenEvent } from "./eventGuards.js";
 import { buildGuestPreview, GUEST_PREVIEW_SIZE } from "./guestPreview.js";
@@ -38,26 +39,33 @@ export async function leaveEvent({ database, eventId, userId, now }) {
 }
 
 async function joinEvent({ database, caller, eventId, canWait, now }) {
-  const { userId } = caller;
   const { venueId } = await getExistingEvent(database, { eventId });
   await getActiveVenue(database, venueId);
-  await pruneEndedAttendances({ database, userId, now });
+  await pruneEndedAttendances({ database, userId: caller.userId, now });
 
-  const status = await database.runTransaction(async (transaction) => {
-    const attendees = createAttendeeRepository(transaction);
-    const member = await getActiveCaller(transaction, caller);
-    const currentStatus = await attendees.getStatus(eventId, userId);
-    // Every joining member contends for this document, so it is locked last.
-    const event = await getExistingEvent(transaction, { eventId });
-    const status = getJoinStatus({ event, currentStatus, canWait, now });
-    if (status === currentStatus) return status;
-
-    await attendees.addAttendee({ event, status, userId, profile: getPublicProfile(member), now });
-    const changes = getJoinChanges({ event, status, member });
-    await createEventRepository(transaction).updateEvent(event, changes);
-    return status;
-  });
+  const status = await retryOnFailedPrecondition(() =>
+    database.runTransaction((transaction) =>
+      addAttendee({ transaction, caller, eventId, canWait, now })
+    )
+  );
   return { status };
+}
+
+// The event is read without a lock and written under a precondition. If each joining member held a
+// read lock on it, their writes would wait for each other until the locks timed out.
+async function addAttendee({ transaction, caller, eventId, canWait, now }) {
+  const { userId } = caller;
+  const attendees = createAttendeeRepository(transaction);
+  const events = createEventRepository(transaction);
+  const member = await getActiveCaller(transaction, caller);
+  const currentStatus = await attendees.getStatus(eventId, userId);
+  const { event, precondition } = await events.getEventWithPrecondition(eventId);
+  const status = getJoinStatus({ event, currentStatus, canWait, now });
+  if (status === currentStatus) return status;
+
+  await attendees.addAttendee({ event, status, userId, profile: getPublicProfile(member), now });
+  await events.updateEvent(event, getJoinChanges({ event, status, member }), precondition);
+  return status;
 }
 
 function getJoinStatus({ event, currentStatus, canWait, now }) {

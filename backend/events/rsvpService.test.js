@@ -52,6 +52,14 @@ test("of 40 members racing for capacity 10, 10 get in and 30 get event_full", as
   assert.equal((await listGuestIds()).length, 10);
 });
 
+test("20 simultaneous RSVPs to an event without a capacity are all counted", async (t) => {
+  const { others, setRsvp, getStoredEvent } = await createEventScenario(t, { otherCount: 20 });
+
+  await Promise.all(others.map((member) => setRsvp(member, true)));
+
+  assert.equal((await getStoredEvent()).rsvpCount, 20);
+});
+
 test("after the only guest leaves, exactly one of two simultaneous RSVPs gets in", async (t) => {
   const { guests, others, setRsvp, listGuestIds } = await createEventScenario(t, {
     capacity: 1,

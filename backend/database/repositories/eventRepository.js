@@ -1,8 +1,18 @@
 import { getRemainingCapacity } from "@fyraften/domain";
+import { convertSnapshot } from "../createDatabase.js";
 
 export function createEventRepository(store) {
   return {
     getEvent: (eventId) => store.get(`events/${eventId}`),
+
+    /** Takes no lock. Pass `precondition` to updateEvent, which then fails if `event` is stale. */
+    async getEventWithPrecondition(eventId) {
+      const snapshot = await store.collection("events").doc(eventId).get();
+      return {
+        event: convertSnapshot(snapshot),
+        precondition: { lastUpdateTime: snapshot.updateTime }
+      };
+    },
 
     getEvents: (eventIds) => store.getAll(eventIds.map((eventId) => `events/${eventId}`)),
 
@@ -23,11 +33,12 @@ export function createEventRepository(store) {
         createdAt: now
       }),
 
-    /** `event` is the record as read in this transaction. */
-    updateEvent: (event, changes) =>
-      store.update(`events/${event.id}`, {
-        ...changes,
-        remainingCapacity: getRemainingCapacity({ ...event, ...changes })
-      })
+    /** `event` is the record as read in this transaction, or together with `precondition`. */
+    updateEvent: (event, changes, precondition = { exists: true }) =>
+      store.update(
+        `events/${event.id}`,
+        { ...changes, remainingCapacity: getRemainingCapacity({ ...event, ...changes }) },
+        precondition
+      )
   };
 }

@@ -14,8 +14,10 @@ export const FRIENDSHIP_MESSAGES = {
   already_friends: "You're already friends.",
   friend_request_already_sent: "You've already sent a request. It's waiting for an answer.",
   friend_request_already_received: "They asked you first. Accept their request to become friends.",
-  friend_request_cooldown: ({ retryAt }) =>
-    `Your last request wasn't accepted. You can ask again on ${formatCopenhagenDate(new Date(retryAt), "d MMMM")}.`,
+  friend_request_cooldown({ retryAt }) {
+    const when = retryAt ? `on ${formatCopenhagenDate(new Date(retryAt), "d MMMM")}` : "later";
+    return `Your last request wasn't accepted. You can ask again ${when}.`;
+  },
   friend_limit_reached: `You have ${maxFriendCount} friends, which is the limit. Remove one to add another.`,
   other_friend_limit_reached: `They have ${maxFriendCount} friends, which is the limit.`,
   friend_request_limit_reached: `You can send ${maxDailyRequestCount} requests a day. Try again tomorrow.`,
