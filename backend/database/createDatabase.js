@@ -72,7 +72,7 @@ function createStore(firestore, reader, write) {
     create: (path, fields) => write("create", firestore.doc(path), fields),
     set: (path, fields) => write("set", firestore.doc(path), fields),
     merge: (path, fields) => write("set", firestore.doc(path), fields, { merge: true }),
-    update: (path, fields) => write("update", firestore.doc(path), fields),
+    update: (path, ...args) => write("update", firestore.doc(path), ...args),
     delete: (path) => write("delete", firestore.doc(path))
   };
 }

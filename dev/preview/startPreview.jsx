@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createRoot } from "react-dom/client";
+import { Dimensions } from "react-native";
 import { createBrowserServices } from "./createBrowserServices";
 import "./preview.css";
 import { PreviewApp } from "./PreviewApp";
@@ -15,6 +16,11 @@ export function startPreview() {
     createRoot(document.getElementById("root")).render(<PreviewPage />);
     return;
   }
+
+  // A browser always reports a fontScale of 1; the large-text screenshots need the phone's value.
+  Dimensions.addEventListener("change", (dimensions) => {
+    dimensions.window.fontScale = readPreviewSettings().fontScale ?? 1;
+  });
 
   const services = createBrowserServices();
   const hasPhoneInsets = isFramed || readPreviewSettings().hasPhoneInsets;

@@ -1,12 +1,14 @@
 import { join } from "node:path";
-import { createAccountEmailRepository } from "@fyraften/backend/database/repositories/accountEmailRepository.js";
-import { TEST_LOGINS } from "@fyraften/dev/testLogins.js";
+import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
+import { findControlProblems } from "../support/findControlProblems.js";
 import { openPhone } from "../support/openPhone.js";
+import { setTextScale } from "./setTextScale.js";
 
 const SETTLE_DURATION_MS = 500;
 const LARGE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VARIANTS = [
+  { name: "large-text-390", colorScheme: "light", viewport: LARGE_VIEWPORT, textScale: 2 },
   { name: "dark-320", colorScheme: "dark", viewport: SMALL_VIEWPORT },
   { name: "light-320", colorScheme: "light", viewport: SMALL_VIEWPORT },
   { name: "dark-390", colorScheme: "dark", viewport: LARGE_VIEWPORT },
@@ -22,23 +24,23 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
   const captures = [];
   const problems = [];
 
-  async function captureScreen(page, name, variants) {
-    for (const { name: variantName, colorScheme, viewport } of variants) {
+  async function captureScreen(phone, name, variants) {
+    const { page } = phone;
+    for (const { name: variantName, colorScheme, viewport, textScale } of variants) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
+      if (textScale) await setTextScale(phone, textScale);
       await page.waitForTimeout(SETTLE_DURATION_MS);
       const path = join(outputDirectory, `${name}.${variantName}.png`);
       await page.screenshot({ path });
+      if (textScale) await setTextScale(phone, 1);
       captures.push({ name, variantName, path });
     }
+    problems.push(...(await findControlProblems(page)));
   }
 
   async function openScenePhone({ login, settings, ...options } = {}) {
-    const account = login && {
-      userId: await createAccountEmailRepository(backend.database).findUserId(
-        TEST_LOGINS[login].email
-      )
-    };
+    const account = login && (await findLoginAccount(backend, login));
     const phone = await openPhone({
       browser,
       backend,
@@ -49,7 +51,7 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
     phones.push(phone);
     return {
       ...phone,
-      capture: (name) => captureScreen(phone.page, name, isQuick ? VARIANTS.slice(-1) : VARIANTS)
+      capture: (name) => captureScreen(phone, name, isQuick ? VARIANTS.slice(-1) : VARIANTS)
     };
   }
 
@@ -57,10 +59,9 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
     await scene({ backend, openPhone: openScenePhone });
   } catch (error) {
     problems.push(error.stack);
-    if (phones.length > 0)
-      await captureScreen(phones.at(-1).page, "scene-failure", VARIANTS.slice(-1));
+    if (phones.length > 0) await captureScreen(phones.at(-1), "scene-failure", VARIANTS.slice(-1));
   }
-  problems.push(...new Set(phones.flatMap((phone) => phone.consoleProblems)));
+  problems.push(...phones.flatMap((phone) => phone.consoleProblems));
   await Promise.all(phones.map((phone) => phone.context.close()));
-  return { captures, problems };
+  return { captures, problems: [...new Set(problems)] };
 }

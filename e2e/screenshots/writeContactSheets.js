@@ -6,18 +6,22 @@ const COLUMN_COUNT = 5;
 const GAP = 16;
 const CAPTION_HEIGHT = 24;
 
-/** Writes one picture per screen width and five captures: light above dark. Returns the paths. */
+const SHEET_VARIANTS = {
+  390: ["light-390", "dark-390"],
+  320: ["light-320", "dark-320"],
+  "large-text": ["large-text-390"]
+};
+
+/** Writes contact sheets with a column for each capture and a row for each variant. */
 export async function writeContactSheets(captures, outputDirectory) {
   const paths = [];
-  for (const width of ["390", "320"]) {
-    const rows = ["light", "dark"]
-      .map((colorScheme) =>
-        captures.filter((capture) => capture.variantName === `${colorScheme}-${width}`)
-      )
+  for (const [sheetName, variantNames] of Object.entries(SHEET_VARIANTS)) {
+    const rows = variantNames
+      .map((variantName) => captures.filter((capture) => capture.variantName === variantName))
       .filter((row) => row.length > 0);
 
     for (let index = 0; index < rows[0]?.length; index += COLUMN_COUNT) {
-      const path = join(outputDirectory, `sheet-${width}-${index / COLUMN_COUNT + 1}.png`);
+      const path = join(outputDirectory, `sheet-${sheetName}-${index / COLUMN_COUNT + 1}.png`);
       writeFileSync(
         path,
         await drawSheet(rows.map((row) => row.slice(index, index + COLUMN_COUNT)))
