@@ -1,17 +1,25 @@
 /**
- * Returns a file store on Cloud Storage. `getBucket` is a function because the bucket's name is
- * known only at run time.
+ * Returns a file store on Cloud Storage. `getBucket` resolves to the bucket on first use, so that
+ * functions without images never load the Storage client.
  */
 export function createBucketFileStore(getBucket) {
+  const getFile = async (path) => (await getBucket()).file(path);
+
   return {
-    saveFile: (path, buffer) =>
-      getBucket().file(path).save(buffer, { contentType: "image/jpeg", resumable: false }),
+    async saveFile(path, buffer) {
+      const file = await getFile(path);
+      await file.save(buffer, { contentType: "image/jpeg", resumable: false });
+    },
 
     async readFile(path) {
-      const [buffer] = await getBucket().file(path).download();
+      const file = await getFile(path);
+      const [buffer] = await file.download();
       return buffer;
     },
 
-    deleteFile: (path) => getBucket().file(path).delete({ ignoreNotFound: true })
+    async deleteFile(path) {
+      const file = await getFile(path);
+      await file.delete({ ignoreNotFound: true });
+    }
   };
 }

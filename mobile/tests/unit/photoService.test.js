@@ -1,12 +1,12 @@
 import { MAX_IMAGE_BYTES } from "@fyraften/domain";
-import nativeCamera from "expo-camera/src/ExpoCameraManager";
+import nativeCamera from "expo-camera/build/ExpoCameraManager";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import nativePicker from "expo-image-picker/src/ExponentImagePicker";
 import { photos } from "../../src/services/photos";
 
 // Each package's JavaScript runs for real; only the native modules below it are replaced.
-jest.mock("expo-camera/src/ExpoCameraManager", () => ({}));
+jest.mock("expo-camera/build/ExpoCameraManager", () => ({}));
 jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({}));
 jest.mock("expo-image-manipulator/src/NativeImageManipulatorModule", () => ({
   manipulate: jest.fn()
