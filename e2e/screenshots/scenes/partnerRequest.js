@@ -1,0 +1,56 @@
+import { createAccount, createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { fillVenueDetails } from "../../support/fillVenueDetails.js";
+import { pressRow } from "../../support/pressRow.js";
+
+export async function captureJoining({ backend, openPhone }) {
+  const requester = await createAccount(backend);
+  const reviewer = await createReviewer(backend);
+  const phone = await openPhone();
+  await phone.press("Become a partner");
+  await phone.signIn(requester);
+  await phone.getButton("Describe your venue").waitFor();
+  await phone.capture("introduction");
+
+  await phone.press("Describe your venue");
+  await phone.capture("form-empty");
+  await phone.press("Send request");
+  await phone.capture("form-errors");
+  await fillVenueDetails(phone, "Natuglen");
+  await phone.fill("Your name", "Asta Lindqvist");
+  await phone.capture("form-filled");
+  await phone.press("Food and drink, Cocktails");
+  await phone.capture("form-cuisines");
+  await phone.press("Done");
+  await phone.press("Send request");
+  await phone.getText("Pending").waitFor();
+  await phone.capture("pending");
+
+  const decide = async (functionName, input) => {
+    const requests = backend.database
+      .collection("partnerRequests")
+      .where("userId", "==", requester.userId);
+    const [request] = await backend.database.list(requests.where("status", "==", "pending"));
+    await backend.call(functionName, reviewer, { requestId: request.id, ...input });
+  };
+  await decide("declinePartnerRequest", {
+    note: "We couldn't find a bar at that address. Is the house number right?"
+  });
+  await phone.getText("Declined").waitFor();
+  await phone.capture("declined");
+
+  await phone.press("Change and resend");
+  await phone.press("Send request");
+  await phone.getText("Pending").waitFor();
+  await decide("approvePartnerRequest");
+  await phone.getText("Get set up").waitFor();
+  await phone.capture("checklist");
+
+  await pressRow(phone, "Choose a PIN");
+  await phone.fill("New PIN", "1234");
+  await phone.press("Save PIN");
+  await phone.capture("weak-pin");
+  await phone.fill("New PIN", "8305");
+  await phone.press("Save PIN");
+  await phone.getText("1 of 3 done").waitFor();
+  await phone.capture("checklist-progress");
+}

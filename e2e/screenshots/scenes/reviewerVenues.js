@@ -1,0 +1,51 @@
+import { pressRow } from "../../support/pressRow.js";
+
+const SEARCH_LABEL = "Name, street or area";
+
+export async function captureDirectory({ openPhone }) {
+  const phone = await openPhone({ login: "reviewer" });
+  await phone.openTab("Venues");
+  await phone.page
+    .getByText(/\d waiting/)
+    .filter({ visible: true })
+    .waitFor();
+  await phone.capture("directory");
+
+  await pressRow(phone, "Partner requests");
+  await phone.getText("Kaj & Kappe").waitFor();
+  await phone.capture("requests");
+  await pressRow(phone, "Kaj & Kappe");
+  await phone.getButton("Approve").waitFor();
+  await phone.capture("request");
+  await phone.press("Decline");
+  await phone.press("Decline request");
+  await phone.capture("decline-without-note");
+  await phone.press("Close");
+  await phone.press("Back");
+  await phone.press("Back");
+
+  await phone.fill(SEARCH_LABEL, "zzz");
+  await phone.getText("No venue matches").waitFor();
+  await phone.capture("no-match");
+  await phone.fill(SEARCH_LABEL, "lanterne");
+  await pressRow(phone, "Bar Lanterne");
+  await phone.getText("Published offers").waitFor();
+  await phone.capture("venue");
+  await phone.getText("Deactivate venue").scrollIntoViewIfNeeded();
+  await phone.capture("venue-listings");
+  await pressRow(phone, "Deactivate venue");
+  await phone.capture("deactivate");
+  await phone.press("Close");
+  await phone.press("Back");
+
+  await phone.press("Add a venue");
+  await phone.capture("new-venue");
+  await phone.press("Back");
+
+  await phone.page.route("**/Listen/**", () => {});
+  await phone.fill(SEARCH_LABEL, "vesterbro");
+  await phone.page.getByRole("progressbar").waitFor();
+  await phone.capture("loading");
+  await phone.getText("This didn't load").waitFor();
+  await phone.capture("failure");
+}
