@@ -37,6 +37,10 @@ async function openMenu(menuUrl) {
   return app;
 }
 
+function returnToForeground({ appLifecycle }) {
+  act(() => [false, true].forEach(appLifecycle.setForeground));
+}
+
 function getShownTitles() {
   return screen.queryAllByText(/^Offer \d+$/).map((text) => text.props.children);
 }
@@ -105,7 +109,7 @@ test("a minute's tick renders only the card whose badge changed", async () => {
   OfferCardLayout.mockClear();
 
   device.clock.setNow("2027-01-16T01:41+01:00");
-  act(() => device.appLifecycle.setForeground(true));
+  returnToForeground(device);
 
   await screen.findByText("Live now · 19 min left");
   expect(getRenderedTitles()).toEqual(["Offer 2"]);
@@ -139,7 +143,7 @@ test("the venue screen says so when the venue has no offer", async () => {
   await screen.findByText("1 offer");
 
   await catalog.saveVenues([buildCatalogVenue(1, { offers: [], catalogVersion: 2 })]);
-  act(() => device.appLifecycle.setForeground(true));
+  returnToForeground(device);
 
   expect(await screen.findByText("No offers right now")).toBeOnTheScreen();
 });
