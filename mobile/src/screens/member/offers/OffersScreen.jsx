@@ -45,7 +45,7 @@ export function OffersScreen() {
       headerTrailing={<ProfileButton />}
       isScrollable={false}
     >
-      <YStack gap={12} paddingHorizontal="gutter" paddingBottom={4}>
+      <YStack gap={12} paddingHorizontal="gutter" paddingBottom={8}>
         <SearchField placeholder="Venue, food or street" value={query} onChangeText={setQuery} />
         <OfferFilterChips>
           <NearestChip isSelected={sortOrigin !== null} onChange={setIsNearestFirst} />
