@@ -8,7 +8,9 @@ import { readInboxCode, readLatestMail } from "@fyraften/dev/fixtures/signInFixt
 import { expect, test } from "../support/journeyTest.js";
 import { pickGalleryPhoto } from "../support/pickGalleryPhoto.js";
 
-async function openProfileChanges({ backend, openPhone }) {
+// Other tests leave changes in the shared queue, so this one is dated first to be on screen.
+async function openProfileChanges({ backend, openPhone, member }) {
+  await backend.database.update(`profileChanges/${member.userId}`, { submittedAt: new Date(0) });
   const phone = await openPhone({ account: await createReviewer(backend) });
   await phone.openTab("Members");
   await phone.page.getByRole("button", { name: "New names and photos" }).click();
@@ -31,9 +33,10 @@ test("a member signs in, sends a new name and photo, and sees them once approved
   await pickGalleryPhoto(phone, await drawPortrait("Liv"));
   await phone.fill("Full name", "Liv Holt");
   await phone.press("Save");
+  await expect(phone.getText("Sent for review. Your card keeps working.")).toBeVisible();
   await expect(phone.getText("Liv Sandberg")).toBeVisible();
 
-  const reviewerPhone = await openProfileChanges({ backend, openPhone });
+  const reviewerPhone = await openProfileChanges({ backend, openPhone, member });
   await reviewerPhone.press(`Approve ${member.memberNumber}`);
 
   await expect(phone.getText("Liv Holt")).toBeVisible();
@@ -47,7 +50,7 @@ test("a member reads why a new name was declined, in the app and by mail", async
 }) => {
   const member = await createMemberWithPhoto(backend);
   await createProfileChange(backend, member, { fullName: "DJ Negroni" });
-  const reviewerPhone = await openProfileChanges({ backend, openPhone });
+  const reviewerPhone = await openProfileChanges({ backend, openPhone, member });
 
   await reviewerPhone.press(`Decline ${member.memberNumber}`);
   await reviewerPhone.fill("Note to the member", "Use the name on your <b>payslip</b>.");

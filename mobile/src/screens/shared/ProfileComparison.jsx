@@ -3,6 +3,7 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { AppText } from "../../components/base/AppText";
 import { Avatar } from "../../components/base/Avatar";
 import { Icon } from "../../components/base/Icon";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 
 const PHOTO_SIZE = 104;
 
@@ -37,10 +38,20 @@ function Identity({ label, fullName, photoUrl }) {
         borderRadius="panel"
         marginBottom={8}
       />
-      <AppText variant="caption" color="foregroundMuted" align="center">
+      <AppText
+        variant="caption"
+        color="foregroundMuted"
+        align="center"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {label}
       </AppText>
-      <AppText variant="bodyStrong" align="center" style={{ alignSelf: "stretch" }}>
+      <AppText
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        style={{ alignSelf: "stretch" }}
+      >
         {fullName}
       </AppText>
     </YStack>

@@ -33,7 +33,7 @@ export function DeclineChangeSheet({ change, onClose }) {
         form={form}
         name="note"
         label="Note to the member"
-        placeholder="We can't see your face clearly. Try a brighter photo."
+        placeholder="What should they change?"
         multiline
       />
     </BottomSheet>
