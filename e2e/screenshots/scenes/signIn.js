@@ -48,6 +48,14 @@ export async function captureCodeEntry({ backend, openPhone }) {
   await phone.fill("6-digit code", code);
   await phone.capture("code-offline");
 
-  await phone.page.setContent((await readLatestMail(backend, email)).html);
+  await showHtml(phone.page, (await readLatestMail(backend, email)).html);
   await phone.capture("code-mail");
+}
+
+// In a frame over the app, because a capture needs the app's own document.
+function showHtml(page, srcdoc) {
+  return page.evaluate((srcdoc) => {
+    const style = "position:fixed;inset:0;width:100%;height:100%;border:0;z-index:99999";
+    document.body.append(Object.assign(document.createElement("iframe"), { srcdoc, style }));
+  }, srcdoc);
 }
