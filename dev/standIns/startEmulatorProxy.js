@@ -14,7 +14,7 @@ export async function startEmulatorProxy() {
   const sockets = new Set();
   let servers = [];
 
-  async function listen(name) {
+  async function openPort(name) {
     const server = createServer((socket) => {
       sockets.add(socket);
       pipeline(socket, connect(PORTS[name], LOOPBACK_HOST), socket, () => sockets.delete(socket));
@@ -24,16 +24,16 @@ export async function startEmulatorProxy() {
     return server;
   }
 
-  async function open() {
-    servers = await Promise.all(EMULATOR_NAMES.map(listen));
+  async function openPorts() {
+    servers = await Promise.all(EMULATOR_NAMES.map(openPort));
   }
 
-  async function close() {
+  async function closePorts() {
     const closings = servers.splice(0).map((server) => once(server.close(), "close"));
     sockets.forEach((socket) => socket.destroy());
     await Promise.all(closings);
   }
 
-  await open();
-  return { ports, open, close };
+  await openPorts();
+  return { ports, openPorts, closePorts };
 }

@@ -75,7 +75,7 @@ test("a confirmation made with the emulators unreachable is stored exactly once 
     await openConfirmScreen(phone, venue);
     await expect(phone.getText(member.memberNumber)).toBeVisible();
 
-    await proxy.close();
+    await proxy.closePorts();
     await confirmWithPin(phone, venue.pin);
     await expect(phone.getText("Saved offline")).toBeVisible();
     await phone.restart();
@@ -83,12 +83,12 @@ test("a confirmation made with the emulators unreachable is stored exactly once 
     await expect(phone.getText("Waiting for signal")).toBeVisible();
     expect(await listRedemptions(backend, venue)).toEqual([]);
 
-    await proxy.open();
+    await proxy.openPorts();
     await phone.press("Back");
 
     await expect(phone.getText(`Your discount at ${venue.name} is now recorded.`)).toBeVisible();
     expect(await listRedemptions(backend, venue)).toMatchObject([{ isOffline: true }]);
   } finally {
-    await proxy.close();
+    await proxy.closePorts();
   }
 });

@@ -2,7 +2,7 @@ import { applyTimeout } from "../utils/applyTimeout";
 import { RequestError } from "../utils/RequestError";
 
 export function createImageService({ authService, baseUrl, connectivity }) {
-  async function download(imageUrl) {
+  async function fetchDataUri(imageUrl) {
     const { idToken } = await authService.getCredentials();
     const response = await fetch(`${baseUrl}${imageUrl}`, {
       headers: { Authorization: `Bearer ${idToken}` }
@@ -20,7 +20,7 @@ export function createImageService({ authService, baseUrl, connectivity }) {
   return {
     async downloadAsDataUri(imageUrl) {
       if (!connectivity.isOnline()) throw new RequestError("offline", "the device is offline");
-      return applyTimeout(download(imageUrl));
+      return applyTimeout(fetchDataUri(imageUrl));
     }
   };
 }

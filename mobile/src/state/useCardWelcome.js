@@ -18,5 +18,5 @@ export function useCardWelcome(member) {
     });
   }, [isNewMember, userStorage]);
 
-  return { isVisible: isFirstVisit && isNewMember, dismiss: () => setIsFirstVisit(false) };
+  return { isVisible: isFirstVisit && isNewMember, dismissWelcome: () => setIsFirstVisit(false) };
 }

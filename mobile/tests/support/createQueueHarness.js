@@ -41,7 +41,7 @@ export function createQueueHarness() {
       stopProcess?.();
       let isRunning = true;
       harness.queue = createRedemptionQueue(createServices(() => isRunning));
-      const stopQueue = harness.queue.start();
+      const stopQueue = harness.queue.startSending();
       harness.queue.setUserId(harness.userId);
       stopProcess = () => {
         isRunning = false;
@@ -78,7 +78,8 @@ export function createQueueHarness() {
       if (!isRunning() || mode === "hanging") return waitForever();
 
       await waitForDuration(mode === "late" ? LATE_DELIVERY_MS : NETWORK_LATENCY_MS);
-      const { result, refusal } = mode === "failing" ? {} : server.handle(callerUserId, input);
+      const { result, refusal } =
+        mode === "failing" ? {} : server.handleRequest(callerUserId, input);
       await waitWhileRunning(NETWORK_LATENCY_MS);
       if (mode === "failing" || mode === "losingResponses")
         throw new RequestError("unavailable", mode);
@@ -115,9 +116,9 @@ export function createQueueHarness() {
 
 function createServerModel() {
   const refusalByClientId = new Map();
-  const server = { rows: [], requests: [], lockedUntilMs: 0, handle };
+  const server = { rows: [], requests: [], lockedUntilMs: 0, handleRequest };
 
-  function handle(userId, input) {
+  function handleRequest(userId, input) {
     const { clientId, offerId, pin, queueDurationMs } = input;
     server.requests.push({ ...input, userId, receivedAtMs: Date.now() });
 

@@ -13,7 +13,7 @@ async function confirmOffline(options) {
   return outcome;
 }
 
-async function reconnect() {
+async function restoreConnection() {
   harness.connectivity.setOnline(true);
   await advanceTime();
 }
@@ -63,7 +63,7 @@ test("a queued entry is sent with the time since its confirmation", async () => 
   await confirmOffline();
   await advanceTime(HOUR_MS - SECOND_MS);
 
-  await reconnect();
+  await restoreConnection();
 
   expect(harness.server.requests.map((request) => request.queueDurationMs)).toEqual([HOUR_MS]);
 });
@@ -72,7 +72,7 @@ test("a clock that was set back sends a duration of 0, not a negative one", asyn
   await confirmOffline();
   jest.setSystemTime(Date.now() - 2 * HOUR_MS);
 
-  await reconnect();
+  await restoreConnection();
 
   expect(harness.server.requests[0].queueDurationMs).toBe(0);
 });
@@ -92,7 +92,7 @@ test("retries back off from 2 seconds to a minute", async () => {
   await confirmOffline();
   harness.network.mode = "losingResponses";
 
-  await reconnect();
+  await restoreConnection();
   await advanceTime(185 * SECOND_MS);
 
   const timesMs = harness.server.requests.map((request) => request.receivedAtMs);
@@ -119,7 +119,7 @@ test("an entry stays queued until the server's lockout ends", async () => {
   await confirmOffline();
   harness.server.lockedUntilMs = Date.now() + 5 * MINUTE_MS;
 
-  await reconnect();
+  await restoreConnection();
   expect(harness.getEntries()).toMatchObject([{ status: "queued" }]);
   await advanceTime(5 * MINUTE_MS);
   expect(harness.getEntries()).toMatchObject([{ status: "recorded" }]);
@@ -127,7 +127,7 @@ test("an entry stays queued until the server's lockout ends", async () => {
 
 test("a refusal stays visible after a restart, without its PIN", async () => {
   await confirmOffline({ pin: "0000" });
-  await reconnect();
+  await restoreConnection();
 
   harness.restart();
   await advanceTime();
@@ -141,7 +141,7 @@ test("nothing is sent while Auth holds another account than the session", async 
   await confirmOffline();
   harness.authUserId = "bo";
 
-  await reconnect();
+  await restoreConnection();
 
   expect(harness.server.requests).toEqual([]);
 });
@@ -219,7 +219,7 @@ test.each([
   harness.secureEntries.set(key, damageText(text));
 
   harness.restart();
-  await reconnect();
+  await restoreConnection();
 
   expect(harness.queue.store.getState().hasCorruptEntry).toBe(true);
   expect(harness.server.rows.map((row) => row.offerId)).toEqual(["wine"]);

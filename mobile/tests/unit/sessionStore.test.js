@@ -29,7 +29,7 @@ async function startSession(device = createTestDevice(), { isAuthStarted = true 
       }
     }
   });
-  store.getState().start();
+  store.getState().startSession();
   await waitUntilIdle();
 
   return Object.assign(session, {

@@ -13,7 +13,7 @@ import { RefusalNotices } from "../member/redeem/RefusalNotices";
 export function SignOutRow() {
   const queue = useRedemptionQueue();
   const [isOpen, setIsOpen] = useState(false);
-  const queueFlush = useMutation({ mutationFn: queue.flush });
+  const queueFlush = useMutation({ mutationFn: queue.flushEntries });
   const signOut = useMutation({
     mutationFn: useSession((session) => session.discardQueueAndSignOut)
   });

@@ -13,12 +13,12 @@ export function createQueueSender(services, queueEntries) {
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimerId;
 
-  function start() {
+  function startSending() {
     isStarted = true;
     const unsubscribes = [connectivity, appLifecycle].map((source) =>
       source.subscribe((isActive) => {
         retryDelayMs = FIRST_RETRY_DELAY_MS;
-        if (isActive) flush();
+        if (isActive) flushEntries();
       })
     );
     return () => {
@@ -29,7 +29,7 @@ export function createQueueSender(services, queueEntries) {
   }
 
   /** Resolves when each queued entry has been tried. Only one request is in flight at a time. */
-  function flush() {
+  function flushEntries() {
     isFlushRequested = true;
     activeFlush ??= runRequestedFlushes();
     return activeFlush;
@@ -57,7 +57,7 @@ export function createQueueSender(services, queueEntries) {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } else if (isStarted && connectivity.isOnline()) {
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      retryTimerId = setTimeout(flush, delayMs);
+      retryTimerId = setTimeout(flushEntries, delayMs);
     }
   }
 
@@ -78,5 +78,5 @@ export function createQueueSender(services, queueEntries) {
     return queueEntries.store.getState().entries.filter((entry) => entry.status === "queued");
   }
 
-  return { start, flush };
+  return { startSending, flushEntries };
 }

@@ -39,18 +39,18 @@ export function createRedemptionQueue(services) {
     }
     const changes = result ? { ...result, status: "recorded", pin: null } : { status: "queued" };
     await queueEntries.updateEntry(entry.clientId, changes);
-    if (!result) sender.flush();
+    if (!result) sender.flushEntries();
     return { ...entry, ...changes, pin: null };
   }
 
   return {
     store: queueEntries.store,
-    start: sender.start,
-    flush: sender.flush,
+    startSending: sender.startSending,
+    flushEntries: sender.flushEntries,
     confirmOffer,
 
     /** Shows and sends only the entries of `userId`, which is null while signed out. */
-    setUserId: (userId) => queueEntries.setUserId(userId).then(sender.flush),
+    setUserId: (userId) => queueEntries.setUserId(userId).then(sender.flushEntries),
 
     dismissNotice: (clientId) => queueEntries.updateEntry(clientId, { hasNotice: false }),
 

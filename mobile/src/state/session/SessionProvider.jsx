@@ -12,7 +12,7 @@ export function SessionProvider({ children }) {
   const services = useServices();
   const [store] = useState(() => createSessionStore(services));
   const account = useStore(store, (session) => session.account);
-  useEffect(() => store.getState().start(), [store]);
+  useEffect(() => store.getState().startSession(), [store]);
 
   return (
     <SessionContext value={store}>

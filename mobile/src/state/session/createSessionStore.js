@@ -39,7 +39,7 @@ export function createSessionStore(services) {
     userStorage: null,
     storageGeneration: 0,
     redemptionQueue,
-    start,
+    startSession,
     signOut,
     discardQueueAndSignOut,
     recheckAccount,
@@ -51,8 +51,8 @@ export function createSessionStore(services) {
     return lastTransition;
   }
 
-  function start() {
-    const stopQueue = redemptionQueue.start();
+  function startSession() {
+    const stopQueue = redemptionQueue.startSending();
     enqueueTransition(restoreSession);
     const stopAuthWatch = auth.subscribeToUserId((userId) =>
       enqueueTransition(() => handleUserId(userId))

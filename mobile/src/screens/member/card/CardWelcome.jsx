@@ -7,7 +7,7 @@ import { IconButton } from "../../../components/base/IconButton";
 import { useCardWelcome } from "../../../state/useCardWelcome";
 
 export function CardWelcome({ member }) {
-  const { isVisible, dismiss } = useCardWelcome(member);
+  const { isVisible, dismissWelcome } = useCardWelcome(member);
   if (!isVisible) return null;
 
   return (
@@ -33,7 +33,7 @@ export function CardWelcome({ member }) {
         label="Close the welcome"
         variant="bare"
         color="onBright"
-        onPress={dismiss}
+        onPress={dismissWelcome}
       />
     </XStack>
   );
