@@ -29,7 +29,10 @@ beforeAll(async () => {
 async function openApp({ venues = VENUES, location } = {}) {
   const { wrapServices } = await createIsolatedCatalog(venues);
   const device = createTestDevice({ location: createLocationStandIn(location) });
-  return renderApp({ account, now: FRIDAY_EVENING, device, wrapServices });
+  const app = await renderApp({ account, now: FRIDAY_EVENING, device, wrapServices });
+  // With the catalog loaded, the map opens at rest instead of animating to the venues.
+  await screen.findByText("Offer 1");
+  return app;
 }
 
 async function openMap(options) {

@@ -22,7 +22,7 @@ test.each([
     "Live now · until 02:00"
   ],
   ["an offer later tonight", [[5, "22:00", "02:00"]], "Tonight · 22:00–02:00"],
-  ["an offer on another day", [[1, "12:00", "15:00"]], "Next offer · Monday 12:00"],
+  ["an offer on another day", [[1, "12:00", "15:00"]], "Next · Monday 12:00"],
   ["no offer", [], "No offers right now"]
 ])("a venue with %s gets the matching tag", (_, windows, expectedLabel) => {
   expect(getVenueStatusTag(buildVenue(windows), FRIDAY_EVENING).label).toBe(expectedLabel);

@@ -21,7 +21,7 @@ export function getVenueStatusTag(venue, now) {
 
   const next = listings.find(({ status }) => status.startMinute !== null);
   return {
-    label: next ? `Next offer · ${formatOfferStart(next.status, now)}` : "No offers right now",
+    label: next ? `Next · ${formatOfferStart(next.status, now)}` : "No offers right now",
     tone: "neutral"
   };
 }

@@ -4,12 +4,14 @@ import { CITY_CENTER, MAX_MAP_ZOOM } from "@fyraften/domain";
 const CONTROLS_PADDING = { top: 130, bottom: 110, horizontal: 24 };
 const SHEET_PADDING = { top: 100, bottom: 240 };
 const OVERVIEW_ZOOM = 12;
+// As far out as the tiles of OVERVIEW_ZOOM reach: a phone then spans Vanløse to Amager Strand.
+const MIN_OVERVIEW_ZOOM = 11.82;
 const STREET_ZOOM = 15;
 
-/** How the map opens: on every venue, but not so far out that the city stops filling the screen. */
+/** How the map opens: on every venue, unless they are too far apart for the overview. */
 export function getOverviewFraming(venues) {
   if (!venues?.length) return { positions: [CITY_CENTER], maxZoom: OVERVIEW_ZOOM };
-  return { ...getMatchesFraming(venues), minZoom: OVERVIEW_ZOOM };
+  return { ...getMatchesFraming(venues), minZoom: MIN_OVERVIEW_ZOOM };
 }
 
 export function getMatchesFraming(venues) {
