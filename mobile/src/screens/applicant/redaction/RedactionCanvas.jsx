@@ -44,7 +44,7 @@ export function RedactionCanvas({ proof, editor }) {
                 aria-checked={index === editor.selectedIndex}
                 accessibilityActions={ACTIVATE_ACTIONS}
                 onAccessibilityAction={() => editor.selectBox(index)}
-                style={getBoxFrame(box, size)}
+                style={getTargetFrame(box, size)}
               />
             ))}
           </View>
@@ -52,6 +52,12 @@ export function RedactionCanvas({ proof, editor }) {
       </View>
     </YStack>
   );
+}
+
+/** Grows a thin box to a full touch target, so that exploring by touch finds it. */
+function getTargetFrame(box, size) {
+  const shortSide = Math.min(box.width * size.width, box.height * size.height);
+  return getBoxFrame(box, size, Math.max(0, Math.ceil((SIZES.touchTarget - shortSide) / 2)));
 }
 
 function SelectionOutline({ box, size }) {

@@ -80,7 +80,7 @@ function DeletionRequestRow({ request, now }) {
 
   return (
     <ListRow
-      title={`Asked ${formatRecentInstant(new Date(requestedAt), now)}`}
+      title={`Requested ${formatCopenhagenDate(new Date(requestedAt), "d MMM yyyy")}`}
       subtitle={joinDetails(
         `Deadline ${formatCopenhagenDate(new Date(deadlineAt), "d MMM yyyy")}`,
         completedAt && `finished ${formatRecentInstant(new Date(completedAt), now)}`
