@@ -25,7 +25,7 @@ export function createLocalBackend({ projectId, clock, ...overrides }) {
   }
 
   /** Calls a callable as `account`, or signed out when `account` is null. */
-  async function call(name, account, input = {}, { ipAddress = LOOPBACK_HOST } = {}) {
+  async function callFunction(name, account, input = {}, { ipAddress = LOOPBACK_HOST } = {}) {
     const auth = account && {
       uid: account.userId,
       token: account.claims ?? (await captureClaims(account)).claims
@@ -39,7 +39,7 @@ export function createLocalBackend({ projectId, clock, ...overrides }) {
     projectId,
     firestore: getFirestore(app),
     functions,
-    call,
+    call: callFunction,
     captureClaims,
     close: () => deleteApp(app)
   };

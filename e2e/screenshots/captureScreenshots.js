@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from "node:fs";
+import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { connectDemoBackend } from "@fyraften/dev/backend/connectDemoBackend.js";
@@ -11,6 +11,7 @@ import { runScene } from "./runScene.js";
 import { writeContactSheets } from "./writeContactSheets.js";
 
 const SCREENSHOT_INSTANT = "2027-01-15T22:10+01:00";
+const WORKER_COUNT = 3;
 const SCENE_DIRECTORY = join(import.meta.dirname, "scenes");
 
 const { values, positionals: namePatterns } = parseArgs({
@@ -41,8 +42,11 @@ async function captureScenes() {
   const browser = await chromium.launch(BROWSER_LAUNCH_OPTIONS);
   let failureCount = 0;
 
-  for (const { name, scene } of await loadScenes()) {
+  const pendingScenes = await loadScenes();
+
+  async function captureScene({ name, scene }) {
     const outputDirectory = join(OUTPUT_DIRECTORY, "screenshots", name);
+    rmSync(outputDirectory, { recursive: true, force: true });
     mkdirSync(outputDirectory, { recursive: true });
     const { captures, problems } = await runScene({
       scene,
@@ -56,6 +60,11 @@ async function captureScenes() {
     failureCount += problems.length;
   }
 
+  async function runWorker() {
+    while (pendingScenes.length > 0) await captureScene(pendingScenes.shift());
+  }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   await browser.close();
   return failureCount > 0 ? 1 : 0;
 }

@@ -4,7 +4,7 @@ import { findControlProblems } from "../support/findControlProblems.js";
 import { openPhone } from "../support/openPhone.js";
 import { setTextScale } from "./setTextScale.js";
 
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 350;
 const LARGE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VARIANTS = [
@@ -62,6 +62,6 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
     if (phones.length > 0) await captureScreen(phones.at(-1), "scene-failure", VARIANTS.slice(-1));
   }
   problems.push(...phones.flatMap((phone) => phone.consoleProblems));
-  await Promise.all(phones.map((phone) => phone.context.close()));
+  await Promise.all(phones.map((phone) => phone.close()));
   return { captures, problems: [...new Set(problems)] };
 }

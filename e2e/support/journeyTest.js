@@ -22,7 +22,7 @@ export const test = baseTest.extend({
       return phone;
     });
     const consoleProblems = phones.flatMap((phone) => phone.consoleProblems);
-    await Promise.all(phones.map((phone) => phone.context.close()));
+    await Promise.all(phones.map((phone) => phone.close()));
     expect(consoleProblems).toEqual([]);
   }
 });

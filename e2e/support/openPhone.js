@@ -2,6 +2,7 @@ import { PORTS, PREVIEW_URL } from "@fyraften/dev/devSettings.js";
 
 const SETTINGS_KEY = "preview/settings";
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const DISCONNECT_DURATION_MS = 150;
 const PAGE_LOAD_TIMEOUT_MS = 120_000;
 // Not the app's output: Chromium logs each refused or cut request, and Reanimated says that this
 // context asks for reduced motion.
@@ -77,6 +78,12 @@ export async function openPhone({
     signIn,
     updateSettings,
     setAirplaneMode: (isAirplaneMode) => updateSettings({ isAirplaneMode }),
+    /** The emulator would keep serving the listeners of a page that closed without warning. */
+    async close() {
+      await updateSettings({ isAirplaneMode: true });
+      await page.waitForTimeout(DISCONNECT_DURATION_MS);
+      await context.close();
+    },
     async restart() {
       await page.reload({ timeout: PAGE_LOAD_TIMEOUT_MS });
       await waitForApp();

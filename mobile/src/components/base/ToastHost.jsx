@@ -1,4 +1,5 @@
 import { Toast } from "@tamagui/toast";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/designTokens";
 import { AppText } from "./AppText";
@@ -7,10 +8,12 @@ import { useAnnouncement } from "./useAnnouncement";
 /** Shows each message passed to `toast` of @tamagui/toast. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <Toast position="top-center" visibleToasts={2}>
       <Toast.Viewport
         portalToRoot={false}
+        maxWidth={width - 2 * SIZES.gutter}
         offset={{ top: insets.top + 8, left: SIZES.gutter, right: SIZES.gutter }}
       >
         <Toast.List
