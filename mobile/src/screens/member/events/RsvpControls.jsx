@@ -23,7 +23,7 @@ const OWN_STATUS_TEXTS = {
   waiting: {
     tone: "highlight",
     statusLabel: "On the waiting list",
-    hint: "Free places go to the list in turn. We'll e-mail you.",
+    hint: "We'll e-mail you when a place is yours.",
     leaveLabel: "Leave the list",
     confirmTitle: "Leave the waiting list?",
     confirmMessage: "If you join again later, you start at the back.",

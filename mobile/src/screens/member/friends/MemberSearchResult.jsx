@@ -9,6 +9,9 @@ import { joinDetails } from "../../../utils/textFormats";
 import { useFriendRequestControls } from "./useFriendRequestControls";
 import { useOpenMember } from "./useOpenMember";
 
+// A hyphen and a word joiner, which keeps a member number on one line.
+const UNBREAKABLE_HYPHEN = "-\u2060";
+
 /** A member, and where things stand with them. `friendship` is undefined for a stranger. */
 export function MemberSearchResult({ member, friendship }) {
   const openMember = useOpenMember();
@@ -19,7 +22,10 @@ export function MemberSearchResult({ member, friendship }) {
       <XStack alignItems="center" gap={8}>
         <PersonRow
           person={member}
-          subtitle={joinDetails(getJobLabel(member), member.memberNumber)}
+          subtitle={joinDetails(
+            getJobLabel(member),
+            member.memberNumber.replace("-", UNBREAKABLE_HYPHEN)
+          )}
           trailing={null}
           style={{ flex: 1 }}
           onPress={() => openMember(member)}
