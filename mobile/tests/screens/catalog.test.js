@@ -16,6 +16,10 @@ async function openSyncedApp(venueCount) {
   return { ...app, catalog };
 }
 
+function getShownTitles() {
+  return screen.queryAllByText(/^Offer \d+$/).map((text) => text.props.children);
+}
+
 /** Records each request. An empty result, which Firestore bills, and a failure count as one read. */
 function recordReads(services, requests) {
   const { database } = services;
@@ -54,7 +58,7 @@ test("12 stored offers show on a cold start without signal 3 days later", async 
 
   await app.restart({ now: new Date(app.device.clock.getNow().getTime() + 3 * DAY_MS) });
 
-  await waitFor(() => expect(screen.getAllByText(/^Offer \d+$/)).toHaveLength(12));
+  await waitFor(() => expect(getShownTitles()).toHaveLength(12));
   expect(screen.getByText(/^You're offline · Last updated/)).toBeOnTheScreen();
 });
 
@@ -99,7 +103,8 @@ test.each([
 
   await act(async () => void triggerSync(device));
 
-  await waitFor(() => expect(screen.queryByText("Offer 1")).toBeNull());
+  await screen.findByText(/ 1 live now$/);
+  expect(getShownTitles()).toEqual(["Offer 2"]);
 });
 
 test("opening an offer that was paused since the last sync says so", async () => {
