@@ -1,4 +1,4 @@
-import { DAY_MS } from "@fyraften/domain";
+import { DAY_MS, MINUTE_MS } from "@fyraften/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
   confirmWithPin,
@@ -57,13 +57,16 @@ test("a confirmation in airplane mode is stored exactly once when the network re
 
 test("after two restarts without signal the entry still waits, and is then stored once", async () => {
   const { app, device, venue } = await confirmInAirplaneMode();
-  await (await app.restart()).restart();
+  const restartedApp = await app.restart();
+  await restartedApp.services.auth.getUserId();
+  await restartedApp.restart();
   await openHistory();
   expect(await screen.findByText("Waiting for signal")).toBeOnTheScreen();
 
   device.connectivity.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText("Waiting for signal")).toBeNull());
+  expect(await screen.findByText("1 visit")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText("Waiting for signal")).not.toBeOnTheScreen());
   expect(await backend.listRedemptions(venue)).toHaveLength(1);
 });
 
@@ -113,6 +116,8 @@ test("a wrong PIN typed offline shows in History as Not recorded, with the reaso
 
 test("an entry from before a suspension is still recorded, and the suspended member is told", async () => {
   const { device, member, venue } = await confirmInAirplaneMode();
+  // A request's transit time moves redeemedAt later, so the confirmation must be clearly earlier.
+  device.clock.advance(MINUTE_MS);
   const input = { memberUserId: member.userId, note: "Lent the card to a friend." };
   await backend.call("suspendMember", await backend.createReviewer(), input);
 

@@ -1,12 +1,12 @@
 import { formatDiscount, JOB_ROLE_LABELS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { AppText } from "../../../components/base/AppText";
 import { IconButton } from "../../../components/base/IconButton";
 import { SIZES } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
 import { CardPhoto } from "../card/CardPhoto";
 import { LiveRing, LiveTime } from "../card/LiveClock";
+import { CardText } from "./CardText";
 
 const MAX_SHORT_NAME_LENGTH = 18;
 const LARGE_NAME_STYLE = { fontSize: 24, lineHeight: 28 };
@@ -42,17 +42,17 @@ export function MemberIdentity({ member, isCompact }) {
         borderRadius={isCompact ? "input" : "panel"}
       />
       <YStack flex={1} gap={isCompact ? 0 : 2}>
-        <AppText
+        <CardText
           variant={isNameLarge ? "heading" : "subhead"}
           numberOfLines={isCompact ? 2 : 4}
           style={[isNameLarge && LARGE_NAME_STYLE, isCompact && isNameLong && SMALL_NAME_STYLE]}
         >
           {member.fullName}
-        </AppText>
-        {!isCompact && <AppText color="foregroundMuted">{jobRole}</AppText>}
-        <AppText variant="subhead" color="live" isTabular style={!isCompact && NUMBER_STYLE}>
+        </CardText>
+        {!isCompact && <CardText color="foregroundMuted">{jobRole}</CardText>}
+        <CardText variant="subhead" color="live" isTabular style={!isCompact && NUMBER_STYLE}>
           {member.memberNumber}
-        </AppText>
+        </CardText>
       </YStack>
       <LiveRing size={isCompact ? 48 : 62} />
     </XStack>
@@ -68,16 +68,16 @@ export function OfferPanel({ venue, offer, isCompact }) {
       borderRadius="panel"
       backgroundColor="highlight"
     >
-      <AppText variant="caption" color="onBright" align="center" numberOfLines={isCompact ? 2 : 3}>
+      <CardText variant="caption" color="onBright" align="center" numberOfLines={isCompact ? 2 : 3}>
         {joinDetails(venue.name, offer.title)}
-      </AppText>
-      <AppText variant={isCompact ? "heading" : "title"} color="onBright" align="center">
+      </CardText>
+      <CardText variant={isCompact ? "heading" : "title"} color="onBright" align="center">
         {formatDiscount(offer)}
-      </AppText>
+      </CardText>
       {!isCompact && Boolean(offer.terms) && (
-        <AppText variant="caption" color="onBright" align="center" numberOfLines={2}>
+        <CardText variant="caption" color="onBright" align="center" numberOfLines={2}>
           {offer.terms}
-        </AppText>
+        </CardText>
       )}
     </YStack>
   );

@@ -1,11 +1,11 @@
 import { SECOND_MS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import Lock from "lucide-react-native/icons/lock";
-import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { formatCount } from "../../../utils/textFormats";
+import { CardText } from "./CardText";
 import { PinDots } from "./PinDots";
 
 /** Two lines above the keypad, of one height in every state so that no key moves under a finger. */
@@ -23,26 +23,26 @@ export function PinPrompt({ digitCount, error, lockRemainingMs, gap }) {
         flexWrap="wrap"
         justifyContent="center"
       >
-        <AppText
+        <CardText
           variant={problem ? "bodyStrong" : "body"}
           color={problem ? "onDanger" : "foreground"}
           align="center"
         >
           {problem ?? "Staff: enter your venue PIN"}
-        </AppText>
+        </CardText>
         {remainingAttemptCount > 0 && (
-          <AppText color="foregroundMuted">
+          <CardText color="foregroundMuted">
             {formatCount(remainingAttemptCount, "try", "tries")} left
-          </AppText>
+          </CardText>
         )}
       </XStack>
       <XStack minHeight={22} alignItems="center" gap={6}>
         {isLocked ? (
           <>
             <Icon icon={Lock} size={16} />
-            <AppText role="timer" variant="bodyStrong" isTabular>
+            <CardText role="timer" variant="bodyStrong" isTabular>
               {`Try again in ${formatCountdown(lockRemainingMs)}`}
-            </AppText>
+            </CardText>
           </>
         ) : (
           <PinDots digitCount={digitCount} error={problem && error} />
