@@ -16,6 +16,7 @@ export async function captureSettings({ backend, openPhone }) {
   await phone.getText("Closed tonight").waitFor();
   await phone.capture("tab");
   await phone.press("Closed tonight", "switch");
+  await phone.getText("Next: Fri 15 Jan").waitFor();
   await phone.getButton("Close Sat too").scrollIntoViewIfNeeded();
   await phone.capture("closed-tonight");
 

@@ -45,7 +45,7 @@ test("a range of closed dates is listed as one row", async () => {
 
   await pressControl("Save");
 
-  expect(await screen.findByText("Fri 24 Dec – Sun 26 Dec")).toBeOnTheScreen();
+  expect(await screen.findByText("Fri 24 – Sun 26 Dec")).toBeOnTheScreen();
 });
 
 test("a menu link typed without a scheme reaches members with https", async () => {
