@@ -8,6 +8,8 @@ const NO_START_MINUTE = Number.MAX_SAFE_INTEGER;
 
 // An offer's text is normalised at its first search. A catalog change brings new offer objects.
 const searchTextsByOffer = new WeakMap();
+// A keystroke scans one array, because a lookup per offer slows down as the catalog grows.
+const searchTextsByListings = new WeakMap();
 
 /**
  * Returns `{ offer, venue, status }` for each offer that has not ended. Offers that are live at
@@ -38,11 +40,20 @@ export function sortOffersByDistance(listings, position) {
 /** Returns the `listings` that pass `filters`, and in which each word of `query` starts a word. */
 export function searchOffers(listings, { query, filters, now }) {
   const wordPrefixes = getSearchWords(query).map((word) => ` ${word}`);
+  const searchTexts = wordPrefixes.length > 0 ? getSearchTexts(listings) : [];
   return listings.filter(
-    ({ offer, venue }) =>
-      wordPrefixes.every((prefix) => getSearchText(offer, venue).includes(prefix)) &&
-      matchesOfferFilters(offer, venue, filters, now)
+    (listing, index) =>
+      wordPrefixes.every((prefix) => searchTexts[index].includes(prefix)) &&
+      matchesOfferFilters(listing.offer, listing.venue, filters, now)
   );
+}
+
+function getSearchTexts(listings) {
+  if (!searchTextsByListings.has(listings)) {
+    const searchTexts = listings.map(({ offer, venue }) => getSearchText(offer, venue));
+    searchTextsByListings.set(listings, searchTexts);
+  }
+  return searchTextsByListings.get(listings);
 }
 
 // Every word is preceded by a space, so a substring search for " word" is a prefix match.

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { XStack } from "@tamagui/stacks";
+import { XStack, YStack } from "@tamagui/stacks";
 import BookOpen from "lucide-react-native/icons/book-open";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { ActionButton } from "../../../components/base/ActionButton";
@@ -23,8 +23,8 @@ export function VenueActions({ venue, menuUrl }) {
   }
 
   return (
-    <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
-      <XStack flexWrap="wrap" flexShrink={1} gap={8}>
+    <YStack gap={12}>
+      <XStack flexWrap="wrap" gap={8}>
         {menuTarget && (
           <ActionButton label="Menu" icon={BookOpen} variant="quiet" isCompact onPress={openMenu} />
         )}
@@ -37,6 +37,6 @@ export function VenueActions({ venue, menuUrl }) {
         />
       </XStack>
       <FriendsWhoVisited venueId={venue.id} />
-    </XStack>
+    </YStack>
   );
 }
