@@ -63,7 +63,7 @@ export async function captureLongContent({ backend, openPhone }) {
   await phone.getButton("Reset PIN").waitFor();
   await phone.capture("staff");
   await phone.press("Invite by e-mail");
-  await phone.fill("E-mail address", venue.staff.email);
+  await phone.fill("Their e-mail address", venue.staff.email);
   await phone.press("Send invitation");
   await phone.getText("That person is already on the staff list.").waitFor();
   await phone.capture("invitation-refused");

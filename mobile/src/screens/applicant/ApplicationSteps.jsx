@@ -25,7 +25,7 @@ export function ApplicationSteps({ application }) {
         const { backgroundColor, color } = STATUS_TONES[STEP_STATES[state].tone];
         const isLast = index === steps.length - 1;
         return (
-          <XStack key={title} gap={12}>
+          <XStack key={title} accessible gap={12}>
             <YStack alignItems="center">
               <YStack padding={8} borderRadius="round" backgroundColor={backgroundColor}>
                 <Icon icon={STEP_STATES[state].icon} size={16} color={color} />

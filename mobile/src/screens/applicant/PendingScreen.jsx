@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { XStack, YStack } from "@tamagui/stacks";
 import { useEffect } from "react";
+import { useWindowDimensions } from "react-native";
 import { ActionButton } from "../../components/base/ActionButton";
 import { AlertBanner } from "../../components/base/AlertBanner";
 import { AppText } from "../../components/base/AppText";
@@ -17,6 +18,8 @@ import { formatJob } from "../../utils/formatJob";
 import { ProfileButton } from "../account/ProfileButton";
 import { ApplicationSteps } from "./ApplicationSteps";
 
+const ILLUSTRATION_HEIGHT_RATIO = 0.2;
+const VENUE_KIND_BY_ROLE = { bartender: "bar", barista: "cafe" };
 const STATUS_TEXTS = {
   pending: {
     title: "Nearly there",
@@ -36,6 +39,7 @@ const STATUS_TEXTS = {
 /** The status of the application that `query` holds. */
 export function PendingScreen({ query }) {
   const navigation = useNavigation();
+  const { height: windowHeight } = useWindowDimensions();
   const application = query.data;
   const { title, subtitle, label, tone } = STATUS_TEXTS[application.status];
   const isRejected = application.status === "rejected";
@@ -67,8 +71,11 @@ export function PendingScreen({ query }) {
         />
       )}
       <ContentCard padding={0} gap={0} borderRadius="card">
-        <YStack height={190}>
-          <VenueIllustration seed={application.workplace} kind="restaurant" />
+        <YStack height={windowHeight * ILLUSTRATION_HEIGHT_RATIO}>
+          <VenueIllustration
+            seed={application.workplace}
+            kind={VENUE_KIND_BY_ROLE[application.jobRole] ?? "restaurant"}
+          />
         </YStack>
         <YStack padding={16} gap={16}>
           <XStack alignItems="center" gap={12}>

@@ -10,6 +10,7 @@ import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { AppText } from "../../../components/base/AppText";
 import { IconButton } from "../../../components/base/IconButton";
+import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { moveBox, resizeBox } from "../../../utils/redactionGeometry";
 import { describeBox } from "./describeBox";
 
@@ -35,9 +36,16 @@ export function BoxToolbar({ editor }) {
 
   return (
     <YStack gap={6}>
-      <AppText variant="caption" color="foregroundMuted" align="center">
+      {/* A second line would resize the canvas in the middle of a drag. */}
+      <AppText
+        variant="caption"
+        color="foregroundMuted"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {isDisabled
-          ? "Keep your name, employer and date visible."
+          ? "Keep name, employer, date visible."
           : `The arrows ${isResizing ? "resize" : "move"} box ${selectedIndex + 1}.`}
       </AppText>
       <XStack justifyContent="space-between">

@@ -1,17 +1,14 @@
-import { YStack } from "@tamagui/stacks";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryList } from "../../../components/base/QueryList";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { SearchField } from "../../../components/forms/SearchField";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useApplicationQueue } from "../../../state/applications/useApplicationQueue";
 import { formatCount } from "../../../utils/textFormats";
-import { ProfileButton } from "../../account/ProfileButton";
+import { SearchTabLayout } from "../SearchTabLayout";
 import { ApplicationRow } from "./ApplicationRow";
 
 export function ApplicationQueueScreen({ navigation }) {
@@ -21,23 +18,17 @@ export function ApplicationQueueScreen({ navigation }) {
   const { query, waitingCount } = useApplicationQueue(searchText);
 
   return (
-    <ScreenLayout
+    <SearchTabLayout
       title="Applications"
       subtitle={
         waitingCount > 0
           ? `${formatCount(waitingCount, "waiting", "waiting")} · oldest first`
           : "Oldest first"
       }
-      headerTrailing={<ProfileButton />}
-      isScrollable={false}
+      placeholder="Name or workplace"
+      value={inputText}
+      onChangeText={setInputText}
     >
-      <YStack paddingHorizontal="gutter" paddingBottom={8}>
-        <SearchField
-          placeholder="Name or workplace"
-          value={inputText}
-          onChangeText={setInputText}
-        />
-      </YStack>
       <QueryList
         testID="application-queue"
         query={query}
@@ -69,6 +60,6 @@ export function ApplicationQueueScreen({ navigation }) {
           )
         }
       />
-    </ScreenLayout>
+    </SearchTabLayout>
   );
 }

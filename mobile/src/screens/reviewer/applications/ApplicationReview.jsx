@@ -1,5 +1,5 @@
 import { toast } from "@tamagui/toast";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
@@ -25,6 +25,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
   const { haptics } = useServices();
   const now = useCurrentTime();
   const [isRejecting, setIsRejecting] = useState(false);
+  const scrollViewRef = useRef(null);
   const nextApplication = useNextApplication(query.data);
   const decision = useApplicationDecision({ onSuccess: finishDecision });
   // The listener reports this reviewer's own decision before the call returns.
@@ -36,6 +37,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
   function openNext() {
     decision.reset();
     setIsRejecting(false);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     if (nextApplication) onOpen(nextApplication);
     else onClose();
   }
@@ -65,7 +67,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         onBack={onClose}
         onSkip={openNext}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <OfflineBanner query={query} />
         <PersonSummary
           person={application}

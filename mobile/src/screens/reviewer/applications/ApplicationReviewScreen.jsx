@@ -5,10 +5,12 @@ import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { RowsSkeleton, Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
 import { useApplication } from "../../../state/applications/useApplicationReview";
+import { useCloseScreen } from "../../shared/useCloseScreen";
 import { ApplicationReview } from "./ApplicationReview";
 
 /** Opens on `applicationId`, and moves through the queue in place. */
 export function ApplicationReviewScreen({ navigation, route }) {
+  const closeScreen = useCloseScreen();
   const [openedApplication, setOpenedApplication] = useState();
   const query = useApplication(
     openedApplication?.id ?? route.params.applicationId,
@@ -16,9 +18,7 @@ export function ApplicationReviewScreen({ navigation, route }) {
   );
 
   if (query.data) {
-    return (
-      <ApplicationReview query={query} onOpen={setOpenedApplication} onClose={navigation.goBack} />
-    );
+    return <ApplicationReview query={query} onOpen={setOpenedApplication} onClose={closeScreen} />;
   }
   return (
     <ScreenLayout title="Application" onBack={navigation.goBack}>

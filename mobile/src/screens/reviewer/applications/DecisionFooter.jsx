@@ -1,9 +1,9 @@
 import { formatCopenhagenDateTime } from "@fyraften/domain";
-import { XStack } from "@tamagui/stacks";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { useAccount } from "../../../state/session/SessionProvider";
+import { DecisionButtons } from "../DecisionButtons";
 
 /** Reject and Approve, or why this reviewer cannot decide `application`. */
 export function DecisionFooter({ application, decision, hasNext, onReject, onNext }) {
@@ -22,21 +22,12 @@ export function DecisionFooter({ application, decision, hasNext, onReject, onNex
   return (
     <>
       {isApproval && <FailureBanner error={decision.error} onRetry={approveApplication} />}
-      <XStack gap={8}>
-        <ActionButton
-          label="Reject"
-          variant="secondary"
-          flex={1}
-          isDisabled={decision.isPending}
-          onPress={onReject}
-        />
-        <ActionButton
-          label="Approve"
-          flex={1}
-          isLoading={decision.isPending}
-          onPress={approveApplication}
-        />
-      </XStack>
+      <DecisionButtons
+        refusalLabel="Reject"
+        isPending={decision.isPending}
+        onRefuse={onReject}
+        onApprove={approveApplication}
+      />
     </>
   );
 }

@@ -13,7 +13,7 @@ const PRESET_NOTES = {
 export function RejectionSheet({ fullName, ...sheetProps }) {
   return (
     <NoteSheet
-      title="Reject this application"
+      title="Reject this application?"
       message={`${fullName} sees your note and can resubmit.`}
       label="Note to the applicant"
       presets={PRESET_NOTES}

@@ -4,11 +4,11 @@ import { ContentSection } from "../../../components/base/ContentSection";
 import { ListRow } from "../../../components/base/ListRow";
 import { RowGroup } from "../../../components/base/RowGroup";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { StatusTag } from "../../../components/base/StatusTag";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useAuditLog } from "../../../state/club/useAuditLog";
 import { useUnfinishedDeletions } from "../../../state/club/useDeletionRequests";
 import { ProfileButton } from "../../account/ProfileButton";
+import { QueueRow } from "../QueueRow";
 import { AuditEntryRow } from "./AuditEntryRow";
 import { ReviewersSection } from "./ReviewersSection";
 
@@ -17,8 +17,7 @@ const RECENT_ENTRY_COUNT = 3;
 export function ClubScreen({ navigation }) {
   const now = useCurrentTime();
   const { data: recentEntries = [] } = useAuditLog({ pageSize: RECENT_ENTRY_COUNT });
-  const { data: unfinishedDeletions = [] } = useUnfinishedDeletions();
-  const unfinishedCount = unfinishedDeletions.length;
+  const deletionsQuery = useUnfinishedDeletions();
 
   return (
     <ScreenLayout
@@ -27,15 +26,12 @@ export function ClubScreen({ navigation }) {
       headerTrailing={<ProfileButton />}
     >
       <RowGroup>
-        <ListRow
+        <QueueRow
+          query={deletionsQuery}
           icon={Trash}
           title="Deletion requests"
           subtitle="Each is due within 30 days"
-          trailing={
-            unfinishedCount > 0 ? (
-              <StatusTag tone="warning" label={`${unfinishedCount} open`} />
-            ) : undefined
-          }
+
           onPress={() => navigation.navigate("DeletionRequests")}
         />
         <ListRow

@@ -16,7 +16,7 @@ import { useDeletionRequests } from "../../../state/club/useDeletionRequests";
 import { useCallable } from "../../../state/queries/useCallable";
 import { getDeletionState } from "../../../utils/getDeletionState";
 import { formatRecentInstant, joinDetails } from "../../../utils/textFormats";
-import { EmailSheet } from "./EmailSheet";
+import { EmailSheet } from "../../shared/EmailSheet";
 
 const STATE_TAGS = {
   running: { label: "In progress", tone: "neutral", icon: Clock },

@@ -9,7 +9,7 @@ import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { RowGroup } from "../../../components/base/RowGroup";
 import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { useReviewerAddition, useReviewers } from "../../../state/club/useReviewers";
-import { EmailSheet } from "./EmailSheet";
+import { EmailSheet } from "../../shared/EmailSheet";
 import { ReviewerRow } from "./ReviewerRow";
 
 export function ReviewersSection() {

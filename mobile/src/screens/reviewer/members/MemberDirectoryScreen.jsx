@@ -1,5 +1,7 @@
 import { JOB_ROLE_LABELS } from "@fyraften/domain";
-import { XStack, YStack } from "@tamagui/stacks";
+import { XStack } from "@tamagui/stacks";
+import Flag from "lucide-react-native/icons/flag";
+import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useState } from "react";
 import { Avatar } from "../../../components/base/Avatar";
@@ -9,15 +11,14 @@ import { FilterChip } from "../../../components/base/FilterChip";
 import { ListRow } from "../../../components/base/ListRow";
 import { QueryList } from "../../../components/base/QueryList";
 import { RowGroup } from "../../../components/base/RowGroup";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { SearchField } from "../../../components/forms/SearchField";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useMemberDirectory } from "../../../state/members/useMemberDirectory";
+import { useOpenReports } from "../../../state/members/useMemberReports";
+import { usePendingProfileChanges } from "../../../state/profiles/usePendingProfileChanges";
 import { joinDetails } from "../../../utils/textFormats";
-import { ProfileButton } from "../../account/ProfileButton";
-import { ProfileChangesRow } from "../profileChanges/ProfileChangesRow";
+import { QueueRow } from "../QueueRow";
+import { SearchTabLayout } from "../SearchTabLayout";
 import { MemberStatusTag } from "./MemberStatusTag";
-import { OpenReportsRow } from "./OpenReportsRow";
 
 export function MemberDirectoryScreen({ navigation }) {
   const [inputText, setInputText] = useState("");
@@ -31,31 +32,20 @@ export function MemberDirectoryScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout
+    <SearchTabLayout
       title="Members"
       subtitle="Everyone with a card"
-      headerTrailing={<ProfileButton />}
-      isScrollable={false}
+      placeholder="Name or member number"
+      value={inputText}
+      onChangeText={setInputText}
     >
-      <YStack paddingHorizontal="gutter" paddingBottom={12}>
-        <SearchField
-          placeholder="Name or member number"
-          value={inputText}
-          onChangeText={setInputText}
-        />
-      </YStack>
       <QueryList
         query={query}
         ItemSeparatorComponent={Divider}
         header={
           <>
-            {!searchText && (
-              <RowGroup>
-                <OpenReportsRow />
-                <ProfileChangesRow />
-              </RowGroup>
-            )}
-            <XStack gap={8}>
+            {!searchText && <MemberQueues navigation={navigation} />}
+            <XStack flexWrap="wrap" gap={8}>
               <FilterChip
                 role="radio"
                 label="All"
@@ -97,7 +87,30 @@ export function MemberDirectoryScreen({ navigation }) {
           )
         }
       />
-    </ScreenLayout>
+    </SearchTabLayout>
+  );
+}
+
+function MemberQueues({ navigation }) {
+  const reportsQuery = useOpenReports();
+  const changesQuery = usePendingProfileChanges();
+  return (
+    <RowGroup>
+      <QueueRow
+        query={reportsQuery}
+        icon={Flag}
+        title="Reports"
+        subtitle="Sent by members"
+        onPress={() => navigation.navigate("MemberReports")}
+      />
+      <QueueRow
+        query={changesQuery}
+        icon={UserRoundPen}
+        title="New names and photos"
+        subtitle="Changes to members' cards"
+        onPress={() => navigation.navigate("ProfileChanges")}
+      />
+    </RowGroup>
   );
 }
 

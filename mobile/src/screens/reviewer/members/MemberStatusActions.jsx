@@ -23,7 +23,7 @@ export function SuspendAction({ member }) {
       <ActionButton label="Suspend" variant="secondary" onPress={() => setIsOpen(true)} />
       <NoteSheet
         isOpen={isOpen}
-        title="Suspend this member"
+        title="Suspend this member?"
         message={`${member.fullName}'s card stops working at once and their RSVPs are cancelled. They get your note in the app and by e-mail.`}
         label="Note to the member"
         presets={PRESET_NOTES}

@@ -1,41 +1,34 @@
 import { profileRejectionNoteSchema } from "@fyraften/domain";
 import { toast } from "@tamagui/toast";
-import { AppText } from "../../../components/base/AppText";
-import { BottomSheet } from "../../../components/base/BottomSheet";
-import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
+import { NoteSheet } from "../NoteSheet";
+
+const PRESET_NOTES = {
+  "Unclear photo": "Please send a photo that shows your face clearly.",
+  "Someone else": "The new photo doesn't look like the person on the card.",
+  Nickname: "Please use the name on your payslip."
+};
 
 export function DeclineChangeSheet({ change, onClose }) {
   const rejection = useCallable("rejectProfileChange");
-  const form = useSchemaForm({
-    schema: profileRejectionNoteSchema,
-    defaultValues: { note: "" },
-    async onSubmit({ note }) {
-      await rejection.mutateAsync({ memberUserId: change.userId, changeId: change.changeId, note });
-      toast("Declined. The member gets your note.");
-      onClose();
-    }
-  });
+
+  async function declineChange({ note }) {
+    await rejection.mutateAsync({ memberUserId: change.userId, changeId: change.changeId, note });
+    toast("Declined. The member gets your note.");
+    onClose();
+  }
 
   return (
-    <BottomSheet
+    <NoteSheet
       isOpen
       title="Decline this change?"
+      message={`${change.currentFullName} keeps the current card, and gets your note in the app and by e-mail.`}
+      label="Note to the member"
+      presets={PRESET_NOTES}
+      schema={profileRejectionNoteSchema}
+      submitLabel="Decline and send the note"
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Decline and send the note" variant="danger" />}
-    >
-      <AppText color="foregroundMuted">
-        {change.currentFullName} keeps the current card, and gets your note in the app and by
-        e-mail.
-      </AppText>
-      <BoundTextField
-        form={form}
-        name="note"
-        label="Note to the member"
-        placeholder="What should they change?"
-        multiline
-      />
-    </BottomSheet>
+      onSubmit={declineChange}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { formatCopenhagenDate } from "@fyraften/domain";
 import { XStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
-import { ActionButton } from "../../../components/base/ActionButton";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
@@ -10,6 +9,7 @@ import { useCallable } from "../../../state/queries/useCallable";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { ProfileComparison } from "../../shared/ProfileComparison";
+import { DecisionButtons } from "../DecisionButtons";
 
 export function ProfileChangeCard({ change, onDecline }) {
   const { userId, changeId, memberNumber, submittedAt } = change;
@@ -20,7 +20,7 @@ export function ProfileChangeCard({ change, onDecline }) {
 
   return (
     <ContentCard>
-      <XStack alignItems="center" justifyContent="space-between" gap={12}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap={12}>
         <AppText role="heading" variant="subhead" isTabular>
           {memberNumber}
         </AppText>
@@ -33,25 +33,14 @@ export function ProfileChangeCard({ change, onDecline }) {
       {isOwnChange ? (
         <AlertBanner message={getFailureMessage({ reason: "self_review_forbidden" })} />
       ) : (
-        <XStack gap={8}>
-          <ActionButton
-            label="Decline"
-            aria-label={`Decline ${memberNumber}`}
-            variant="secondary"
-            isCompact
-            isDisabled={approval.isPending}
-            flex={1}
-            onPress={() => onDecline(change)}
-          />
-          <ActionButton
-            label="Approve"
-            aria-label={`Approve ${memberNumber}`}
-            isCompact
-            isLoading={approval.isPending}
-            flex={1}
-            onPress={() => approval.mutate({ memberUserId: userId, changeId })}
-          />
-        </XStack>
+        <DecisionButtons
+          refusalLabel="Decline"
+          subject={memberNumber}
+          isCompact
+          isPending={approval.isPending}
+          onRefuse={() => onDecline(change)}
+          onApprove={() => approval.mutate({ memberUserId: userId, changeId })}
+        />
       )}
     </ContentCard>
   );

@@ -1,8 +1,6 @@
 import { declinePartnerRequestSchema, formatCopenhagenDateTime } from "@fyraften/domain";
-import { XStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
 import { useState } from "react";
-import { ActionButton } from "../../../components/base/ActionButton";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { AppText } from "../../../components/base/AppText";
 import { Avatar } from "../../../components/base/Avatar";
@@ -14,12 +12,15 @@ import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { PositionPreview } from "../../../components/map/PositionPreview";
 import { useCallable } from "../../../state/queries/useCallable";
+import { useServices } from "../../../state/ServicesContext";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { usePartnerRequest } from "../../../state/venues/usePartnerRequests";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
+import { useCloseScreen } from "../../shared/useCloseScreen";
 import { PartnerRequestTag } from "../../shared/venues/PartnerRequestTag";
 import { VenueFallbackScreen } from "../../shared/venues/VenueFallbackScreen";
 import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
+import { DecisionButtons } from "../DecisionButtons";
 import { DECLINE_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
 
@@ -47,7 +48,7 @@ export function PartnerRequestReviewScreen({ navigation, route }) {
       title={TITLE}
       subtitle={`Sent ${formatCopenhagenDateTime(new Date(request.submittedAt))}`}
       onBack={navigation.goBack}
-      footer={<DecisionControls request={request} onDecided={navigation.goBack} />}
+      footer={<DecisionControls request={request} />}
     >
       <OfflineBanner query={query} />
       <VenueSummaryCard venue={request} statusTag={<PartnerRequestTag status={request.status} />} />
@@ -66,41 +67,43 @@ export function PartnerRequestReviewScreen({ navigation, route }) {
   );
 }
 
-function DecisionControls({ request, onDecided }) {
+function DecisionControls({ request }) {
+  const { haptics } = useServices();
+  const closeScreen = useCloseScreen();
   const isOwnRequest = useAccount().userId === request.userId;
   const [isDeclining, setIsDeclining] = useState(false);
   const approveRequest = useCallable("approvePartnerRequest");
   const input = { requestId: request.id };
 
   function handleApproval() {
+    haptics.playSuccess();
     toast("Approved. The manager has been invited.");
-    onDecided();
+    closeScreen();
   }
 
   const isDeciding = isDeclining || approveRequest.isPending || approveRequest.isSuccess;
-  if (request.status !== "pending" && !isDeciding)
-    return <AlertBanner message="Already decided." />;
-  if (isOwnRequest)
+  if (request.status !== "pending" && !isDeciding) {
+    const decisionTime = formatCopenhagenDateTime(new Date(request.decidedAt));
+    return (
+      <AlertBanner
+        title="Already decided"
+        message={`It was ${request.status} on ${decisionTime}.`}
+      />
+    );
+  }
+  if (isOwnRequest) {
     return <AlertBanner message={getFailureMessage({ reason: "self_review_forbidden" })} />;
+  }
 
   return (
     <>
       <FailureBanner error={approveRequest.error} />
-      <XStack gap={8}>
-        <ActionButton
-          label="Decline"
-          variant="secondary"
-          flex={1}
-          isDisabled={approveRequest.isPending}
-          onPress={() => setIsDeclining(true)}
-        />
-        <ActionButton
-          label="Approve"
-          flex={1}
-          isLoading={approveRequest.isPending}
-          onPress={() => approveRequest.mutate(input, { onSuccess: handleApproval })}
-        />
-      </XStack>
+      <DecisionButtons
+        refusalLabel="Decline"
+        isPending={approveRequest.isPending}
+        onRefuse={() => setIsDeclining(true)}
+        onApprove={() => approveRequest.mutate(input, { onSuccess: handleApproval })}
+      />
       <VenueNoteSheet
         isOpen={isDeclining}
         presets={DECLINE_PRESETS}
@@ -111,7 +114,7 @@ function DecisionControls({ request, onDecided }) {
         functionName="declinePartnerRequest"
         schema={declinePartnerRequestSchema}
         input={input}
-        onSuccess={onDecided}
+        onSuccess={closeScreen}
         onClose={() => setIsDeclining(false)}
       />
     </>

@@ -1,4 +1,3 @@
-import { XStack, YStack } from "@tamagui/stacks";
 import Handshake from "lucide-react-native/icons/handshake";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
@@ -6,41 +5,30 @@ import { useState } from "react";
 import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { IconButton } from "../../../components/base/IconButton";
-import { ListRow } from "../../../components/base/ListRow";
 import { QueryList } from "../../../components/base/QueryList";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { SearchField } from "../../../components/forms/SearchField";
+import { RowGroup } from "../../../components/base/RowGroup";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { usePendingPartnerRequests } from "../../../state/venues/usePartnerRequests";
 import { useVenueDirectory } from "../../../state/venues/useVenueDirectory";
-import { ProfileButton } from "../../account/ProfileButton";
-import { RowGroup } from "../../../components/base/RowGroup";
+import { QueueRow } from "../QueueRow";
+import { SearchTabLayout } from "../SearchTabLayout";
 import { VenueRow } from "./VenueRow";
 
 export function VenueDirectoryScreen({ navigation }) {
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText).trim();
+  const [inputText, setInputText] = useState("");
+  const searchText = useDebouncedValue(inputText.trim());
   const query = useVenueDirectory(searchText);
   const openNewVenue = () => navigation.navigate("NewVenue");
 
   return (
-    <ScreenLayout
+    <SearchTabLayout
       title="Venues"
-      isScrollable={false}
-      headerTrailing={
-        <XStack gap={8}>
-          <IconButton icon={Plus} label="Add a venue" onPress={openNewVenue} />
-          <ProfileButton />
-        </XStack>
-      }
+      subtitle="The club's partners"
+      headerAction={<IconButton icon={Plus} label="Add a venue" onPress={openNewVenue} />}
+      placeholder="Name, street or area"
+      value={inputText}
+      onChangeText={setInputText}
     >
-      <YStack paddingHorizontal="gutter" paddingBottom={12}>
-        <SearchField
-          placeholder="Name, street or area"
-          value={typedText}
-          onChangeText={setTypedText}
-        />
-      </YStack>
       <QueryList
         query={query}
         header={
@@ -62,7 +50,7 @@ export function VenueDirectoryScreen({ navigation }) {
               title="No venue matches"
               message="Try the start of its name or its street."
               actionLabel="Clear"
-              onAction={() => setTypedText("")}
+              onAction={() => setInputText("")}
             />
           ) : (
             <EmptyState
@@ -75,19 +63,19 @@ export function VenueDirectoryScreen({ navigation }) {
           )
         }
       />
-    </ScreenLayout>
+    </SearchTabLayout>
   );
 }
 
 function PartnerRequestsRow({ onPress }) {
-  const { data: requests, hasNextPage } = usePendingPartnerRequests();
-  const waitingText = requests && `${requests.length || "None"}${hasNextPage ? "+" : ""} waiting`;
+  const query = usePendingPartnerRequests();
   return (
     <RowGroup>
-      <ListRow
+      <QueueRow
+        query={query}
         icon={Handshake}
         title="Partner requests"
-        subtitle={waitingText ?? "Venues that want to join"}
+        subtitle="Venues that want to join"
         onPress={onPress}
       />
     </RowGroup>

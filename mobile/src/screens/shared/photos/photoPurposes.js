@@ -18,7 +18,7 @@ export const PHOTO_PURPOSES = {
     aspectRatio: 3 / 4,
     facing: "back",
     cameraTitle: "Your proof",
-    guidance: "Lay the page flat, with your name, employer and the date in view."
+    guidance: "A recent payslip or employer letter, flat and with all four corners in view."
   },
   venue_photo: {
     noun: "photo",

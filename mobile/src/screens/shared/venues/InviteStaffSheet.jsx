@@ -1,43 +1,22 @@
 import { inviteStaffSchema } from "@fyraften/domain";
 import { toast } from "@tamagui/toast";
-import { BottomSheet } from "../../../components/base/BottomSheet";
-import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import * as v from "valibot";
 import { useCallable } from "../../../state/queries/useCallable";
+import { EmailSheet } from "../EmailSheet";
 
-export function InviteStaffSheet({ venueId, onClose }) {
-  const inviteStaff = useCallable("inviteStaff", {
-    onSuccess() {
-      toast("Invitation sent");
-      onClose();
-    }
-  });
-  const form = useSchemaForm({
-    schema: inviteStaffSchema,
-    defaultValues: { venueId, email: "" },
-    onSubmit: inviteStaff.mutateAsync
-  });
+const emailFormSchema = v.pick(inviteStaffSchema, ["email"]);
+
+export function InviteStaffSheet({ venueId, ...sheetProps }) {
+  const invitation = useCallable("inviteStaff", { onSuccess: () => void toast("Invitation sent") });
 
   return (
-    <BottomSheet
-      isOpen
+    <EmailSheet
       title="Invite a colleague"
-      onClose={onClose}
-      footer={<SubmitButton form={form} label="Send invitation" />}
-    >
-      <BoundTextField
-        form={form}
-        name="email"
-        label="E-mail address"
-        hint="They sign in with this address and get the dashboard straight away."
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-      />
-    </BottomSheet>
+      message="They sign in with this address and get the dashboard straight away."
+      schema={emailFormSchema}
+      submitLabel="Send invitation"
+      onSubmit={({ email }) => invitation.mutateAsync({ venueId, email })}
+      {...sheetProps}
+    />
   );
 }

@@ -8,6 +8,7 @@ import {
 import { BoundChipGroup, BoundField, BoundTextField } from "../../../components/forms/BoundFields";
 import { ChoiceField } from "../../../components/forms/ChoiceField";
 import { PositionField } from "../PositionField";
+import { MenuUrlField } from "./MenuUrlField";
 
 export function VenueDetailFields({ form }) {
   return (
@@ -53,18 +54,7 @@ export function VenueDetailFields({ form }) {
         options={NEIGHBOURHOODS}
       />
       <BoundPositionField form={form} />
-      <BoundTextField
-        form={form}
-        name="menuUrl"
-        label="Menu link (optional)"
-        hint="A web page or a PDF."
-        placeholder="barlanterne.dk/menu"
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="url"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <MenuUrlField form={form} hint="A web page or a PDF." />
     </>
   );
 }

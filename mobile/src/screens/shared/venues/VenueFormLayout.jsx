@@ -5,14 +5,17 @@ import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { SubmitButton } from "../../../components/forms/BoundFields";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useServices } from "../../../state/ServicesContext";
 
 /** A pushed screen around `form`. It asks before discarding changes, and closes after a save. */
 export function VenueFormLayout({ form, submitLabel, hasErrorSummary, children, ...layoutProps }) {
   const navigation = useNavigation();
+  const { haptics } = useServices();
   const hasChanges = useStore(form.api.store, (state) => !state.isDefaultValue);
   const discardGuard = useDiscardGuard(hasChanges);
 
   const closeScreen = useEffectEvent(() => {
+    haptics.playSuccess();
     discardGuard.allowLeaving();
     navigation.goBack();
   });

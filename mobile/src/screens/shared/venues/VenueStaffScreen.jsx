@@ -47,7 +47,11 @@ export function VenueStaffScreen({ navigation, route }) {
       ) : (
         <QueryFallback query={staffQuery} />
       )}
-      {isInviting && <InviteStaffSheet venueId={venueId} onClose={() => setIsInviting(false)} />}
+      <InviteStaffSheet
+        isOpen={isInviting}
+        venueId={venueId}
+        onClose={() => setIsInviting(false)}
+      />
       {staffToRemove && (
         <RemoveStaffSheet staffMember={staffToRemove} onClose={() => setStaffToRemove(null)} />
       )}
@@ -89,6 +93,8 @@ function StaffList({ staff, onRemove }) {
                 <IconButton
                   icon={UserRoundMinus}
                   label={`Remove ${staffMember.email}`}
+                  variant="bare"
+                  color="foregroundMuted"
                   onPress={() => onRemove(staffMember)}
                 />
               )

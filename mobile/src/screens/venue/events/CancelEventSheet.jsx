@@ -42,6 +42,7 @@ export function CancelEventSheet({ event, isOpen, onClose }) {
         <TextField
           label={NOTE_LABEL}
           value={note}
+          placeholder="Say why, or when you'll try again"
           multiline
           maxLength={MAX_CANCELLATION_NOTE_LENGTH}
           onChangeText={setNote}

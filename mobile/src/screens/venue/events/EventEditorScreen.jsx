@@ -22,13 +22,15 @@ import { useVenueEventActions } from "../../../state/events/useEventActions";
 import { useServices } from "../../../state/ServicesContext";
 import { useActiveVenueId } from "../../../state/useActiveVenue";
 import { formatCount } from "../../../utils/textFormats";
+import { useCloseScreen } from "../../shared/useCloseScreen";
 import { getEventFormValues } from "./eventFormValues";
 import { EventTimeFields } from "./EventTimeFields";
 
 /** Edits `route.params.event`, or creates an event without it. */
 export function EventEditorScreen({ navigation, route }) {
   const event = route.params?.event;
-  const { clock, createUuid } = useServices();
+  const { clock, createUuid, haptics } = useServices();
+  const closeScreen = useCloseScreen();
   const { saveEvent } = useVenueEventActions(useActiveVenueId());
   const [identity] = useState(() => (event ? { eventId: event.id } : { clientId: createUuid() }));
   const [defaultValues] = useState(() => getEventFormValues(event, clock.getNow()));
@@ -38,9 +40,10 @@ export function EventEditorScreen({ navigation, route }) {
     defaultValues,
     async onSubmit(fields) {
       await saveEvent({ ...identity, ...fields });
+      haptics.playSuccess();
       toast(event ? "Event saved" : "Event published");
       guard.allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
   });
   const guard = useDiscardGuard(useStore(form.api.store, (state) => !state.isDefaultValue));
@@ -61,7 +64,7 @@ export function EventEditorScreen({ navigation, route }) {
         form={form}
         name="title"
         label="Title"
-        placeholder="Growers of the Jura"
+        placeholder="For example Growers of the Jura"
         maxLength={MAX_EVENT_TITLE_LENGTH}
         autoCapitalize="sentences"
         enterKeyHint="done"

@@ -2,6 +2,7 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useOwnPartnerRequest } from "../../../state/venues/usePartnerRequests";
 import { ProfileButton } from "../../account/ProfileButton";
 import { VenueSkeleton } from "../../shared/venues/VenueSkeleton";
@@ -13,6 +14,7 @@ export function PartnerRequestScreen({ navigation }) {
   const query = useOwnPartnerRequest();
   const request = query.data;
   const { isAwaited, hasDashboard, openDashboard, leaveView } = usePartnerRequestView(request);
+  useAndroidBackButton(leaveView);
   const layoutProps = {
     title: "Become a partner",
     onBack: leaveView,

@@ -1,7 +1,8 @@
 import { formatCopenhagenDateTime } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
+import { AlertBanner } from "../../../components/base/AlertBanner";
 import { AppText } from "../../../components/base/AppText";
-import { ContentCard } from "../../../components/base/ContentCard";
+import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { PartnerRequestTag } from "../../shared/venues/PartnerRequestTag";
 import { VenueSummaryCard } from "../../shared/venues/VenueSummaryCard";
 
@@ -17,21 +18,17 @@ const STATUS_TEXTS = {
 
 export function PartnerRequestStatus({ request }) {
   const { title, message } = STATUS_TEXTS[request.status];
+  useAnnouncement(`Your request is ${request.status}.`);
   return (
     <>
-      <YStack gap={8} aria-live="polite">
+      <YStack gap={8}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
         <AppText color="foregroundMuted">{message}</AppText>
       </YStack>
       {request.status === "declined" && (
-        <ContentCard gap={4} backgroundColor="warning" borderColor="warning">
-          <AppText variant="label" color="onWarning">
-            The club&apos;s note
-          </AppText>
-          <AppText color="onWarning">{request.reviewerNote}</AppText>
-        </ContentCard>
+        <AlertBanner tone="warning" title="The club's note" message={request.reviewerNote} />
       )}
       <VenueSummaryCard venue={request} statusTag={<PartnerRequestTag status={request.status} />} />
       <AppText variant="caption" color="foregroundMuted" align="center">

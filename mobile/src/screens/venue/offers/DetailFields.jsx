@@ -1,5 +1,6 @@
 import { MAX_OFFER_TEXT_LENGTH } from "@fyraften/domain";
 import { BoundTextField } from "../../../components/forms/BoundFields";
+import { MenuUrlField } from "../../shared/venues/MenuUrlField";
 
 export function DetailFields({ form, venue }) {
   return (
@@ -20,17 +21,9 @@ export function DetailFields({ form, venue }) {
         maxLength={MAX_OFFER_TEXT_LENGTH}
         multiline
       />
-      <BoundTextField
+      <MenuUrlField
         form={form}
-        name="menuUrl"
-        label="Menu link (optional)"
         hint={venue.menuUrl && "Leave it empty to show your venue's menu."}
-        placeholder="yourvenue.dk/menu"
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="url"
-        autoCorrect={false}
-        enterKeyHint="done"
       />
     </>
   );

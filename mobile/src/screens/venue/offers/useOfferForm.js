@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { toast } from "@tamagui/toast";
 import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useServices } from "../../../state/ServicesContext";
+import { useCloseScreen } from "../../shared/useCloseScreen";
 import { hasChangedValues, offerFormSchema } from "./offerFormValues";
 
 /**
@@ -12,8 +12,8 @@ import { hasChangedValues, offerFormSchema } from "./offerFormValues";
  * a colleague's pause. A null `offerId` creates an offer.
  */
 export function useOfferForm({ venueId, offerId, initialValues }) {
-  const navigation = useNavigation();
-  const { createUuid, functions } = useServices();
+  const closeScreen = useCloseScreen();
+  const { createUuid, functions, haptics } = useServices();
   const [defaultValues] = useState(() => ({
     ...initialValues,
     venueId,
@@ -27,9 +27,10 @@ export function useOfferForm({ venueId, offerId, initialValues }) {
     defaultValues,
     async onSubmit(input) {
       await functions.call("saveOffer", input);
+      haptics.playSuccess();
       toast(input.status === "published" ? "Offer published" : "Offer saved");
       discardGuard.allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     }
   });
   const discardGuard = useDiscardGuard(

@@ -5,12 +5,16 @@ import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { SubmitButton } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
+import { useServices } from "../../../state/ServicesContext";
 import { BoundPinField } from "./BoundPinField";
 
 const CORRECT_PIN_MESSAGE = "That's the right PIN.";
 
 export function TestPinSheet({ venueId, onClose }) {
-  const verifyPin = useCallable("verifyPin");
+  const { haptics } = useServices();
+  const verifyPin = useCallable("verifyPin", {
+    onSuccess: ({ isValid }) => void (isValid ? haptics.playSuccess() : haptics.playError())
+  });
   const form = useSchemaForm({
     schema: verifyPinSchema,
     defaultValues: { venueId, pin: "" },

@@ -1,7 +1,7 @@
-import { AppText } from "../../../components/base/AppText";
-import { BottomSheet } from "../../../components/base/BottomSheet";
-import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { AppText } from "../../components/base/AppText";
+import { BottomSheet } from "../../components/base/BottomSheet";
+import { BoundTextField, SubmitButton } from "../../components/forms/BoundFields";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
 
 const DEFAULT_VALUES = { email: "" };
 
@@ -45,6 +45,7 @@ export function EmailSheet({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus={!isDestructive}
         enterKeyHint="done"
         onSubmitEditing={isDestructive ? undefined : form.submit}
       />
