@@ -1,4 +1,5 @@
 import { registerApp } from "@fyraften/mobile/registerApp";
+import { bindFirestoreToConnectivity } from "@fyraften/mobile/src/services/bindFirestoreToConnectivity";
 import { createAuthPersistence } from "@fyraften/mobile/src/services/createAuthPersistence";
 import { createDeviceServices } from "@fyraften/mobile/src/services/createDeviceServices";
 import Constants from "expo-constants";
@@ -14,6 +15,7 @@ export function startPhone() {
     connectivity: deviceServices.connectivity,
     errorReporter: consoleErrorReporter
   });
+  bindFirestoreToConnectivity(emulatorServices.clients.firestore, deviceServices.connectivity);
 
   registerApp({
     ...deviceServices,

@@ -1,11 +1,11 @@
 import { appLifecycle } from "@fyraften/mobile/src/services/appLifecycle";
+import { bindFirestoreToConnectivity } from "@fyraften/mobile/src/services/bindFirestoreToConnectivity";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { browserLocalPersistence } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
 import { createDevClock } from "../createDevClock";
 import { createEmulatorServices } from "../createEmulatorServices";
-import { bindFirestoreToConnectivity } from "../standIns/bindFirestoreToConnectivity";
 import { consoleErrorReporter } from "../standIns/consoleErrorReporter";
 import { createLocationStandIn } from "../standIns/createLocationStandIn";
 import { createSecureStorage } from "../standIns/createSecureStorage";
