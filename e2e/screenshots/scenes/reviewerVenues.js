@@ -5,10 +5,7 @@ const SEARCH_LABEL = "Name, street or area";
 export async function captureDirectory({ openPhone }) {
   const phone = await openPhone({ login: "reviewer" });
   await phone.openTab("Venues");
-  await phone.page
-    .getByText(/\d waiting/)
-    .filter({ visible: true })
-    .waitFor();
+  await phone.page.getByRole("button", { name: /^Partner requests, \d+ open/ }).waitFor();
   await phone.capture("directory");
 
   await pressRow(phone, "Partner requests");

@@ -80,6 +80,28 @@ export async function captureTakenDownOffer({ backend, openPhone }) {
   await phone.capture("offers-taken-down");
 }
 
+export async function captureUnloadedOffers({ backend, openPhone }) {
+  const venue = await createVenue(backend, { name: "Kaffe & Kul", kind: "cafe" });
+  const phone = await openPhone();
+  await phone.page.evaluate(() => {
+    const { database } = window.previewServices;
+    const { subscribe } = database;
+    database.subscribe = (descriptor, onData, onError) => {
+      if (!descriptor.collection?.endsWith("/offers"))
+        return subscribe(descriptor, onData, onError);
+      window.addEventListener("failOffers", () => onError({ reason: "unavailable" }));
+      return () => {};
+    };
+  });
+  await phone.signIn(venue.staff);
+  await phone.getText("Kaffe & Kul").waitFor();
+  await phone.capture("offers-loading");
+
+  await phone.page.evaluate(() => window.dispatchEvent(new Event("failOffers")));
+  await phone.getText("This didn't load").waitFor();
+  await phone.capture("offers-failed");
+}
+
 function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
 }

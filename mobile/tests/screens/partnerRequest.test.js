@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { renderApp } from "../support/renderApp";
 import { pressControl } from "../support/userActions";
 
@@ -45,3 +46,14 @@ test("a member goes back from the partner request to her own tabs", async () => 
 
   expect(await screen.findByRole("tab", { name: "Card" })).toBeOnTheScreen();
 });
+
+if (Platform.OS === "android") {
+  test("the back button takes a member from the partner request to her own tabs", async () => {
+    await signInAsPartner(await backend.createMember());
+    await screen.findByRole("button", { name: "Describe your venue" });
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(await screen.findByRole("tab", { name: "Card" })).toBeOnTheScreen();
+  });
+}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp";
 import { fillField, openTab, pressControl } from "../support/userActions";
 
@@ -9,7 +9,8 @@ async function openVenuesTab() {
 
 async function openVenue({ name }) {
   await fillField("Name, street or area", name);
-  await pressControl(new RegExp(`^${name}`));
+  // The search replaces the rows, so finding the row and pressing it must be one step.
+  await waitFor(() => fireEvent.press(screen.getByText(name)));
 }
 
 test("a reviewer adds a venue and finds its manager on the staff list", async () => {

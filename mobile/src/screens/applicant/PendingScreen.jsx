@@ -14,6 +14,7 @@ import { StatusTag } from "../../components/base/StatusTag";
 import { useAnnouncement } from "../../components/base/useAnnouncement";
 import { VenueIllustration } from "../../components/brand/VenueIllustration";
 import { useDraftRemoval } from "../../state/applications/useApplicationDraft";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { formatJob } from "../../utils/formatJob";
 import { ProfileButton } from "../account/ProfileButton";
 import { ApplicationSteps } from "./ApplicationSteps";
@@ -81,8 +82,12 @@ export function PendingScreen({ query }) {
           <XStack alignItems="center" gap={12}>
             <Avatar fullName={application.fullName} photoUrl={application.photoUrl} size={56} />
             <YStack flex={1}>
-              <AppText variant="heading">{application.fullName}</AppText>
-              <AppText color="foregroundMuted">{formatJob(application)}</AppText>
+              <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+                {application.fullName}
+              </AppText>
+              <AppText color="foregroundMuted" numberOfLines={3}>
+                {formatJob(application)}
+              </AppText>
             </YStack>
           </XStack>
           <Divider />

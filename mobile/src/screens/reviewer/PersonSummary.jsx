@@ -12,9 +12,9 @@ export function PersonSummary({ person, detail }) {
   const nameStyle = fullName.length > LONG_NAME_LENGTH ? null : { fontSize: 24, lineHeight: 30 };
 
   return (
-    <XStack alignItems="center" gap={16}>
+    <XStack alignItems="flex-start" gap={16}>
       <Avatar fullName={fullName} photoUrl={photoUrl} size={88} borderRadius="panel" />
-      <YStack flex={1}>
+      <YStack flex={1} alignSelf="center">
         <AppText
           role="heading"
           variant="heading"

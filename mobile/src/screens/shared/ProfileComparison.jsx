@@ -2,63 +2,55 @@ import { XStack, YStack } from "@tamagui/stacks";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { AppText } from "../../components/base/AppText";
 import { Avatar } from "../../components/base/Avatar";
+import { ContentCard } from "../../components/base/ContentCard";
 import { Icon } from "../../components/base/Icon";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 
-const PHOTO_SIZE = 104;
+const PHOTO_PROPS = { size: 104, borderRadius: "panel" };
 
-/** The name and photo on the card, beside those that `change` asks for. */
+/** What `change` replaces on the card: the photo, the name or both. */
 export function ProfileComparison({ change }) {
-  return (
-    <XStack alignItems="flex-start" gap={4}>
-      <Identity
-        label="On the card"
-        fullName={change.currentFullName}
-        photoUrl={change.currentPhotoUrl}
-      />
-      <YStack height={PHOTO_SIZE} justifyContent="center">
-        <Icon icon={ArrowRight} color="foregroundMuted" />
-      </YStack>
-      <Identity
-        label={getChangeLabel(change)}
-        fullName={change.fullName ?? change.currentFullName}
-        photoUrl={change.photoUrl ?? change.currentPhotoUrl}
-      />
-    </XStack>
-  );
-}
+  const { currentFullName, currentPhotoUrl, fullName, photoUrl } = change;
 
-function Identity({ label, fullName, photoUrl }) {
   return (
-    <YStack flex={1} minWidth={0} alignItems="center">
-      <Avatar
-        fullName={fullName}
-        photoUrl={photoUrl}
-        size={PHOTO_SIZE}
-        borderRadius="panel"
-        marginBottom={8}
-      />
-      <AppText
-        variant="caption"
-        color="foregroundMuted"
-        align="center"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-      >
-        {label}
-      </AppText>
-      <AppText
-        variant="bodyStrong"
-        align="center"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-        style={{ alignSelf: "stretch" }}
-      >
-        {fullName}
-      </AppText>
+    <YStack gap={12}>
+      {Boolean(photoUrl) && (
+        <XStack
+          accessible
+          role="img"
+          aria-label="The photo on the card, beside the new one"
+          alignItems="center"
+          gap={8}
+        >
+          <Avatar fullName={currentFullName} photoUrl={currentPhotoUrl} {...PHOTO_PROPS} />
+          <Icon icon={ArrowRight} color="foregroundMuted" />
+          <Avatar fullName={fullName ?? currentFullName} photoUrl={photoUrl} {...PHOTO_PROPS} />
+        </XStack>
+      )}
+      <XStack alignItems="center" gap={12}>
+        {!photoUrl && <Avatar fullName={currentFullName} photoUrl={currentPhotoUrl} />}
+        <LabelledName label={fullName ? "On the card" : "New photo"} fullName={currentFullName} />
+      </XStack>
+      {Boolean(fullName) && (
+        <ContentCard
+          variant="muted"
+          paddingHorizontal={12}
+          paddingVertical={8}
+          borderRadius="input"
+        >
+          <LabelledName label="New name" fullName={fullName} />
+        </ContentCard>
+      )}
     </YStack>
   );
 }
 
-function getChangeLabel({ fullName, photoUrl }) {
-  if (fullName && photoUrl) return "Both new";
-  return fullName ? "New name" : "New photo";
+function LabelledName({ label, fullName }) {
+  return (
+    <YStack accessible flexShrink={1}>
+      <AppText variant="caption" color="foregroundMuted">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong">{fullName}</AppText>
+    </YStack>
+  );
 }

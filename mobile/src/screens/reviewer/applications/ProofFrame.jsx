@@ -11,6 +11,8 @@ import { RemoteImage } from "../../../components/base/RemoteImage";
 import { ImageViewer } from "../../../components/images/ImageViewer";
 import { usePalette } from "../../../theme/usePalette";
 
+const MIN_FRAME_HEIGHT = 200;
+
 /**
  * The proof, which opens full screen. A proof is never cached, so `nextProofUrl` loads in a hidden
  * layer, whose key keeps it mounted when it becomes `proofUrl`.
@@ -21,7 +23,7 @@ export function ProofFrame({ proofUrl, nextProofUrl }) {
   return (
     <YStack
       flexGrow={1}
-      minHeight={160}
+      minHeight={MIN_FRAME_HEIGHT}
       borderRadius="panel"
       backgroundColor="neutral"
       overflow="hidden"

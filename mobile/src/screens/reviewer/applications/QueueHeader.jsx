@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { AppText } from "../../../components/base/AppText";
 import { IconButton } from "../../../components/base/IconButton";
 import { useQueuePosition } from "../../../state/applications/useApplicationReview";
+import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 
 export function QueueHeader({ application, canSkip, onBack, onSkip }) {
   const queue = useQueuePosition(application);
@@ -18,7 +19,13 @@ export function QueueHeader({ application, canSkip, onBack, onSkip }) {
       paddingBottom={12}
     >
       <IconButton icon={ArrowLeft} label="Back" onPress={() => onBack()} />
-      <AppText variant="label" align="center" flex={1} isTabular>
+      <AppText
+        variant="label"
+        align="center"
+        flex={1}
+        isTabular
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {isWaiting ? `${queue.position} of ${queue.waitingCount} waiting` : "Application"}
       </AppText>
       <IconButton

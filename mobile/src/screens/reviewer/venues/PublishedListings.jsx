@@ -67,7 +67,7 @@ export function PublishedEvents({ venueId }) {
           presets={TAKE_DOWN_PRESETS}
           title="Take down this event?"
           message={`“${event.title}” is cancelled and its guests are told by e-mail. This can't be undone.`}
-          label="Reason, for the audit log (optional)"
+          label="Note to the venue (optional)"
           submitLabel="Take down event"
           successMessage="Event taken down"
           functionName="cancelEvent"

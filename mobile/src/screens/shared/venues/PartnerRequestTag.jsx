@@ -1,8 +1,7 @@
-import Hourglass from "lucide-react-native/icons/hourglass";
 import { StatusTag } from "../../../components/base/StatusTag";
 
 const TAG_PROPS = {
-  pending: { label: "Pending", tone: "highlight", icon: Hourglass },
+  pending: { label: "Pending", tone: "highlight" },
   approved: { label: "Approved", tone: "success" },
   declined: { label: "Declined", tone: "danger" }
 };

@@ -7,6 +7,7 @@ import { ContentCard } from "../../../components/base/ContentCard";
 import { Icon } from "../../../components/base/Icon";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
+import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
 
 /** `venue` is a venue or a partner request. */
@@ -17,7 +18,9 @@ export function VenueSummaryCard({ venue, statusTag }) {
       <VenuePhoto venue={venue} height={132} />
       <YStack padding={16} gap={6}>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
-          <AppText variant="heading">{name}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+            {name}
+          </AppText>
           {statusTag}
         </XStack>
         <SummaryLine

@@ -61,7 +61,7 @@ export function PartnerRequestScreen({ navigation }) {
     )
   };
   return (
-    <ScreenLayout {...layoutProps} footer={footerByStatus[request.status]}>
+    <ScreenLayout {...layoutProps} title="Your request" footer={footerByStatus[request.status]}>
       <OfflineBanner query={query} />
       <PartnerRequestStatus request={request} />
     </ScreenLayout>

@@ -49,7 +49,7 @@ export function SetupChecklist() {
 
   return (
     <ContentCard gap={10} paddingBottom={6}>
-      <XStack alignItems="baseline" justifyContent="space-between" gap={12}>
+      <XStack flexWrap="wrap" alignItems="baseline" justifyContent="space-between" columnGap={12}>
         <AppText role="heading" variant="heading">
           Get set up
         </AppText>
