@@ -17,6 +17,11 @@ export async function captureMemberProfile({ openPhone }) {
   await phone.capture("delete");
   await phone.press("Delete my data");
   await phone.capture("delete-confirm");
+  await phone.press("Keep my account");
+  await phone.press("Back");
+
+  await phone.press("Sign out");
+  await phone.capture("sign-out");
 }
 
 export async function captureOtherProfiles({ openPhone }) {
@@ -26,6 +31,7 @@ export async function captureOtherProfiles({ openPhone }) {
   await manager.capture("manager");
   await manager.setAirplaneMode(true);
   await manager.page.getByRole("button", { name: /^Download my data/ }).click();
+  await manager.getText("Try again").evaluate((element) => element.scrollIntoView());
   await manager.capture("download-offline");
 
   const applicant = await openPhone({ login: "pending" });

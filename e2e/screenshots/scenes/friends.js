@@ -49,6 +49,9 @@ export async function captureFirstFriend({ backend, openPhone }) {
   await phone.press("Add Łukasz Żółć");
   await phone.capture("friends-sharing-notice");
   await phone.press("Close");
+  await openPerson(phone, "Łukasz Żółć");
+  await phone.capture("friends-colleague-stranger");
+  await phone.press("Back");
   await phone.setAirplaneMode(true);
   await phone.fill(SEARCH_LABEL, "amina");
   await phone.getText("Try again").waitFor();

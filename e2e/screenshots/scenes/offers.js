@@ -32,6 +32,11 @@ export async function captureOfferList({ openPhone }) {
   await phone.setAirplaneMode(true);
   await phone.getText("No offers match these filters").waitFor();
   await phone.capture("offers-empty-offline");
+
+  await phone.setAirplaneMode(false);
+  await phone.press("Clear");
+  await phone.press("Cuisine");
+  await phone.capture("offers-cuisine-sheet");
 }
 
 export async function captureOfferDetail({ openPhone }) {
@@ -52,6 +57,9 @@ export async function captureOfferDetail({ openPhone }) {
   await phone.restart();
   await openOffer(phone, "Plat du jour");
   await phone.capture("offer-detail-not-live-offline");
+  await phone.press("Menu");
+  await phone.getText("The menu is on the venue's own site, so it needs signal.").waitFor();
+  await phone.capture("offer-menu-offline");
 }
 
 export async function captureCatalogStates({ backend, openPhone }) {

@@ -8,6 +8,7 @@ import {
   confirmWithPin,
   openConfirmScreen,
   openHistory,
+  openOfferDetail,
   typePin
 } from "../../support/redemptionSteps.js";
 
@@ -61,6 +62,10 @@ export async function captureConfirmation({ backend, openPhone }) {
   await phone.press("Done");
   await phone.openTab("Card");
   await captureWithText(phone, "1 visit", "card");
+
+  await phone.openTab("Offers");
+  await openOfferDetail(phone, scene.venue);
+  await captureWithText(phone, "Already used today", "offer-detail-used");
 }
 
 export async function captureOffline({ backend, openPhone }) {

@@ -53,6 +53,18 @@ test("redeeming 20% of an average spend of 400 adds 80 to the profile's total", 
   expect(await screen.findByLabelText("History: 80 kr saved so far, 1 visit")).toBeOnTheScreen();
 });
 
+test("Profile lists the latest visit and links to the whole history", async () => {
+  const fixture = await backend.createRedeemableOffer();
+  await backend.redeemOffer(fixture);
+  await renderApp({ account: fixture.member });
+
+  await pressControl("Profile");
+
+  expect(await screen.findByText(fixture.venue.name)).toBeOnTheScreen();
+  await pressControl("See all visits");
+  expect(await screen.findByRole("heading", { name: "History" })).toBeOnTheScreen();
+});
+
 test("three wrong PINs disable Confirm for 5 minutes, across a restart", async () => {
   const { app, venue } = await startAtConfirmScreen();
   for (const expectedHint of ["2 tries left", "1 try left", /^Try again in [45]:/]) {
@@ -78,7 +90,7 @@ test("a use from another phone replaces the keypad with Already used today", asy
   await backend.redeemOffer(fixture);
 
   expect(await screen.findByRole("heading", { name: "Already used today" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Confirm" })).not.toBeOnTheScreen();
 });
 
 test("the screen stays awake only while the card is shown", async () => {
@@ -133,7 +145,7 @@ test("a new member is welcomed on the card once", async () => {
   await openTab("Card");
 
   await screen.findByText("Member number");
-  expect(screen.queryByText("Welcome to the club")).toBeNull();
+  expect(screen.queryByText("Welcome to the club")).not.toBeOnTheScreen();
 });
 
 function scrollToEnd() {

@@ -76,7 +76,7 @@ test("an RSVP to an event with capacity 1 and one RSVP shows Event full", async 
 
   await waitFor(() => expect(device.haptics.playError).toHaveBeenCalled());
   expect(await screen.findByText("Event full")).toBeOnTheScreen();
-  expect(screen.queryByText("You're going")).toBeNull();
+  expect(screen.queryByText("You're going")).not.toBeOnTheScreen();
 });
 
 test("a waiting member is going as soon as a guest leaves", async () => {
@@ -112,7 +112,7 @@ test("My events lists only the member's own", async () => {
   await pressControl("My events", "radio");
 
   expect(await screen.findByText(ownEvent.title)).toBeOnTheScreen();
-  expect(screen.queryByText(otherEvent.title)).toBeNull();
+  expect(screen.queryByText(otherEvent.title)).not.toBeOnTheScreen();
 });
 
 test("the guest list starts with a friend who replied after the first page", async () => {
@@ -135,7 +135,7 @@ test("the guest list leaves out a blocked member", async () => {
   await openEvent(await createEvent({ guests }), { account: member });
 
   await screen.findByText("Other Guest");
-  expect(screen.queryByText("Blocked Guest")).toBeNull();
+  expect(screen.queryByText("Blocked Guest")).not.toBeOnTheScreen();
 });
 
 test("a cancellation shows its banner and clears the guest list", async () => {
@@ -146,8 +146,8 @@ test("a cancellation shows its banner and clears the guest list", async () => {
   await backend.call("cancelEvent", venue.staff, event);
 
   expect(await screen.findByText("This event is cancelled")).toBeOnTheScreen();
-  expect(screen.queryByText("Only Guest")).toBeNull();
-  expect(screen.queryByRole("button", { name: "RSVP" })).toBeNull();
+  expect(screen.queryByText("Only Guest")).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "RSVP" })).not.toBeOnTheScreen();
 });
 
 test("Add to calendar shares an iCalendar file", async () => {

@@ -143,7 +143,7 @@ test("declining a request leaves the empty state", async () => {
 
   await pressControl("Decline Jonas Tested");
 
-  await waitFor(() => expect(screen.queryAllByText("Jonas Tested")).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText("Jonas Tested").length).toBe(0));
   expect(screen.getByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
 });
 

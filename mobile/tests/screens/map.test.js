@@ -57,7 +57,7 @@ test("with location denied, all venue pins show and Near me is hidden", async ()
   await openMap({ location: { permission: "denied" } });
 
   await waitForMarkers(PIN_LABELS);
-  expect(screen.queryByRole("button", { name: "Near me" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Near me" })).not.toBeOnTheScreen();
 });
 
 test("Near me asks for permission, then centres on the position dot", async () => {
@@ -75,7 +75,9 @@ test("refusing the prompt hides Near me", async () => {
 
   await pressControl("Near me");
 
-  await waitFor(() => expect(screen.queryByRole("button", { name: "Near me" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: "Near me" })).not.toBeOnTheScreen()
+  );
 });
 
 test("Near me returns once location has been allowed in the phone's settings", async () => {
@@ -97,7 +99,7 @@ test.each([
   await pressControl("Near me");
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("You are here")).toBeNull();
+  expect(screen.queryByLabelText("You are here")).not.toBeOnTheScreen();
 });
 
 test("a pin opens a sheet with tonight's hours and a link to the offers", async () => {

@@ -92,6 +92,6 @@ test("a signed-in person changes the address with a code sent to the new one", a
 
   await fillField(CODE_LABEL, await backend.readInboxCode(email));
 
-  await waitFor(() => expect(screen.queryByLabelText(CODE_LABEL)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(CODE_LABEL)).not.toBeOnTheScreen());
   expect(await screen.findAllByText(email)).not.toHaveLength(0);
 });

@@ -4,6 +4,7 @@ import { memo } from "react";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
+import { useCoverPhotoHeight } from "../layout/useCoverPhotoHeight";
 import { EventAttendance, getEventLabel } from "./EventAttendance";
 import { EventPhoto } from "./EventPhoto";
 
@@ -15,6 +16,7 @@ export const FeaturedEventCard = memo(function FeaturedEventCard({
   onOpen,
   ...attendanceProps
 }) {
+  const photoHeight = useCoverPhotoHeight();
   const details = joinDetails(dayLabel, formatEventHours(event), event.venueName);
   const label = getEventLabel({
     event,
@@ -30,7 +32,7 @@ export const FeaturedEventCard = memo(function FeaturedEventCard({
       borderRadius="card"
       onPress={() => onOpen(event.id)}
     >
-      <EventPhoto event={event} venue={venue} height={160} />
+      <EventPhoto event={event} venue={venue} height={photoHeight} />
       <YStack gap={2} paddingHorizontal={16} paddingTop={12} paddingBottom={16}>
         <AppText variant="caption" color="foregroundMuted">
           {details}

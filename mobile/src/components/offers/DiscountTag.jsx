@@ -3,7 +3,8 @@ import { YStack } from "@tamagui/stacks";
 import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 
-export function DiscountTag({ offer }) {
+/** Other props go to its YStack. */
+export function DiscountTag({ offer, ...stackProps }) {
   return (
     <YStack
       alignSelf="flex-start"
@@ -11,6 +12,7 @@ export function DiscountTag({ offer }) {
       paddingVertical={3}
       borderRadius="small"
       backgroundColor="highlight"
+      {...stackProps}
     >
       <AppText
         variant="heading"

@@ -5,15 +5,16 @@ import {
   getOfferStatus
 } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
+import { SIZES } from "../../theme/designTokens";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
 import { VenuePhoto } from "../brand/VenuePhoto";
+import { useCoverPhotoHeight } from "../layout/useCoverPhotoHeight";
+import { useIsNarrowLayout } from "../layout/useIsNarrowLayout";
 import { DiscountTag } from "./DiscountTag";
 import { OfferBadge } from "./OfferBadge";
 import { OfferHours } from "./OfferHours";
-import { useOfferPhotoHeight } from "./useOfferPhotoHeight";
 
 /** An offer as members see it at `now`. With `onPress` it is a button. */
 export function OfferCard({ offer, venue, now, onPress }) {
@@ -33,7 +34,9 @@ export function OfferCard({ offer, venue, now, onPress }) {
 /** Takes what depends on the time as text, so that a list can skip the cards that did not change. */
 export function OfferCardLayout(props) {
   const { offer, venue, isLive, badgeText, hoursText, distanceText, onPress } = props;
-  const photoHeight = useOfferPhotoHeight();
+  const photoHeight = useCoverPhotoHeight();
+  // In a narrow card the discount sits on the photo, so that the name keeps its line.
+  const isNarrow = useIsNarrowLayout();
   const details = joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText);
   const label = [venue.name, offer.title, formatDiscount(offer), badgeText, hoursText, details];
 
@@ -43,6 +46,11 @@ export function OfferCardLayout(props) {
         <YStack position="absolute" top={12} left={12} right={60}>
           <OfferBadge isLive={isLive} label={badgeText} inactiveTone="plain" />
         </YStack>
+        {isNarrow && (
+          <YStack position="absolute" bottom={8} left={12}>
+            <DiscountTag offer={offer} borderWidth={SIZES.outline} borderColor="onBright" />
+          </YStack>
+        )}
       </VenuePhoto>
       <YStack gap={2} paddingHorizontal={18} paddingTop={12} paddingBottom={16}>
         <XStack
@@ -52,14 +60,10 @@ export function OfferCardLayout(props) {
           columnGap={12}
           rowGap={4}
         >
-          <AppText
-            variant="heading"
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            numberOfLines={2}
-          >
+          <AppText variant="heading" numberOfLines={2}>
             {venue.name}
           </AppText>
-          <DiscountTag offer={offer} />
+          {!isNarrow && <DiscountTag offer={offer} />}
         </XStack>
         <AppText numberOfLines={2}>{offer.title}</AppText>
         <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} rowGap={2}>

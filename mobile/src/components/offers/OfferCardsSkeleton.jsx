@@ -1,12 +1,12 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import { ContentCard } from "../base/ContentCard";
 import { Skeleton, SkeletonBlock } from "../base/Skeleton";
-import { useOfferPhotoHeight } from "./useOfferPhotoHeight";
+import { useCoverPhotoHeight } from "../layout/useCoverPhotoHeight";
 
 const CARD_COUNT = 3;
 
 export function OfferCardsSkeleton() {
-  const photoHeight = useOfferPhotoHeight();
+  const photoHeight = useCoverPhotoHeight();
   return (
     <Skeleton gap={12}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (

@@ -1,25 +1,51 @@
 import { formatDiscount, formatDkk, getEstimatedSavingDkk } from "@fyraften/domain";
-import { YStack } from "@tamagui/stacks";
+import { XStack, YStack } from "@tamagui/stacks";
+import { useWindowDimensions } from "react-native";
 import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
 
+const MAX_COLUMN_TITLE_LENGTH = 30;
+
+/** The discount beside the saving, or above it when the title or the text size needs the width. */
 export function SavingPanel({ offer }) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked =
+    fontScale > MAX_DISPLAY_FONT_SCALE || offer.title.length > MAX_COLUMN_TITLE_LENGTH;
+  const discount = (
+    <>
+      <AppText variant="heading">{formatDiscount(offer)}</AppText>
+      <AppText>{offer.title}</AppText>
+    </>
+  );
+  const saving = (
+    <>
+      <AppText variant="caption">You save about</AppText>
+      <AppText variant="heading">{formatDkk(getEstimatedSavingDkk(offer))}</AppText>
+    </>
+  );
+
+  if (isStacked) {
+    return (
+      <ContentCard variant="muted" gap={8} paddingVertical={12}>
+        <YStack>{discount}</YStack>
+        <XStack
+          accessible
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap={12}
+        >
+          {saving}
+        </XStack>
+      </ContentCard>
+    );
+  }
   return (
     <ContentCard variant="muted" flexDirection="row" paddingVertical={12}>
-      <YStack flex={1}>
-        <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
-          {formatDiscount(offer)}
-        </AppText>
-        <AppText>{offer.title}</AppText>
-      </YStack>
-      <YStack accessible maxWidth="50%" paddingTop={4}>
-        <AppText variant="caption" align="right">
-          You save about
-        </AppText>
-        <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE} align="right">
-          {formatDkk(getEstimatedSavingDkk(offer))}
-        </AppText>
+      <YStack flex={1}>{discount}</YStack>
+      <YStack accessible alignItems="flex-end" maxWidth="50%" paddingTop={4}>
+        {saving}
       </YStack>
     </ContentCard>
   );

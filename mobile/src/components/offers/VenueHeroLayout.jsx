@@ -1,15 +1,15 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { useId, useState } from "react";
+import { useState } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { MAX_DISPLAY_FONT_SCALE, RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../base/AppText";
 import { IconButton } from "../base/IconButton";
 import { ScreenLayout } from "../base/ScreenLayout";
 import { VenuePhoto } from "../brand/VenuePhoto";
+import { StatusBarScrim } from "../layout/StatusBarScrim";
 
 const BAR_PADDING = 8;
 const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.23;
@@ -21,6 +21,7 @@ const ILLUSTRATION_BOTTOM_INSET = RADII.card - 4;
  * `trailing` becomes opaque and shows the venue's name once the photo has scrolled away.
  */
 export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const photoHeight = insets.top + useWindowDimensions().height * PHOTO_TO_WINDOW_HEIGHT_RATIO;
   const barHeight = insets.top + SIZES.touchTarget + 2 * BAR_PADDING;
@@ -73,7 +74,7 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
           backgroundColor="memberCard"
         >
           <VenuePhoto venue={venue} flex={1}>
-            <StatusBarScrim height={barHeight} />
+            <StatusBarScrim color={palette.memberCard} opacity={0.6} />
           </VenuePhoto>
         </YStack>
         <YStack
@@ -89,22 +90,5 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
         </YStack>
       </ScrollView>
     </ScreenLayout>
-  );
-}
-
-// Keeps the white status bar legible over a bright picture.
-function StatusBarScrim({ height }) {
-  const color = usePalette().memberCard;
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height={height} style={{ position: "absolute" }}>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.7} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
   );
 }

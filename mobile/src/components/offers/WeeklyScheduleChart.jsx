@@ -7,23 +7,26 @@ import { AppText } from "../base/AppText";
 const TRACK_HEIGHT = 10;
 const DAY_COLUMN_WIDTH = 32;
 const HOURS_COLUMN_WIDTH = 88;
+const COLUMN_GAP = 8;
+const AXIS_LABELS = ["12", "18", "00"];
 
 /**
  * Seven bars on an axis from 06:00 to 06:00, so that a night is one bar. The row that holds `now`
- * is highlighted and marked.
+ * is marked, and the bar under the mark is verdigris unless `isLive` is false.
  */
-export function WeeklyScheduleChart({ schedules, now }) {
+export function WeeklyScheduleChart({ schedules, now, isLive = true }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_DISPLAY_FONT_SCALE);
   return (
     <YStack gap={9}>
       {getWeeklyChartRows(schedules, now).map((row) => (
-        <ChartRow key={row.weekday} row={row} fontScale={fontScale} />
+        <ChartRow key={row.weekday} row={row} fontScale={fontScale} isLive={isLive} />
       ))}
+      <ChartAxis fontScale={fontScale} />
     </YStack>
   );
 }
 
-function ChartRow({ row, fontScale }) {
+function ChartRow({ row, fontScale, isLive }) {
   const isCurrent = row.nowFraction !== null;
   const hoursTexts = row.hoursTexts.length > 0 ? row.hoursTexts : ["No offer"];
   const textProps = {
@@ -37,12 +40,12 @@ function ChartRow({ row, fontScale }) {
       accessible
       aria-label={`${WEEKDAY_LABELS[row.weekday]}, ${hoursTexts.join(", ")}`}
       alignItems="center"
-      gap={8}
+      gap={COLUMN_GAP}
     >
       <AppText {...textProps} style={{ width: DAY_COLUMN_WIDTH * fontScale }}>
         {WEEKDAY_SHORT_LABELS[row.weekday]}
       </AppText>
-      <ChartTrack bars={row.bars} nowFraction={row.nowFraction} />
+      <ChartTrack bars={row.bars} nowFraction={row.nowFraction} isLive={isLive} />
       <AppText
         {...textProps}
         align="right"
@@ -55,8 +58,10 @@ function ChartRow({ row, fontScale }) {
   );
 }
 
-function ChartTrack({ bars, nowFraction }) {
+function ChartTrack({ bars, nowFraction, isLive }) {
   const isCurrent = nowFraction !== null;
+  const isBarLive = (startFraction, endFraction) =>
+    isLive && isCurrent && startFraction <= nowFraction && nowFraction < endFraction;
   return (
     <YStack flex={1} height={TRACK_HEIGHT} borderRadius="round" backgroundColor="neutral">
       {bars.map(({ startFraction, endFraction }) => (
@@ -70,8 +75,8 @@ function ChartTrack({ bars, nowFraction }) {
           minWidth={4}
           borderRadius="round"
           borderWidth={isCurrent ? SIZES.outline : 0}
-          borderColor="primary"
-          backgroundColor={isCurrent ? "live" : "borderStrong"}
+          borderColor={isBarLive(startFraction, endFraction) ? "primary" : "foreground"}
+          backgroundColor={isBarLive(startFraction, endFraction) ? "live" : "borderStrong"}
         />
       ))}
       {isCurrent && (
@@ -86,6 +91,34 @@ function ChartTrack({ bars, nowFraction }) {
           backgroundColor="foreground"
         />
       )}
+    </YStack>
+  );
+}
+
+// Each label is centred on a quarter mark of the track.
+function ChartAxis({ fontScale }) {
+  return (
+    <YStack
+      aria-hidden
+      marginTop={-6}
+      paddingLeft={DAY_COLUMN_WIDTH * fontScale + COLUMN_GAP}
+      paddingRight={HOURS_COLUMN_WIDTH * fontScale + COLUMN_GAP}
+    >
+      <XStack alignSelf="center" width="75%">
+        {AXIS_LABELS.map((label) => (
+          <AppText
+            key={label}
+            variant="tag"
+            color="foregroundMuted"
+            align="center"
+            flex={1}
+            isTabular
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+        ))}
+      </XStack>
     </YStack>
   );
 }

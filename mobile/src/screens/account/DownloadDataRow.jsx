@@ -16,7 +16,7 @@ export function DownloadDataRow() {
       <ListRow
         icon={Download}
         title="Download my data"
-        subtitle="Everything we keep, as one file"
+        subtitle="All we keep, as one file"
         disabled={isPending}
         trailing={isPending ? <ActivityIndicator color={palette.primary} /> : undefined}
         onPress={downloadData}

@@ -6,12 +6,14 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import { ContentSection } from "../../components/base/ContentSection";
 import { ListRow } from "../../components/base/ListRow";
+import { OfflineBanner } from "../../components/base/OfflineBanner";
 import { RowGroup } from "../../components/base/RowGroup";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { useAccount, useActiveView } from "../../state/session/SessionProvider";
 import { useOwnMember } from "../../state/useOwnMember";
 import { SavingsSummary } from "../member/card/SavingsSummary";
 import { VisitSharingRow } from "../member/friends/VisitSharingRow";
+import { RecentVisits } from "../member/history/RecentVisits";
 import { ContactRow } from "../shared/ContactRow";
 import { DownloadDataRow } from "./DownloadDataRow";
 import { ProfileIdentity } from "./ProfileIdentity";
@@ -21,16 +23,18 @@ import { ViewSwitcher } from "./ViewSwitcher";
 /** The account screen of every role. The member's own sections show only beside her card. */
 export function MemberProfileScreen({ navigation }) {
   const { email, access } = useAccount();
-  const { data: member } = useOwnMember();
+  const memberQuery = useOwnMember();
   const isMemberView = useActiveView()?.kind === "membership" && access.memberStatus === "active";
   const openRoute = (name, params) => () => navigation.navigate(name, params);
 
   return (
     <ScreenLayout title="Profile" onBack={navigation.goBack}>
-      <ProfileIdentity member={member} email={email} />
+      <ProfileIdentity member={memberQuery.data} email={email} />
       {isMemberView && (
         <>
+          <OfflineBanner query={memberQuery} />
           <SavingsSummary />
+          <RecentVisits />
           <RowGroup>
             <ListRow icon={Pencil} title="Edit profile" onPress={openRoute("EditProfile")} />
             <VisitSharingRow />

@@ -8,7 +8,7 @@ import { ListRow } from "../../components/base/ListRow";
 import { RowGroup } from "../../components/base/RowGroup";
 import { useAccount, useActiveView, useSession } from "../../state/session/SessionProvider";
 import { isSameView, listViews } from "../../state/session/views";
-import { useVenue } from "../../state/useActiveVenue";
+import { useVenue } from "../../state/venues/useVenue";
 
 const VIEW_ROWS = {
   reviewer: {
@@ -16,11 +16,11 @@ const VIEW_ROWS = {
     title: "Reviewer console",
     subtitle: "Applications, members and venues"
   },
-  membership: { icon: IdCard, title: "My membership", subtitle: "Your card, offers and friends" },
+  membership: { icon: IdCard, title: "My membership", subtitle: "Card, offers and friends" },
   partnerRequest: {
     icon: Handshake,
     title: "Become a partner",
-    subtitle: "Bring your venue into the club"
+    subtitle: "Offer a discount"
   }
 };
 const APPLICANT_ROW = {
@@ -35,9 +35,10 @@ export function ViewSwitcher() {
   const activeView = useActiveView();
   const selectView = useSession((session) => session.selectView);
   const otherViews = listViews(access).filter((view) => !isSameView(view, activeView));
+  const hasOtherRole = otherViews.some((view) => view.kind !== "partnerRequest");
 
   return (
-    <ContentSection title="Switch to">
+    <ContentSection title={hasOtherRole ? "Switch to" : "Run a venue?"}>
       <RowGroup>
         {otherViews.map((view) => {
           const onPress = () =>

@@ -1,10 +1,10 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import X from "lucide-react-native/icons/x";
-import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { IconButton } from "../../../components/base/IconButton";
 import { useCardWelcome } from "../../../state/useCardWelcome";
+import { CardText } from "./CardText";
 
 export function CardWelcome({ member }) {
   const { isVisible, dismissWelcome } = useCardWelcome(member);
@@ -21,12 +21,12 @@ export function CardWelcome({ member }) {
     >
       <Icon icon={PartyPopper} size={24} color="onBright" />
       <YStack flex={1} paddingVertical={12}>
-        <AppText variant="subhead" color="onBright">
+        <CardText variant="subhead" color="onBright">
           Welcome to the club
-        </AppText>
-        <AppText variant="caption" color="onBright">
+        </CardText>
+        <CardText variant="caption" color="onBright">
           Pick a live offer and hand your phone to the staff. It works without signal too.
-        </AppText>
+        </CardText>
       </YStack>
       <IconButton
         icon={X}

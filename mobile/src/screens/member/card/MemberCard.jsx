@@ -3,11 +3,11 @@ import { Theme } from "@tamagui/core";
 import { XStack, YStack } from "@tamagui/stacks";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useWindowDimensions } from "react-native";
-import { AppText } from "../../../components/base/AppText";
 import { Divider } from "../../../components/base/Divider";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { Wordmark } from "../../../components/brand/Wordmark";
 import { CardPhoto } from "./CardPhoto";
+import { CardText } from "./CardText";
 import { LiveRing, LiveTime } from "./LiveClock";
 
 const RING_GAP = 26;
@@ -39,12 +39,12 @@ export function MemberCard({ member, isCheckOverdue }) {
             <CardPhoto member={member} size={ringSize - RING_GAP} />
           </LiveRing>
           <YStack alignSelf="stretch">
-            <AppText variant={isNameSmall ? "heading" : "title"} align="center">
+            <CardText variant={isNameSmall ? "heading" : "title"} align="center">
               {member.fullName}
-            </AppText>
-            <AppText color="foregroundMuted" align="center">
+            </CardText>
+            <CardText color="foregroundMuted" align="center">
               {JOB_ROLE_LABELS[member.jobRole]}
-            </AppText>
+            </CardText>
             <LiveTime
               variant="subhead"
               color={isCheckOverdue ? "highlight" : "live"}
@@ -68,13 +68,13 @@ export function MemberCard({ member, isCheckOverdue }) {
 
 function CardField({ label, value, align }) {
   return (
-    <YStack>
-      <AppText variant="caption" color="foregroundMuted" align={align}>
+    <YStack accessible>
+      <CardText variant="caption" color="foregroundMuted" align={align}>
         {label}
-      </AppText>
-      <AppText variant="heading" isTabular align={align}>
+      </CardText>
+      <CardText variant="heading" isTabular align={align}>
         {value}
-      </AppText>
+      </CardText>
     </YStack>
   );
 }

@@ -28,14 +28,11 @@ export function MemberCardScreen() {
     >
       {member ? (
         <>
-          {isCheckOverdue ? (
-            <AlertBanner tone="warning" {...CHECK_OVERDUE_NOTICE} />
-          ) : (
-            <OfflineBanner query={memberQuery} />
-          )}
-          <RedemptionNotices />
+          {isCheckOverdue && <AlertBanner tone="warning" {...CHECK_OVERDUE_NOTICE} />}
           <CardWelcome member={member} />
           <MemberCard member={member} isCheckOverdue={isCheckOverdue} />
+          {!isCheckOverdue && <OfflineBanner query={memberQuery} />}
+          <RedemptionNotices />
           <SavingsSummary />
         </>
       ) : (

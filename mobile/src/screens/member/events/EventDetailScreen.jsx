@@ -1,5 +1,6 @@
 import { isEventOpen } from "@fyraften/domain";
 import UserRound from "lucide-react-native/icons/user-round";
+import UsersRound from "lucide-react-native/icons/users-round";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { GuestList } from "../../../components/events/GuestList";
@@ -40,11 +41,16 @@ export function EventDetailScreen({ navigation, route }) {
 function GuestRow({ guest }) {
   const openMember = useOpenMember();
   if (guest.isSelf)
-    return <PersonRow person={guest} trailing={<StatusTag label="You" icon={UserRound} />} />;
+    return (
+      <PersonRow
+        person={guest}
+        trailing={<StatusTag tone="success" label="You" icon={UserRound} />}
+      />
+    );
   return (
     <PersonRow
       person={guest}
-      trailing={guest.isFriend ? <StatusTag tone="success" label="Friend" /> : undefined}
+      trailing={guest.isFriend ? <StatusTag label="Friend" icon={UsersRound} /> : undefined}
       onPress={() => openMember(guest)}
     />
   );

@@ -11,6 +11,8 @@ import { EventPhoto } from "../../../components/events/EventPhoto";
 import { useCatalogVenue } from "../../../state/catalog/useCatalog";
 import { useShareCalendarFile } from "../../../state/events/useEventActions";
 
+const MAX_TITLE_LENGTH = 40;
+
 export function EventOverview({ event, now }) {
   const navigation = useNavigation();
   const venue = useCatalogVenue(event.venueId);
@@ -20,7 +22,11 @@ export function EventOverview({ event, now }) {
     <>
       <ClosedEventBanner event={event} now={now} />
       <EventPhoto event={event} venue={venue} aspectRatio={2} borderRadius="card" />
-      <AppText role="heading" variant="title" style={{ marginTop: 4 }}>
+      <AppText
+        role="heading"
+        variant={event.title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+        style={{ marginTop: 4 }}
+      >
         {event.title}
       </AppText>
       <EventFacts event={event} now={now}>

@@ -31,13 +31,19 @@ const OWN_STATUS_TEXTS = {
   }
 };
 
+const RESULT_ANNOUNCEMENTS = {
+  going: OWN_STATUS_TEXTS.going.statusLabel,
+  waiting: OWN_STATUS_TEXTS.waiting.statusLabel,
+  left: "You're off the list"
+};
+
 /** The RSVP toggle of an open event. */
 export function RsvpControls({ event }) {
   const ownStatus = useAttendance().data?.[event.id];
   const change = useSetAttendance(event.id);
   // The member's own RSVP can fill the event a moment before the own status arrives.
   const isFull = isEventFull(event) && !(change.isPending && change.variables === "going");
-  useAnnouncement(change.isSuccess ? (OWN_STATUS_TEXTS[ownStatus]?.statusLabel ?? null) : null);
+  useAnnouncement(change.isSuccess ? RESULT_ANNOUNCEMENTS[change.data.status ?? "left"] : null);
 
   if (ownStatus)
     return <LeaveControls texts={OWN_STATUS_TEXTS[ownStatus]} isFull={isFull} change={change} />;
@@ -70,17 +76,17 @@ function LeaveControls({ texts, isFull, change }) {
           {texts.hint}
         </AppText>
       )}
-      <XStack flexWrap="wrap" alignItems="center" gap={8}>
+      <XStack flexWrap="wrap" alignItems="center" columnGap={16} rowGap={8}>
         <StatusTag
           tone={texts.tone}
           label={texts.statusLabel}
           alignSelf="center"
           paddingVertical={8}
         />
-        <YStack flexGrow={1} alignItems="flex-end">
+        <YStack flexGrow={1}>
           <ActionButton
             label={texts.leaveLabel}
-            variant="secondary"
+            variant="quiet"
             isCompact
             isLoading={change.isPending}
             onPress={() => (isFull ? setIsConfirming(true) : leaveEvent())}

@@ -7,7 +7,7 @@ import { EmptyState } from "../../../components/base/EmptyState";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { PersonRow } from "../../../components/members/PersonRow";
+import { PersonActionRow } from "../../../components/members/PersonActionRow";
 import { useBlockedMembers, useUnblockMember } from "../../../state/friends/useBlocks";
 
 export function BlockedMembersScreen({ navigation }) {
@@ -17,10 +17,10 @@ export function BlockedMembersScreen({ navigation }) {
   function renderMember({ item: member }) {
     const { fullName, memberNumber } = member;
     return (
-      <PersonRow
+      <PersonActionRow
         person={member}
         subtitle={memberNumber}
-        trailing={
+        action={
           <ActionButton
             label="Unblock"
             aria-label={`Unblock ${fullName}`}

@@ -5,17 +5,21 @@ import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import { useState } from "react";
+import { AppText } from "../../../components/base/AppText";
 import { BottomSheet } from "../../../components/base/BottomSheet";
-import { ConfirmSheet } from "../../../components/base/ConfirmSheet";
+import { ConfirmActions } from "../../../components/base/ConfirmSheet";
 import { ListRow } from "../../../components/base/ListRow";
 import { useBlockMember } from "../../../state/friends/useBlocks";
 import { useCallable } from "../../../state/queries/useCallable";
 import { getFirstName } from "../../../utils/getFirstName";
 
-/** Remove, block and report. It shows while it is mounted. */
+/**
+ * Remove, block and report. It shows while it is mounted. A confirmation replaces the options in
+ * the same sheet, because iOS cannot dismiss two stacked modals at once.
+ */
 export function ColleagueOptionsSheet({ member, friendship, onClose }) {
   const navigation = useNavigation();
-  const [confirmation, setConfirmation] = useState(null);
+  const [selectedAction, setSelectedAction] = useState(null);
   const firstName = getFirstName(member.fullName);
   const removal = useCallable("removeFriend", {
     onSuccess() {
@@ -34,6 +38,45 @@ export function ColleagueOptionsSheet({ member, friendship, onClose }) {
     navigation.navigate("ReportMember", { member });
   }
 
+  const confirmations = {
+    remove: {
+      title: `Remove ${firstName}?`,
+      message: "You stop seeing each other's visits straight away. They aren't told.",
+      confirmLabel: "Yes, remove",
+      mutation: removal,
+      input: { friendshipId: friendship?.id }
+    },
+    block: {
+      title: `Block ${firstName}?`,
+      message:
+        "Any friendship ends, and you can't find each other in search or send requests. Your guest lists leave them out, though they can still see you on theirs. They aren't told.",
+      confirmLabel: "Yes, block",
+      mutation: blocking,
+      input: { memberNumber: member.memberNumber }
+    }
+  };
+
+  if (selectedAction) {
+    const { title, message, confirmLabel, mutation, input } = confirmations[selectedAction];
+    return (
+      <BottomSheet
+        isOpen
+        title={title}
+        onClose={onClose}
+        footer={
+          <ConfirmActions
+            confirmLabel={confirmLabel}
+            isLoading={mutation.isPending}
+            error={mutation.error}
+            onConfirm={() => mutation.mutate(input)}
+            onCancel={onClose}
+          />
+        }
+      >
+        <AppText color="foregroundMuted">{message}</AppText>
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet isOpen title={member.fullName} onClose={onClose}>
       <YStack>
@@ -41,32 +84,17 @@ export function ColleagueOptionsSheet({ member, friendship, onClose }) {
           <ListRow
             icon={UserRoundMinus}
             title="Remove friend"
-            onPress={() => setConfirmation("remove")}
+            onPress={() => setSelectedAction("remove")}
           />
         )}
         <ListRow icon={Flag} title="Report to the club" onPress={openReport} />
-        <ListRow icon={Ban} title="Block" isDestructive onPress={() => setConfirmation("block")} />
+        <ListRow
+          icon={Ban}
+          title="Block"
+          isDestructive
+          onPress={() => setSelectedAction("block")}
+        />
       </YStack>
-      <ConfirmSheet
-        isOpen={confirmation === "remove"}
-        title={`Remove ${firstName}?`}
-        message="You stop seeing each other's visits straight away. They aren't told."
-        confirmLabel="Yes, remove"
-        isLoading={removal.isPending}
-        error={removal.error}
-        onConfirm={() => removal.mutate({ friendshipId: friendship?.id })}
-        onClose={() => setConfirmation(null)}
-      />
-      <ConfirmSheet
-        isOpen={confirmation === "block"}
-        title={`Block ${firstName}?`}
-        message="Any friendship ends, and you can't find each other in search or send requests. Your guest lists leave them out, though they can still see you on theirs. They aren't told."
-        confirmLabel="Yes, block"
-        isLoading={blocking.isPending}
-        error={blocking.error}
-        onConfirm={() => blocking.mutate({ memberNumber: member.memberNumber })}
-        onClose={() => setConfirmation(null)}
-      />
     </BottomSheet>
   );
 }

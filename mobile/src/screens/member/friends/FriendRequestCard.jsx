@@ -15,6 +15,7 @@ export function FriendRequestCard({ request }) {
       <PersonRow
         person={request}
         subtitle={joinDetails(getJobLabel(request), "wants to add you")}
+        trailing={null}
         onPress={() => openMember(request)}
       />
       {controls.feedback}

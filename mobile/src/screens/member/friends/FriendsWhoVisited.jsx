@@ -16,7 +16,7 @@ export function FriendsWhoVisited({ venueId }) {
   return (
     <XStack alignItems="center" gap={10}>
       <AvatarGroup people={visitors.slice(0, MAX_AVATAR_COUNT)} />
-      <AppText color="foregroundMuted" flex={1}>
+      <AppText variant="caption" color="foregroundMuted" flex={1}>
         {formatVisitorSentence(visitors.map(({ fullName }) => fullName))}
       </AppText>
     </XStack>

@@ -1,9 +1,9 @@
-import { XStack, YStack } from "@tamagui/stacks";
+import { YStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { StatusTag } from "../../../components/base/StatusTag";
-import { PersonRow } from "../../../components/members/PersonRow";
+import { PersonActionRow } from "../../../components/members/PersonActionRow";
 import { getJobLabel } from "../../../utils/getJobLabel";
 import { joinDetails } from "../../../utils/textFormats";
 import { useFriendRequestControls } from "./useFriendRequestControls";
@@ -19,19 +19,17 @@ export function MemberSearchResult({ member, friendship }) {
 
   return (
     <YStack>
-      <XStack alignItems="center" gap={8}>
-        <PersonRow
-          person={member}
-          subtitle={joinDetails(
-            getJobLabel(member),
-            member.memberNumber.replace("-", UNBREAKABLE_HYPHEN)
-          )}
-          trailing={null}
-          style={{ flex: 1 }}
-          onPress={() => openMember(member)}
-        />
-        <RelationControl member={member} relation={friendship?.relation} controls={controls} />
-      </XStack>
+      <PersonActionRow
+        person={member}
+        subtitle={joinDetails(
+          getJobLabel(member),
+          member.memberNumber.replace("-", UNBREAKABLE_HYPHEN)
+        )}
+        action={
+          <RelationControl member={member} relation={friendship?.relation} controls={controls} />
+        }
+        onPress={() => openMember(member)}
+      />
       {controls.feedback}
     </YStack>
   );

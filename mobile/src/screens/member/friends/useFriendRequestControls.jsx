@@ -1,10 +1,17 @@
 import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { useFriendRequestAction } from "../../../state/friends/useFriendRequestAction";
 import { useOwnMember } from "../../../state/useOwnMember";
 import { SharingNoticeSheet } from "./SharingNoticeSheet";
 
 const ACTIONS_THAT_ADD_A_FRIEND = ["send", "accept"];
+const RESULT_ANNOUNCEMENTS = {
+  send: "Request sent",
+  withdraw: "Request withdrawn",
+  accept: "You are now friends",
+  decline: "Request declined"
+};
 
 /**
  * Returns `getButtonProps(action)` for send, withdraw, accept and decline, and `feedback`: the
@@ -15,7 +22,8 @@ export function useFriendRequestControls(member, friendship) {
   const [deferredAction, setDeferredAction] = useState(null);
   const request = useFriendRequestAction({
     memberNumber: member.memberNumber,
-    friendshipId: friendship?.id
+    friendshipId: friendship?.id,
+    onSuccess: (action) => AccessibilityInfo.announceForAccessibility(RESULT_ANNOUNCEMENTS[action])
   });
 
   function startAction(action) {

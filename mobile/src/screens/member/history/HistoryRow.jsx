@@ -41,12 +41,15 @@ export const HistoryRow = memo(function HistoryRow({ row, now }) {
           )}
         </XStack>
         <AppText variant="caption">{joinDetails(row.discountText, row.offerTitle)}</AppText>
-        <AppText variant="caption" color="foregroundMuted">
-          {joinDetails(
-            `${day}, ${formatCopenhagenTime(redeemedAt)}`,
-            getRedemptionReference(row.clientId)
-          )}
-        </AppText>
+        <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
+          <AppText
+            variant="caption"
+            color="foregroundMuted"
+          >{`${day}, ${formatCopenhagenTime(redeemedAt)}`}</AppText>
+          <AppText variant="caption" color="foregroundMuted" isTabular>
+            {getRedemptionReference(row.clientId)}
+          </AppText>
+        </XStack>
         {row.status === "queued" && (
           <StatusTag tone="highlight" icon={CloudOff} label="Waiting for signal" marginTop={6} />
         )}

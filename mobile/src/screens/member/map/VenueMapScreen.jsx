@@ -2,12 +2,13 @@ import { isInsideCity } from "@fyraften/domain";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { StatusBarScrim } from "../../../components/layout/StatusBarScrim";
 import { CityMap } from "../../../components/map/CityMap";
 import { MapFooter } from "../../../components/map/MapFooter";
 import { MapLegend } from "../../../components/map/MapLegend";
 import { MarkerLayer } from "../../../components/map/MarkerLayer";
 import { PositionDot } from "../../../components/map/PositionDot";
-import { StatusBarScrim } from "../../../components/map/StatusBarScrim";
+import { useMapPalette } from "../../../components/map/useMapPalette";
 import { ZoomButtons } from "../../../components/map/ZoomButtons";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useDevicePosition } from "../../../hooks/useDevicePosition";
@@ -22,6 +23,7 @@ import { VenueSheet } from "./VenueSheet";
 
 export function VenueMapScreen() {
   const insets = useSafeAreaInsets();
+  const mapPalette = useMapPalette();
   const catalog = useCatalog();
   const now = useCurrentTime();
   const { position } = useDevicePosition();
@@ -48,7 +50,7 @@ export function VenueMapScreen() {
           <PositionDot controller={controller} position={position} />
         )}
       </CityMap>
-      <StatusBarScrim />
+      <StatusBarScrim color={mapPalette.land} opacity={0.9} />
       <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
         <OfferFilterChips />
         <MapNotices catalog={catalog} matchCount={venueMap.matchingVenues.length} />

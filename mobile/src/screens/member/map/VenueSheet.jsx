@@ -1,13 +1,12 @@
 import { listOffers } from "@fyraften/domain";
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { YStack } from "@tamagui/stacks";
-import { useCallback } from "react";
-import { BackHandler, Platform } from "react-native";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { PressableArea } from "../../../components/base/PressableArea";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { MapSheet } from "../../../components/map/MapSheet";
+import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { formatCount } from "../../../utils/textFormats";
 import { VenueSummary } from "./VenueSummary";
 
@@ -50,18 +49,5 @@ export function VenueSheet({ venues, position, now, onClose }) {
         ))}
       </YStack>
     </MapSheet>
-  );
-}
-
-function useAndroidBackButton(onPress) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onPress();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onPress])
   );
 }

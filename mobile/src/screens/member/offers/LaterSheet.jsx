@@ -6,13 +6,16 @@ import { AppText } from "../../../components/base/AppText";
 import { BottomSheet } from "../../../components/base/BottomSheet";
 import { ChipRow } from "../../../components/base/ChipRow";
 import { FilterChip } from "../../../components/base/FilterChip";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { formatWeekdayAndTime } from "../../../utils/offerTexts";
 import { formatRelativeDate } from "../../../utils/textFormats";
 
-const HOUR_BUTTON_STYLE = { minWidth: "23%" };
+const FOUR_COLUMN_STYLE = { minWidth: "23%" };
+const THREE_COLUMN_STYLE = { minWidth: "31.4%" };
 
 /** Chooses an hour of the coming week. `value` is an instant or null. It shows while mounted. */
 export function LaterSheet({ value, now, onChange, onClose }) {
+  const hourButtonStyle = useIsNarrowLayout() ? THREE_COLUMN_STYLE : FOUR_COLUMN_STYLE;
   const days = listLaterDays(now);
   const isChosen = (instant) => instant.getTime() === value?.getTime();
   const [selectedDate, setSelectedDate] = useState(
@@ -60,7 +63,7 @@ export function LaterSheet({ value, now, onChange, onClose }) {
             label={formatCopenhagenTime(instant)}
             variant={isChosen(instant) ? "primary" : "quiet"}
             isCompact
-            style={HOUR_BUTTON_STYLE}
+            style={hourButtonStyle}
             onPress={() => chooseInstant(instant)}
           />
         ))}

@@ -7,6 +7,7 @@ import { useRef, useState } from "react";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { IconButton } from "../../../components/base/IconButton";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useIsOnline } from "../../../state/useIsOnline";
 import { getHostName, getLinkTarget } from "../../../utils/menuLinks";
 import { MenuPage } from "./MenuPage";
@@ -21,6 +22,9 @@ export function MenuScreen({ navigation, route }) {
   const [page, setPage] = useState({ url, canGoBack: false });
   const [hasFailed, setHasFailed] = useState(false);
   const isPageShown = !hasFailed && getLinkTarget(url) === "browser";
+  const hasPreviousPage = isPageShown && page.canGoBack;
+  const showPreviousPage = () => webViewRef.current.goBack();
+  useAndroidBackButton(showPreviousPage, { isEnabled: hasPreviousPage });
 
   return (
     <ScreenLayout
@@ -30,12 +34,8 @@ export function MenuScreen({ navigation, route }) {
       isScrollable={!isPageShown}
       headerTrailing={
         <XStack gap={8}>
-          {isPageShown && page.canGoBack && (
-            <IconButton
-              icon={Undo2}
-              label="Previous page"
-              onPress={() => webViewRef.current.goBack()}
-            />
+          {hasPreviousPage && (
+            <IconButton icon={Undo2} label="Previous page" onPress={showPreviousPage} />
           )}
           <IconButton
             icon={ExternalLink}

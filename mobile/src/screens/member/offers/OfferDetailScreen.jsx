@@ -55,10 +55,10 @@ export function OfferDetailScreen({ navigation, route }) {
       />
       <OfflineBanner query={venueQuery} />
       <SavingPanel offer={offer} />
+      <TextSection title="Terms" text={offer.terms} />
       <ClosedDatesNotice venue={venue} now={now} />
       <ScheduleSection offer={offer} status={status} now={now} />
       <VenueActions venue={venue} menuUrl={offer.menuUrl ?? venue.menuUrl} />
-      <TextSection title="Terms" text={offer.terms} />
       <TextSection title="About this offer" text={offer.description} />
       <Divider />
       <ListRow
@@ -78,7 +78,7 @@ function ScheduleSection({ offer, status, now }) {
       gap={12}
       trailing={status.isLive && <AppText variant="label">{formatOfferEnd(status)}</AppText>}
     >
-      <WeeklyScheduleChart schedules={offer.schedules} now={now} />
+      <WeeklyScheduleChart schedules={offer.schedules} now={now} isLive={status.isLive} />
       {Boolean(offer.endDate) && (
         <AppText variant="caption" color="foregroundMuted">
           Last day: {formatCalendarDate(offer.endDate, "EEEE d MMMM yyyy")}

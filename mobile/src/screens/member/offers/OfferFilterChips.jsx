@@ -17,7 +17,6 @@ export function OfferFilterChips({ children }) {
         isSelected={filters.isNowOnly}
         onPress={() => updateFilters({ isNowOnly: !filters.isNowOnly, laterAt: null })}
       />
-      <LaterChip />
       <MultiSelectChip
         title="Neighbourhood"
         options={NEIGHBOURHOODS}
@@ -30,6 +29,7 @@ export function OfferFilterChips({ children }) {
         value={filters.cuisines}
         onChange={(cuisines) => updateFilters({ cuisines })}
       />
+      <LaterChip />
       <FilterChip
         label="Favourites"
         icon={filters.isFavouritesOnly ? undefined : Heart}

@@ -2,7 +2,6 @@ import { formatDistance, getDistanceMeters } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import { AppText } from "../../../components/base/AppText";
 import { useDevicePosition } from "../../../hooks/useDevicePosition";
-import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { getStreetAddress } from "../../../utils/offerTexts";
 import { joinDetails } from "../../../utils/textFormats";
 
@@ -14,7 +13,7 @@ export function VenueHeading({ venue, badge }) {
   const distanceText = position && formatDistance(getDistanceMeters(position, venue));
 
   return (
-    <YStack gap={4}>
+    <YStack gap={6}>
       <XStack
         flexWrap="wrap"
         alignItems="center"
@@ -24,7 +23,7 @@ export function VenueHeading({ venue, badge }) {
       >
         <AppText
           role="heading"
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+
           variant={venue.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
           style={{ maxWidth: "100%" }}
         >

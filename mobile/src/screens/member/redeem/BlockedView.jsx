@@ -15,7 +15,12 @@ export function BlockedView({ notice, ...layoutProps }) {
   return (
     <ConfirmLayout
       {...layoutProps}
-      footer={<ActionButton label="Back to offers" onPress={() => navigation.popToTop()} />}
+      footer={
+        <ActionButton
+          label="Back to offers"
+          onPress={() => navigation.popTo("MemberTabs", { screen: "Offers" })}
+        />
+      }
     >
       <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={8} paddingVertical={8}>
         <YStack

@@ -2,11 +2,12 @@ import { formatDiscount, JOB_ROLE_LABELS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import { IconButton } from "../../../components/base/IconButton";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { SIZES } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
 import { CardPhoto } from "../card/CardPhoto";
+import { CardText } from "../card/CardText";
 import { LiveRing, LiveTime } from "../card/LiveClock";
-import { CardText } from "./CardText";
 
 const MAX_SHORT_NAME_LENGTH = 18;
 const LARGE_NAME_STYLE = { fontSize: 24, lineHeight: 28 };
@@ -30,6 +31,7 @@ export function ConfirmTopBar({ isCloseDisabled, onClose }) {
 }
 
 export function MemberIdentity({ member, isCompact }) {
+  const isNarrow = useIsNarrowLayout();
   const jobRole = JOB_ROLE_LABELS[member.jobRole];
   const isNameLong = member.fullName.length > MAX_SHORT_NAME_LENGTH;
   const isNameLarge = !isCompact && !isNameLong;
@@ -44,7 +46,7 @@ export function MemberIdentity({ member, isCompact }) {
       <YStack flex={1} gap={isCompact ? 0 : 2}>
         <CardText
           variant={isNameLarge ? "heading" : "subhead"}
-          numberOfLines={isCompact ? 2 : 4}
+          numberOfLines={isCompact || isNarrow ? 2 : 4}
           style={[isNameLarge && LARGE_NAME_STYLE, isCompact && isNameLong && SMALL_NAME_STYLE]}
         >
           {member.fullName}
@@ -59,8 +61,8 @@ export function MemberIdentity({ member, isCompact }) {
   );
 }
 
-/** A compact panel leaves the terms out, so that the whole keypad fits below it. */
-export function OfferPanel({ venue, offer, isCompact }) {
+/** A compact panel leads with the offer's title, because its two lines may cut the text off. */
+export function OfferPanel({ venue, offer, isCompact, hasTerms }) {
   return (
     <YStack
       paddingHorizontal={12}
@@ -69,12 +71,12 @@ export function OfferPanel({ venue, offer, isCompact }) {
       backgroundColor="highlight"
     >
       <CardText variant="caption" color="onBright" align="center" numberOfLines={isCompact ? 2 : 3}>
-        {joinDetails(venue.name, offer.title)}
+        {isCompact ? joinDetails(offer.title, venue.name) : joinDetails(venue.name, offer.title)}
       </CardText>
       <CardText variant={isCompact ? "heading" : "title"} color="onBright" align="center">
         {formatDiscount(offer)}
       </CardText>
-      {!isCompact && Boolean(offer.terms) && (
+      {hasTerms && Boolean(offer.terms) && (
         <CardText variant="caption" color="onBright" align="center" numberOfLines={2}>
           {offer.terms}
         </CardText>

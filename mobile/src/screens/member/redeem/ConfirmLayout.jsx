@@ -7,20 +7,21 @@ import { SIZES } from "../../../theme/designTokens";
 import { ConfirmTopBar, MemberIdentity, OfferPanel } from "./ConfirmHeader";
 
 const MIN_REGULAR_SAFE_HEIGHT = 700;
+const MIN_TERMS_SAFE_HEIGHT = 600;
 
 /** Whether the screen is too short for the full-size card above the keypad. */
 export function useIsCompactLayout() {
-  const { top, bottom } = useSafeAreaInsets();
-  return useWindowDimensions().height - top - bottom < MIN_REGULAR_SAFE_HEIGHT;
+  return useSafeHeight() < MIN_REGULAR_SAFE_HEIGHT;
 }
 
 /** The full-screen card: the clock, and the member and the offer where they are known. */
 export function ConfirmLayout({ member, venue, offer, isCloseDisabled, footer, children }) {
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
+  const hasRoomForTerms = useSafeHeight() >= MIN_TERMS_SAFE_HEIGHT;
   const contentContainerStyle = {
     flexGrow: 1,
-    gap: isCompact ? 4 : 12,
+    gap: hasRoomForTerms ? 12 : 4,
     paddingHorizontal: SIZES.gutter,
     paddingTop: isCompact ? 0 : 8
   };
@@ -34,9 +35,21 @@ export function ConfirmLayout({ member, venue, offer, isCloseDisabled, footer, c
       >
         <ConfirmTopBar isCloseDisabled={isCloseDisabled} onClose={() => navigation.goBack()} />
         {member && <MemberIdentity member={member} isCompact={isCompact} />}
-        {offer && <OfferPanel venue={venue} offer={offer} isCompact={isCompact} />}
+        {offer && (
+          <OfferPanel
+            venue={venue}
+            offer={offer}
+            isCompact={isCompact}
+            hasTerms={hasRoomForTerms}
+          />
+        )}
         {children}
       </ScreenLayout>
     </Theme>
   );
+}
+
+function useSafeHeight() {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom;
 }

@@ -15,10 +15,12 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useQueueEntries, useRedemptionQueue } from "../../../state/redemptions/useRedemptionQueue";
 import { useServices } from "../../../state/ServicesContext";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { SIZES } from "../../../theme/designTokens";
+import { CardText } from "../card/CardText";
 import { useIsCompactLayout } from "./ConfirmLayout";
 import { getRefusalExplanation } from "./getRefusalExplanation";
 import { OutcomeBadge } from "./OutcomeBadge";
@@ -35,7 +37,8 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const queue = useRedemptionQueue();
-  const isCompact = useIsCompactLayout();
+  const isShort = useIsCompactLayout();
+  const isCompact = useIsNarrowLayout() || isShort;
   const entry =
     useQueueEntries().find(({ clientId }) => clientId === confirmedEntry.clientId) ??
     confirmedEntry;
@@ -68,12 +71,12 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
           <AppText role="heading" variant={isCompact ? "title" : "display"} align="center">
             {title}
           </AppText>
-          <AppText align="center">{formatCopenhagenDateTime(new Date(entry.redeemedAt))}</AppText>
+          <CardText align="center">{formatCopenhagenDateTime(new Date(entry.redeemedAt))}</CardText>
         </YStack>
         <ReceiptCard member={member} entry={entry} isCompact={isCompact} />
-        <AppText variant={entry.status === "refused" ? "bodyStrong" : "caption"} align="center">
+        <CardText variant={entry.status === "refused" ? "bodyStrong" : "caption"} align="center">
           {footnote}
-        </AppText>
+        </CardText>
       </ScreenLayout>
     </Theme>
   );

@@ -5,7 +5,7 @@ import { Icon } from "../../../components/base/Icon";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { formatCount } from "../../../utils/textFormats";
-import { CardText } from "./CardText";
+import { CardText } from "../card/CardText";
 import { PinDots } from "./PinDots";
 
 /** Two lines above the keypad, of one height in every state so that no key moves under a finger. */

@@ -1,10 +1,9 @@
 import { formatDkk, getRedemptionReference } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
-import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
-import { DetailRow } from "../../../components/base/DetailRow";
 import { Divider } from "../../../components/base/Divider";
 import { CardPhoto } from "../card/CardPhoto";
+import { CardText } from "../card/CardText";
 import { LiveRing } from "../card/LiveClock";
 
 export function ReceiptCard({ member, entry, isCompact }) {
@@ -18,22 +17,36 @@ export function ReceiptCard({ member, entry, isCompact }) {
       <XStack alignItems="center" gap={12} paddingBottom={2}>
         <CardPhoto member={member} size={isCompact ? 44 : 56} borderRadius="input" />
         <YStack flex={1}>
-          <AppText variant={isCompact ? "subhead" : "heading"} numberOfLines={2}>
+          <CardText variant={isCompact ? "subhead" : "heading"} numberOfLines={2}>
             {member.fullName}
-          </AppText>
-          <AppText color="foregroundMuted" isTabular>
+          </CardText>
+          <CardText color="foregroundMuted" isTabular>
             {member.memberNumber}
-          </AppText>
+          </CardText>
         </YStack>
         <LiveRing size={isCompact ? 44 : 48} color="foreground" />
       </XStack>
       <Divider />
-      <DetailRow label="Venue" value={entry.venueName} />
-      <DetailRow label="Offer" value={entry.discountText} />
+      <ReceiptRow label="Venue" value={entry.venueName} />
+      <ReceiptRow label="Offer" value={entry.offerTitle} />
+      <ReceiptRow label="Discount" value={entry.discountText} />
       {entry.status !== "refused" && (
-        <DetailRow label="You save about" value={formatDkk(entry.estSavingDkk || null)} />
+        <ReceiptRow label="You save about" value={formatDkk(entry.estSavingDkk || null)} />
       )}
-      <DetailRow label="Reference" value={getRedemptionReference(entry.clientId)} />
+      <ReceiptRow label="Reference" value={getRedemptionReference(entry.clientId)} />
     </ContentCard>
+  );
+}
+
+function ReceiptRow({ label, value }) {
+  return (
+    <XStack accessible gap={16}>
+      <CardText color="foregroundMuted" style={{ flexShrink: 0 }}>
+        {label}
+      </CardText>
+      <CardText variant="bodyStrong" align="right" flex={1} numberOfLines={2}>
+        {value}
+      </CardText>
+    </XStack>
   );
 }

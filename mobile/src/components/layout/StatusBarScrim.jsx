@@ -1,25 +1,25 @@
+import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { useMapPalette } from "./useMapPalette";
 
 const OVERHANG = 24;
 
-/** Fades the top of a full-screen map, so that its labels do not mix with the status bar. */
-export function StatusBarScrim() {
-  const { land } = useMapPalette();
+/** Fades the top of a picture or a map into `color`, so that the status bar stays legible. */
+export function StatusBarScrim({ color, opacity }) {
+  const gradientId = useId();
   const height = useSafeAreaInsets().top + OVERHANG;
 
   return (
     <View aria-hidden style={styles.scrim}>
       <Svg width="100%" height={height}>
         <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.3" stopColor={land} stopOpacity={0.9} />
-            <Stop offset="1" stopColor={land} stopOpacity={0} />
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0.3" stopColor={color} stopOpacity={opacity} />
+            <Stop offset="1" stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height={height} fill="url(#statusBarScrim)" />
+        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -1,0 +1,36 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import { useWindowDimensions } from "react-native";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
+import { useIsNarrowLayout } from "../layout/useIsNarrowLayout";
+import { PersonRow } from "./PersonRow";
+
+const MAX_SHORT_NAME_LENGTH = 28;
+// An avatar and its gap, so that a stacked action lines up with the name.
+const NAME_INSET = 56;
+
+/**
+ * A PersonRow and its `action`, a sibling that a screen reader can reach. The action moves below
+ * the name where it would otherwise break the name's words.
+ */
+export function PersonActionRow({ action, ...rowProps }) {
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
+  const isNameLong = rowProps.person.fullName.length > MAX_SHORT_NAME_LENGTH;
+
+  if (fontScale > MAX_DISPLAY_FONT_SCALE || (isNarrow && isNameLong)) {
+    return (
+      <YStack paddingBottom={12}>
+        <PersonRow trailing={null} {...rowProps} />
+        <XStack paddingLeft={NAME_INSET}>{action}</XStack>
+      </YStack>
+    );
+  }
+  return (
+    <XStack alignItems="center" gap={8}>
+      <YStack flex={1}>
+        <PersonRow trailing={null} {...rowProps} />
+      </YStack>
+      {action}
+    </XStack>
+  );
+}
