@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import { registerApp } from "./registerApp";
+import { bindFirestoreToConnectivity } from "./src/services/bindFirestoreToConnectivity";
 import { createAuthPersistence } from "./src/services/createAuthPersistence";
 import { createBackendServices } from "./src/services/createBackendServices";
 import { createDeviceServices } from "./src/services/createDeviceServices";
@@ -11,11 +12,13 @@ const { firebase, bugsnag, contactEmail } = Constants.expoConfig.extra;
 // Bugsnag subscribes to NetInfo, which the device services must configure first.
 const deviceServices = createDeviceServices();
 const errorReporter = createErrorReporter(bugsnag);
+const clients = createFirebaseClients({
+  options: firebase,
+  persistence: createAuthPersistence(deviceServices.secureStorage)
+});
+bindFirestoreToConnectivity(clients.firestore, deviceServices.connectivity);
 const backendServices = createBackendServices({
-  clients: createFirebaseClients({
-    options: firebase,
-    persistence: createAuthPersistence(deviceServices.secureStorage)
-  }),
+  clients,
   functionsBaseUrl: `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
   connectivity: deviceServices.connectivity,
   errorReporter

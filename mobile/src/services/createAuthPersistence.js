@@ -4,7 +4,8 @@ import { getReactNativePersistence } from "firebase/auth";
 export function createAuthPersistence(secureStorage) {
   return getReactNativePersistence({
     getItem: (key) => secureStorage.getItem(encodeKey(key)),
-    setItem: (key, value) => secureStorage.setItem(encodeKey(key), value),
+    // Auth starts signed out when its trial write fails, so a full disk would end the session.
+    setItem: (key, value) => secureStorage.setItem(encodeKey(key), value).catch(() => {}),
     removeItem: (key) => secureStorage.removeItem(encodeKey(key))
   });
 }

@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-export function createConnectivity() {
+export function createConnectivity(appLifecycle) {
   // The default reachability probe calls a third party; a request that hangs times out instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -11,6 +11,8 @@ export function createConnectivity() {
     isOnline = !isOnline;
     listeners.forEach((listener) => listener(isOnline));
   });
+  // A change of network while the app is suspended can go unreported.
+  appLifecycle.subscribe((isForeground) => isForeground && NetInfo.refresh());
 
   return {
     isOnline: () => isOnline,

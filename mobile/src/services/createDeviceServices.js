@@ -19,7 +19,7 @@ export function createDeviceServices() {
 
   return {
     appLifecycle,
-    connectivity: createConnectivity(),
+    connectivity: createConnectivity(appLifecycle),
     createUuid: randomUUID,
     dateTimePicker: { Picker: DateTimePicker, isDialog: isPickerDialog },
     fileSharing,

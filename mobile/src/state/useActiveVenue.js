@@ -1,10 +1,5 @@
-import { useLiveQuery } from "./queries/useLiveQuery";
 import { useActiveView } from "./session/SessionProvider";
-
-/** The staff's and reviewers' document of a venue. Members read venues from the catalog. */
-export function useVenue(venueId) {
-  return useLiveQuery({ document: `venues/${venueId}` }, { isStored: true });
-}
+import { useVenue } from "./venues/useVenue";
 
 /** The id of the venue whose dashboard is open. */
 export function useActiveVenueId() {

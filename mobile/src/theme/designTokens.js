@@ -114,5 +114,8 @@ export const TEXT_STYLES = {
   tag: { font: "bold", fontSize: 12, lineHeight: 16 }
 };
 
-// For text that is already large or sits in a fixed shape. All other text scales without limit.
+// For text that is already large or sits in a fixed shape.
 export const MAX_DISPLAY_FONT_SCALE = 1.3;
+
+// For headings and button labels, whose words would break at a larger scale.
+export const MAX_HEADING_FONT_SCALE = 1.6;

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { LOOPBACK_HOST, PORTS } from "@fyraften/dev/devSettings";
-import { bindFirestoreToConnectivity } from "@fyraften/dev/standIns/bindFirestoreToConnectivity";
 import { deleteApp, initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, doc, getFirestore, writeBatch } from "firebase/firestore";
+import { bindFirestoreToConnectivity } from "../../src/services/bindFirestoreToConnectivity";
 import { createDatabaseService } from "../../src/services/createDatabaseService";
 import { trackRenderedApp } from "./renderedApps";
 

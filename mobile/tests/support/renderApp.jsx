@@ -1,11 +1,11 @@
 import { createEmulatorServices } from "@fyraften/dev/createEmulatorServices";
 import { LOOPBACK_HOST } from "@fyraften/dev/devSettings";
-import { bindFirestoreToConnectivity } from "@fyraften/dev/standIns/bindFirestoreToConnectivity";
 import { render } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "../../App";
+import { bindFirestoreToConnectivity } from "../../src/services/bindFirestoreToConnectivity";
 import { createAuthPersistence } from "../../src/services/createAuthPersistence";
 import { createTestDevice } from "./createTestDevice";
 import { trackRenderedApp } from "./renderedApps";

@@ -9,7 +9,7 @@ import { MarkerLayer } from "../../src/components/map/MarkerLayer";
 import { useMapController } from "../../src/components/map/useMapController";
 import { ZoomButtons } from "../../src/components/map/ZoomButtons";
 import { buildCatalogVenue } from "../support/catalogBuilders";
-import { renderMapComponent } from "../support/renderMapComponent";
+import { renderComponent } from "../support/renderComponent";
 
 const SIZE = { width: 390, height: 760 };
 const FINGERS = { x: 100, y: 200 };
@@ -37,7 +37,7 @@ function renderMap(zoom) {
     );
   }
 
-  renderMapComponent(<TestMap />);
+  renderComponent(<TestMap />);
   fireEvent(screen.getByTestId("city-map"), "layout", { nativeEvent: { layout: SIZE } });
   return { ...map, getView: () => getView(map.controller.camera) };
 }

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { PositionField } from "../../src/screens/shared/PositionField";
 import { createTestDevice } from "../support/createTestDevice";
-import { renderMapComponent } from "../support/renderMapComponent";
+import { renderComponent } from "../support/renderComponent";
 
 const NYHAVN = { lat: 55.6798, lng: 12.5906 };
 
@@ -18,7 +18,7 @@ function renderField({ initialValue = null, location = createLocationStandIn() }
     field.value = value;
     return <PositionField value={value} onChange={setValue} />;
   }
-  renderMapComponent(<TestField />, field.device);
+  renderComponent(<TestField />, field.device);
   return field;
 }
 

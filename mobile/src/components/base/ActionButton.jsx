@@ -1,6 +1,5 @@
-import { XStack } from "@tamagui/stacks";
-import { ActivityIndicator } from "react-native";
-import { SIZES } from "../../theme/designTokens";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { MAX_HEADING_FONT_SCALE, RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -11,7 +10,7 @@ const VARIANT_COLORS = {
   secondary: { backgroundColor: "surface", borderColor: "primary", color: "foreground" },
   quiet: { backgroundColor: "surface", borderColor: "borderSubtle", color: "foreground" },
   danger: { backgroundColor: "onDanger", borderColor: "onDanger", color: "background" },
-  text: { backgroundColor: "transparent", borderColor: "transparent", color: "foreground" }
+  text: { color: "foreground" }
 };
 const DISABLED_COLORS = { backgroundColor: "neutral", borderColor: "neutral", color: "onNeutral" };
 
@@ -23,37 +22,53 @@ export function ActionButton({
   isDisabled = false,
   isLoading = false,
   flex,
+  style,
   ...pressableProps
 }) {
   const palette = usePalette();
-  const { color, ...frameColors } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const { backgroundColor, borderColor, color } = isDisabled
+    ? DISABLED_COLORS
+    : VARIANT_COLORS[variant];
+  const colorStyle = {
+    backgroundColor: palette[backgroundColor],
+    borderColor: palette[borderColor] ?? "transparent"
+  };
 
+  // The pressable draws the frame itself: in a centred parent, Yoga would stretch a child with
+  // flexGrow to the full height of the screen.
   return (
     <PressableArea
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={{ flex }}
+      style={[styles.frame, isCompact && styles.compactFrame, colorStyle, { flex }, style]}
       {...pressableProps}
     >
-      <XStack
-        minHeight={isCompact ? SIZES.touchTarget : SIZES.buttonHeight}
-        flexGrow={1}
-        paddingHorizontal={isCompact ? 14 : 16}
-        paddingVertical={6}
-        gap={isCompact ? 6 : 8}
-        alignItems="center"
-        justifyContent="center"
-        borderRadius="round"
-        borderWidth={SIZES.outline}
-        {...frameColors}
+      {isLoading && <ActivityIndicator color={palette[color]} />}
+      {icon && !isLoading && <Icon icon={icon} size={isCompact ? 16 : 20} color={color} />}
+      <AppText
+        variant={isCompact ? "label" : "subhead"}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
       >
-        {isLoading && <ActivityIndicator color={palette[color]} />}
-        {icon && !isLoading && <Icon icon={icon} size={isCompact ? 16 : 20} color={color} />}
-        <AppText variant={isCompact ? "label" : "subhead"} color={color} align="center">
-          {label}
-        </AppText>
-      </XStack>
+        {label}
+      </AppText>
     </PressableArea>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: SIZES.buttonHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderRadius: RADII.round,
+    borderWidth: SIZES.outline
+  },
+  compactFrame: { minHeight: SIZES.touchTarget, gap: 6, paddingHorizontal: 14 }
+});

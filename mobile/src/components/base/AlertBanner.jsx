@@ -5,6 +5,7 @@ import { Icon } from "./Icon";
 import { PressableArea } from "./PressableArea";
 import { TONE_ICONS } from "./toneIcons";
 import { useAnnouncement } from "./useAnnouncement";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 const ACTION_STYLE = {
   minHeight: SIZES.touchTarget,
@@ -15,6 +16,14 @@ const ACTION_STYLE = {
 export function AlertBanner({ tone = "neutral", icon, title, message, actionLabel, onAction }) {
   const { backgroundColor, color } = STATUS_TONES[tone];
   useAnnouncement(tone === "danger" ? message : null);
+  const isTextLarge = useIsTextLarge();
+  const action = onAction && (
+    <PressableArea onPress={onAction} style={ACTION_STYLE}>
+      <AppText variant="label" color={color} style={{ textDecorationLine: "underline" }}>
+        {actionLabel}
+      </AppText>
+    </PressableArea>
+  );
 
   return (
     <XStack
@@ -35,14 +44,9 @@ export function AlertBanner({ tone = "neutral", icon, title, message, actionLabe
         <AppText color={color} style={{ fontSize: 14, lineHeight: 20 }}>
           {message}
         </AppText>
+        {isTextLarge && action}
       </YStack>
-      {onAction && (
-        <PressableArea onPress={onAction} style={ACTION_STYLE}>
-          <AppText variant="label" color={color} style={{ textDecorationLine: "underline" }}>
-            {actionLabel}
-          </AppText>
-        </PressableArea>
-      )}
+      {!isTextLarge && action}
     </XStack>
   );
 }

@@ -1,8 +1,17 @@
 import { Text } from "react-native";
-import { FONT_FAMILIES, MAX_DISPLAY_FONT_SCALE, TEXT_STYLES } from "../../theme/designTokens";
+import {
+  FONT_FAMILIES,
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  TEXT_STYLES
+} from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 
-const LARGE_VARIANTS = ["display", "title"];
+const MAX_FONT_SCALES = {
+  display: MAX_DISPLAY_FONT_SCALE,
+  title: MAX_DISPLAY_FONT_SCALE,
+  heading: MAX_HEADING_FONT_SCALE
+};
 
 /** `variant` is a key of TEXT_STYLES and `color` a palette key. Other props go to Text. */
 export function AppText({
@@ -28,7 +37,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[baseStyle, style]}
       {...textProps}
     />

@@ -1,7 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   Easing,
@@ -14,6 +14,7 @@ import { RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { InputScrollView } from "./InputScrollView";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
 const ENTRY_OFFSET = 240;
@@ -22,8 +23,8 @@ const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /**
  * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. Its
- * content is mounted only while open. iOS shows one modal at a time: a sheet opened from another
- * sheet must be rendered inside it.
+ * content is mounted only while open. iOS runs one modal transition at a time: a sheet opened from
+ * another must be rendered inside it and close before it. For steps, change one sheet's content.
  */
 export function BottomSheet({ isOpen, onClose, ...panelProps }) {
   const palette = usePalette();
@@ -78,6 +79,7 @@ function SheetPanel({ title, footer, onClose, children }) {
   return (
     <Animated.View
       style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }, slideStyle]}
+      onAccessibilityEscape={onClose}
     >
       <GestureDetector gesture={dragGesture}>
         <Animated.View style={styles.header}>
@@ -89,20 +91,16 @@ function SheetPanel({ title, footer, onClose, children }) {
             backgroundColor="borderSubtle"
           />
           <XStack alignItems="center" gap={8}>
-            <AppText role="heading" variant="heading" flex={1}>
+            <AppText role="heading" variant="heading" flex={1} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon={X} label="Close" variant="bare" onPress={onClose} />
           </XStack>
         </Animated.View>
       </GestureDetector>
-      <ScrollView
-        style={styles.content}
-        contentContainerStyle={styles.contentContainer}
-        keyboardShouldPersistTaps="handled"
-      >
+      <InputScrollView style={styles.content} contentContainerStyle={styles.contentContainer}>
         {children}
-      </ScrollView>
+      </InputScrollView>
       {footer && (
         <YStack gap={8} paddingHorizontal="gutter" paddingTop={12}>
           {footer}
@@ -116,6 +114,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   header: { gap: 4, paddingTop: 8, paddingBottom: 4, paddingLeft: SIZES.gutter, paddingRight: 8 },
+  title: { paddingVertical: 8 },
   content: { flexGrow: 0 },
   contentContainer: { gap: 12, paddingHorizontal: SIZES.gutter, paddingBottom: 4 }
 });

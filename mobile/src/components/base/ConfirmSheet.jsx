@@ -3,37 +3,42 @@ import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { FailureBanner } from "./FailureBanner";
 
-/** Asks before an action. `message` says what will happen, and `error` why it failed. */
-export function ConfirmSheet({
-  message,
+/** Asks before an action. `message` says what will happen. See ConfirmActions for the rest. */
+export function ConfirmSheet({ isOpen, title, message, onClose, children, ...actionProps }) {
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={title}
+      footer={<ConfirmActions onCancel={onClose} {...actionProps} />}
+      onClose={onClose}
+    >
+      <AppText color="foregroundMuted">{message}</AppText>
+      {children}
+    </BottomSheet>
+  );
+}
+
+/** The footer of a sheet that asks before an action. `error` says why the action failed. */
+export function ConfirmActions({
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive = true,
   isLoading,
   error,
   onConfirm,
-  children,
-  ...sheetProps
+  onCancel
 }) {
   return (
-    <BottomSheet
-      {...sheetProps}
-      footer={
-        <>
-          <FailureBanner error={error} />
-          <ActionButton
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            isLoading={isLoading}
-            onPress={() => onConfirm()}
-          />
-          <ActionButton label={cancelLabel} variant="quiet" onPress={sheetProps.onClose} />
-        </>
-      }
-    >
-      <AppText color="foregroundMuted">{message}</AppText>
-      {children}
-    </BottomSheet>
+    <>
+      <FailureBanner error={error} />
+      <ActionButton
+        label={confirmLabel}
+        variant={isDestructive ? "danger" : "primary"}
+        isLoading={isLoading}
+        onPress={() => onConfirm()}
+      />
+      <ActionButton label={cancelLabel} variant="quiet" onPress={onCancel} />
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { AppText } from "./AppText";
 export function ContentSection({ title, trailing, children, ...stackProps }) {
   return (
     <YStack gap={8} {...stackProps}>
-      <XStack alignItems="center" justifyContent="space-between" gap={12}>
+      <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap={12}>
         <AppText role="heading" variant="subhead">
           {title}
         </AppText>

@@ -1,10 +1,13 @@
 import { YStack } from "@tamagui/stacks";
+import { useWindowDimensions } from "react-native";
 import { VenueIllustration } from "../brand/VenueIllustration";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-const PICTURE_SIZE = 168;
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const REGULAR_SIZES = { picture: 168, badgeIcon: 24, padding: 24 };
+const COMPACT_SIZES = { picture: 96, badgeIcon: 16, padding: 8 };
 
 /** A picture, a sentence and the next action. `icon` is drawn as a badge on the picture. */
 export function EmptyState({
@@ -16,10 +19,19 @@ export function EmptyState({
   onAction,
   children
 }) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+
   return (
-    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={8} paddingVertical={24}>
-      <YStack marginBottom={12}>
-        <YStack width={PICTURE_SIZE} height={PICTURE_SIZE} borderRadius="round" overflow="hidden">
+    <YStack
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap={8}
+      paddingVertical={sizes.padding}
+    >
+      <YStack marginBottom={sizes.padding / 2}>
+        <YStack width={sizes.picture} height={sizes.picture} borderRadius="round" overflow="hidden">
           <VenueIllustration seed={title} kind={venueKind} />
         </YStack>
         {icon && (
@@ -27,13 +39,13 @@ export function EmptyState({
             position="absolute"
             right={-4}
             bottom={-4}
-            padding={12}
+            padding={sizes.badgeIcon / 2}
             borderRadius="round"
             borderWidth={4}
             borderColor="background"
             backgroundColor="highlight"
           >
-            <Icon icon={icon} size={24} color="onBright" />
+            <Icon icon={icon} size={sizes.badgeIcon} color="onBright" />
           </YStack>
         )}
       </YStack>

@@ -1,4 +1,4 @@
-import { AppText } from "../base/AppText";
+import { AppText } from "./AppText";
 
 /** A section title that is a row of a virtualised list. */
 export function ListHeading({ title }) {

@@ -3,6 +3,9 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { PressableArea } from "./PressableArea";
+import { useIsTextLarge } from "./useIsTextLarge";
+
+const MIN_LARGE_TEXT_WIDTH = "45%";
 
 /** A row with an `icon` or any `leading` element. With `onPress` it is a button with a chevron. */
 export function ListRow({
@@ -16,8 +19,16 @@ export function ListRow({
   ...pressableProps
 }) {
   const color = isDestructive ? "onDanger" : "foreground";
+  // With large text, a wide trailing element wraps below the title instead of squeezing it.
+  const canWrap = useIsTextLarge() && Boolean(trailing);
   const row = (
-    <XStack minHeight={56} alignItems="center" gap={12} paddingVertical={10}>
+    <XStack
+      minHeight={56}
+      flexWrap={canWrap ? "wrap" : "nowrap"}
+      alignItems="center"
+      gap={12}
+      paddingVertical={10}
+    >
       {icon && (
         <YStack
           padding={10}
@@ -28,7 +39,7 @@ export function ListRow({
         </YStack>
       )}
       {leading}
-      <YStack flex={1}>
+      <YStack flex={1} minWidth={canWrap ? MIN_LARGE_TEXT_WIDTH : 0}>
         <AppText variant="bodyStrong" color={color}>
           {title}
         </AppText>
@@ -38,7 +49,7 @@ export function ListRow({
           </AppText>
         )}
       </YStack>
-      {trailing && <YStack>{trailing}</YStack>}
+      {trailing && <YStack marginLeft="auto">{trailing}</YStack>}
       {onPress && trailing === undefined && <Icon icon={ChevronRight} color="foregroundMuted" />}
     </XStack>
   );

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDevice } from "./DeviceContext";
 
@@ -9,18 +9,34 @@ const FADE_DURATION_MS = 200;
  * Fills its parent with the image at `imageUrl`, a path below the functions' base URL or a local
  * URI. It is transparent until loaded, so the parent draws the fallback. Other props go to Image.
  */
-export function RemoteImage({ imageUrl, isThumbnail = false, isPublic = false, ...imageProps }) {
+export function RemoteImage({
+  imageUrl,
+  isThumbnail = false,
+  isPublic = false,
+  onError,
+  ...imageProps
+}) {
   const source = useImageSource({ imageUrl, isThumbnail, isPublic });
+  const { isOnline } = useDevice();
+  const [hasFailedOffline, setHasFailedOffline] = useState(false);
   if (!source) return null;
 
+  function handleError(event) {
+    if (!isOnline) setHasFailedOffline(true);
+    onError?.(event);
+  }
+
+  // expo-image does not retry a failed request, so a new key repeats it on reconnect.
   return (
     <Image
+      key={hasFailedOffline && isOnline ? "retry" : "initial"}
       source={source}
       recyclingKey={imageUrl}
       cachePolicy="memory-disk"
       contentFit="cover"
       transition={FADE_DURATION_MS}
       style={StyleSheet.absoluteFill}
+      onError={handleError}
       {...imageProps}
     />
   );

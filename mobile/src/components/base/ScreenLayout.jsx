@@ -4,9 +4,10 @@ import { useThemeName } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
 import { StatusBar } from "expo-status-bar";
 import { useContext } from "react";
-import { KeyboardAvoidingView, ScrollView } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/designTokens";
+import { InputScrollView } from "./InputScrollView";
 import { ScreenHeader } from "./ScreenHeader";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
@@ -57,13 +58,9 @@ export function ScreenLayout({
           />
         )}
         {isScrollable ? (
-          <ScrollView
-            contentContainerStyle={contentStyle}
-            keyboardShouldPersistTaps="handled"
-            {...scrollViewProps}
-          >
+          <InputScrollView contentContainerStyle={contentStyle} {...scrollViewProps}>
             {children}
-          </ScrollView>
+          </InputScrollView>
         ) : (
           <YStack flex={1} minHeight={0} paddingBottom={isFullBleed ? 0 : contentBottomInset}>
             {children}

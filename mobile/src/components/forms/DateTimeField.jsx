@@ -2,6 +2,7 @@ import { formatCalendarDate, getCopenhagenDate } from "@fyraften/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { usePalette } from "../../theme/usePalette";
 import { ActionButton } from "../base/ActionButton";
 import { AppText } from "../base/AppText";
@@ -26,12 +27,17 @@ export function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const text = value && mode === "date" ? formatCalendarDate(value, "EEE d MMM yyyy") : value;
 
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <PressableArea
         aria-label={`${label}, ${text || placeholder}`}
         style={{ flex }}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       >
         <InputFrame isFocused={isOpen} isInvalid={isInvalid} gap={8} paddingHorizontal={12}>
           <Icon icon={mode === "date" ? Calendar : Clock} size={18} color="foregroundMuted" />
@@ -66,7 +72,9 @@ export function DateTimePrompt({
   const { clock, dateTimePicker } = useDevice();
   const { Picker, isDialog } = dateTimePicker;
   const defaultValue = mode === "date" ? getCopenhagenDate(clock.getNow()) : DEFAULT_TIME;
-  const [draftValue, setDraftValue] = useState(value || defaultValue);
+  const [draftValue, setDraftValue] = useState(
+    clampDate(value || defaultValue, minimumDate, maximumDate)
+  );
   const pickerProps = {
     label,
     mode,
@@ -92,4 +100,10 @@ export function DateTimePrompt({
       <Picker {...pickerProps} onChange={setDraftValue} />
     </BottomSheet>
   );
+}
+
+// The iOS picker shows the nearest allowed date without reporting it, so Done must save that date.
+function clampDate(date, minimumDate = date, maximumDate = date) {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
 }

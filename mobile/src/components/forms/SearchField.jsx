@@ -1,5 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { IconButton } from "../base/IconButton";
 import { TextField } from "./TextField";
 
@@ -18,6 +19,7 @@ export function SearchField({ placeholder, value, onChangeText, ...fieldProps })
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
       frameProps={FRAME_PROPS}
       trailing={
         value !== "" && (

@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useContext, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { FONT_FAMILIES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "../base/Icon";
+import { InputFocusContext } from "../base/InputScrollView";
 import { InputFrame } from "./InputFrame";
 
 /** A text input in its outline. `label` names it for screen readers; other props go to TextInput. */
@@ -19,9 +20,11 @@ export function TextField({
 }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const reportFocus = useContext(InputFocusContext);
 
   function handleFocus(event) {
     setIsFocused(true);
+    reportFocus?.(event.target);
     onFocus?.(event);
   }
 

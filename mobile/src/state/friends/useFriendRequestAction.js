@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../ServicesContext";
 
-/** The mutation's variable is send, withdraw, accept or decline. */
-export function useFriendRequestAction({ memberNumber, friendshipId }) {
+/** The mutation's variable is send, withdraw, accept or decline, and `onSuccess` gets it too. */
+export function useFriendRequestAction({ memberNumber, friendshipId, onSuccess }) {
   const { functions, haptics } = useServices();
   const calls = {
     send: ["sendFriendRequest", { memberNumber }],
@@ -12,7 +12,10 @@ export function useFriendRequestAction({ memberNumber, friendshipId }) {
   };
   return useMutation({
     mutationFn: (action) => functions.call(...calls[action]),
-    onSuccess: () => void haptics.playTap(),
+    onSuccess(_result, action) {
+      haptics.playTap();
+      onSuccess?.(action);
+    },
     onError: () => void haptics.playError()
   });
 }

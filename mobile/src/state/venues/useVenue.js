@@ -3,7 +3,7 @@ import { useAccount } from "../session/SessionProvider";
 
 const MAX_LISTED_EVENT_COUNT = 50;
 
-/** For its own staff this is the query of useActiveVenue, so it keeps that stored copy. */
+/** A venue's document for reviewers and its staff, who keep a stored copy. Members use the catalog. */
 export function useVenue(venueId) {
   const isStored = useAccount().access.venueIds.includes(venueId);
   return useLiveQuery({ document: `venues/${venueId}` }, { isStored });

@@ -7,8 +7,8 @@ import { ServicesContext } from "../../src/state/ServicesContext";
 import { tamaguiConfig } from "../../src/theme/tamaguiConfig";
 import { createTestDevice } from "./createTestDevice";
 
-/** Renders `element` with the providers that the map's components need, and no backend. */
-export function renderMapComponent(element, device = createTestDevice()) {
+/** Renders `element` with the providers that components need, and no backend. */
+export function renderComponent(element, device = createTestDevice()) {
   return render(
     <GestureHandlerRootView>
       <ServicesContext value={device}>

@@ -1,0 +1,187 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { File } from "expo-file-system";
+import nativeHaptics from "expo-haptics/src/ExpoHaptics";
+import { Image } from "expo-image";
+import { getLinkingURL } from "expo-linking";
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from "expo-secure-store";
+import nativeSecureStore from "expo-secure-store/build/ExpoSecureStore";
+import nativeSharing from "expo-sharing/build/SharingNativeModule";
+import { AppState, Linking } from "react-native";
+import { createDeviceServices } from "../../src/services/createDeviceServices";
+import { createTestDevice } from "../support/createTestDevice";
+
+// Each Expo package's JavaScript runs for real; only calls into native code are replaced.
+jest.mock("expo-haptics/src/ExpoHaptics", () => ({
+  selectionAsync: jest.fn(),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn()
+}));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn()
+}));
+jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-secure-store/build/ExpoSecureStore", () => {
+  const entries = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getValueWithKeyAsync: async (key) => entries.get(key) ?? null,
+    setValueWithKeyAsync: jest.fn(async (value, key) => entries.set(key, value)),
+    deleteValueWithKeyAsync: async (key) => entries.delete(key)
+  };
+});
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock")
+);
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("react-native-webview", () => ({ WebView: () => null }));
+
+const CSV_FILE = { fileName: "redemptions.csv", mimeType: "text/csv", content: "Øl,30" };
+let services;
+
+function emitAppState(state) {
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+}
+
+function emitNetworkState(state) {
+  NetInfo.addEventListener.mock.lastCall[0](state);
+}
+
+async function shareCsvFile() {
+  await services.fileSharing.shareFile(CSV_FILE);
+  return new File(nativeSharing.shareAsync.mock.lastCall[0]);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  services = createDeviceServices();
+});
+
+test("the phone has every device service that the tests replace", () => {
+  const entryPointKeys = ["id", "clock", "errorReporter"];
+  const expectedKeys = Object.keys(createTestDevice()).filter(
+    (key) => !entryPointKeys.includes(key)
+  );
+
+  expect(Object.keys(services).sort()).toEqual(expectedKeys.sort());
+});
+
+test("leaving and entering the foreground are each reported once", () => {
+  const listener = jest.fn();
+  services.appLifecycle.subscribe(listener);
+
+  ["inactive", "background", "inactive", "active"].forEach(emitAppState);
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test("a system prompt over the app is not reported as leaving the foreground", () => {
+  const listener = jest.fn();
+  services.appLifecycle.subscribe(listener);
+
+  ["inactive", "active"].forEach(emitAppState);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test("connectivity reports only changes", () => {
+  const listener = jest.fn();
+  services.connectivity.subscribe(listener);
+
+  [true, false, false, true].forEach((isConnected) => emitNetworkState({ isConnected }));
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test("an unknown network state counts as online", () => {
+  emitNetworkState({ isConnected: null });
+
+  expect(services.connectivity.isOnline()).toBe(true);
+});
+
+test("the network state is read again on entering the foreground", () => {
+  ["background", "active"].forEach(emitAppState);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+test("the reachability probe is turned off", () => {
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+test.each([
+  ["playSelection", "selectionAsync", []],
+  ["playTap", "impactAsync", ["light"]],
+  ["playSuccess", "notificationAsync", ["success"]],
+  ["playWarning", "notificationAsync", ["warning"]],
+  ["playError", "notificationAsync", ["error"]]
+])("%s calls the native %s", async (methodName, nativeMethodName, expectedArguments) => {
+  await services.haptics[methodName]();
+
+  expect(nativeHaptics[nativeMethodName]).toHaveBeenCalledWith(...expectedArguments);
+});
+
+test("a URL listener gets the launch URL and then each opened one", () => {
+  getLinkingURL.mockReturnValueOnce("fyraften://venue/first");
+  const listener = jest.fn();
+  services.linking.subscribeToUrls(listener);
+
+  Linking.addEventListener.mock.lastCall[1]({ url: "fyraften://venue/second" });
+
+  expect(listener.mock.calls).toEqual([["fyraften://venue/first"], ["fyraften://venue/second"]]);
+});
+
+test("a URL opens through the system", async () => {
+  await services.linking.openUrl("https://lanterne.example/menu.pdf");
+
+  expect(Linking.openURL).toHaveBeenCalledWith("https://lanterne.example/menu.pdf");
+});
+
+test("a shared file holds its content", async () => {
+  const file = await shareCsvFile();
+
+  expect(await file.text()).toBe(CSV_FILE.content);
+});
+
+test("a shared file has a type for both platforms", async () => {
+  await shareCsvFile();
+
+  expect(nativeSharing.shareAsync.mock.lastCall[1]).toEqual({
+    mimeType: "text/csv",
+    UTI: "public.comma-separated-values-text"
+  });
+});
+
+test("clearing the cache removes shared files and cached images", async () => {
+  jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  jest.spyOn(Image, "clearMemoryCache").mockResolvedValue(true);
+  const file = await shareCsvFile();
+
+  await services.imageCache.clear();
+
+  expect(file.exists).toBe(false);
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(Image.clearMemoryCache).toHaveBeenCalled();
+});
+
+test("a secure value is stored for this device only, and not in ordinary storage", async () => {
+  await services.secureStorage.setItem("pin", "2719");
+
+  expect(nativeSecureStore.setValueWithKeyAsync).toHaveBeenLastCalledWith("2719", "pin", {
+    keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
+  });
+  expect(await AsyncStorage.getItem("pin")).toBeNull();
+});
+
+test("a secure value can be read until it is removed", async () => {
+  await services.secureStorage.setItem("pin", "2719");
+  expect(await services.secureStorage.getItem("pin")).toBe("2719");
+
+  await services.secureStorage.removeItem("pin");
+
+  expect(await services.secureStorage.getItem("pin")).toBeNull();
+});
