@@ -1,5 +1,6 @@
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
+import { startSweepSchedule } from "../backend/startSweepSchedule.js";
 import { INBOX_URL, LOOPBACK_HOST, PORTS, PREVIEW_URL } from "../devSettings.js";
 import { DEMO_PIN, TEST_LOGINS } from "../testLogins.js";
 import { runWithStack } from "./runWithStack.js";
@@ -17,7 +18,8 @@ const hasExpo = !values["backend-only"];
 console.log("Starting the emulators and loading the demo data. Logs are in output/logs.");
 await runWithStack(
   { now: values.now, hasExpo, isLan: values.lan, photoDirectory: values["photo-directory"] },
-  () => {
+  async () => {
+    await startSweepSchedule();
     printAddresses();
     return new Promise(() => {});
   }

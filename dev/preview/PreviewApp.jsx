@@ -24,11 +24,17 @@ function SystemBars({ clock }) {
     return () => clearInterval(timerId);
   }, []);
 
+  const timeText = `<text y="14" font-family="sans-serif" font-size="14" font-weight="700">${formatCopenhagenTime(clock.getNow())}</text>`;
+  const timeImage = encodeURIComponent(`<svg xmlns="http://www.w3.org/2000/svg">${timeText}</svg>`);
+
   return (
-    <div aria-hidden className="system-bars">
-      <span className="system-time" data-time={formatCopenhagenTime(clock.getNow())} />
-      <span className="system-battery" />
-      <span className="system-home-bar" />
+    <div aria-hidden>
+      <span
+        className="system-bar system-time"
+        style={{ maskImage: `url("data:image/svg+xml,${timeImage}")` }}
+      />
+      <span className="system-bar system-battery" />
+      <span className="system-bar system-home-bar" />
     </div>
   );
 }

@@ -7,26 +7,18 @@ textarea:focus {
   outline: none;
 }
 
-.system-bars {
+/* Black over a light screen and white over a dark one. */
+.system-bar {
   position: fixed;
-  inset: 0;
   z-index: 100000;
   pointer-events: none;
-}
-.system-bars span {
-  position: absolute;
-}
-.system-bars {
-  mix-blend-mode: difference;
-  color: white;
+  backdrop-filter: blur(8px) grayscale(1) invert(1) contrast(99);
 }
 .system-time {
   top: 18px;
   left: 32px;
-  font: 15px Figtree_700Bold;
-}
-.system-time::before {
-  content: attr(data-time);
+  width: 48px;
+  height: 18px;
 }
 .system-battery {
   top: 21px;
@@ -34,7 +26,6 @@ textarea:focus {
   width: 24px;
   height: 12px;
   border-radius: 4px;
-  background: white;
 }
 .system-home-bar {
   bottom: 8px;
@@ -42,7 +33,6 @@ textarea:focus {
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: white;
 }
 
 .preview {
