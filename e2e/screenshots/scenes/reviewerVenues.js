@@ -30,6 +30,10 @@ export async function captureDirectory({ openPhone }) {
   await phone.capture("venue");
   await phone.getText("Deactivate venue").scrollIntoViewIfNeeded();
   await phone.capture("venue-listings");
+  await phone.press("Take down Staff party");
+  await phone.press("Unsuitable", "checkbox");
+  await phone.capture("take-down-event");
+  await phone.press("Close");
   await pressRow(phone, "Deactivate venue");
   await phone.capture("deactivate");
   await phone.press("Close");

@@ -43,6 +43,8 @@ export async function captureYear({ backend, openPhone }) {
   await phone.press("Last year", "radio");
   await phone.getText("discounts used").waitFor();
   await phone.capture("year");
+  await phone.getText("Sunday 27 December 2026").evaluate((heading) => heading.scrollIntoView());
+  await phone.capture("long-rows");
 
   await phone.press("Dates", "radio");
   await phone.press("Last month", "radio");

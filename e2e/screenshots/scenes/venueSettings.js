@@ -27,6 +27,8 @@ export async function captureSettings({ backend, openPhone }) {
   await phone.press("Close");
   await phone.press("Back");
 
+  await phone.getText("Test the PIN").scrollIntoViewIfNeeded();
+  await phone.capture("tab-pin");
   await pressRow(phone, "Test the PIN");
   await phone.fill("PIN", venue.pin);
   await phone.press("Test");

@@ -72,7 +72,7 @@ test("a second reviewer sees that the application is already decided", async () 
   await backend.call("approveApplication", await backend.createReviewer(), { applicationId });
 
   expect(await screen.findByText("Already decided")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Approve" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Approve" })).not.toBeOnTheScreen();
 });
 
 test("a name that a member already has is flagged", async () => {
@@ -81,7 +81,8 @@ test("a name that a member already has is flagged", async () => {
 
   await openApplication(applicant);
 
-  expect(await screen.findByText(`Same name as member ${member.memberNumber}`)).toBeOnTheScreen();
+  expect(await screen.findByText("Same name as member")).toBeOnTheScreen();
+  expect(screen.getByText(member.memberNumber)).toBeOnTheScreen();
 });
 
 test("a resubmission shows the earlier attempt's note", async () => {

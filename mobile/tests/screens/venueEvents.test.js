@@ -85,5 +85,5 @@ test("cancelling shows the banner and clears the RSVPs", async () => {
   await pressControl("Yes, cancel it");
 
   expect(await screen.findByText("This event is cancelled")).toBeOnTheScreen();
-  expect(screen.queryByText(guest.memberNumber)).toBeNull();
+  expect(screen.queryByText(guest.memberNumber)).not.toBeOnTheScreen();
 });

@@ -138,6 +138,6 @@ test("a save without signal keeps the form, and succeeds on retry", async () => 
   device.connectivity.setOnline(true);
   await pressControl("Try again");
 
-  await waitFor(() => expect(screen.queryByText("Edit offer")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Edit offer")).not.toBeOnTheScreen());
   expect(await listOffers()).toMatchObject([{ title: "Supper", status: "published" }]);
 });

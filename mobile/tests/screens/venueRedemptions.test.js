@@ -87,7 +87,7 @@ test("Today leaves out yesterday's rows", async () => {
   await pressControl("Today", "radio");
 
   expect(await screen.findByLabelText("1 discount used")).toBeOnTheScreen();
-  expect(screen.queryByText("19:30")).toBeNull();
+  expect(screen.queryByText("19:30")).not.toBeOnTheScreen();
 });
 
 test("a custom range of more than a year is refused beside the date", async () => {

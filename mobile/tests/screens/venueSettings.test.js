@@ -104,7 +104,9 @@ test("removing a colleague suggests a PIN reset until there is a new PIN", async
   await pressControl("Save PIN");
 
   await screen.findByRole("button", { name: "Invite by e-mail" });
-  await waitFor(() => expect(screen.queryByRole("button", { name: "Reset PIN" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: "Reset PIN" })).not.toBeOnTheScreen()
+  );
 });
 
 test("a removed colleague loses the dashboard without a restart", async () => {
@@ -118,5 +120,7 @@ test("a removed colleague loses the dashboard without a restart", async () => {
     staffUserId: colleague.userId
   });
 
-  await waitFor(() => expect(screen.queryByRole("tab", { name: "Redemptions" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("tab", { name: "Redemptions" })).not.toBeOnTheScreen()
+  );
 });

@@ -7,6 +7,7 @@ import { Modal, StyleSheet } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../base/AppText";
 import { IconButton } from "../base/IconButton";
@@ -46,7 +47,13 @@ function ViewerContent({ imageUrl, label, onClose }) {
         paddingBottom={12}
       >
         <IconButton icon={X} label="Close" onPress={onClose} />
-        <AppText role="heading" variant="subhead" flex={1} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="subhead"
+          flex={1}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
           {label}
         </AppText>
         <IconButton

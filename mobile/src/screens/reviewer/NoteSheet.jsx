@@ -3,6 +3,7 @@ import { useStore } from "@tanstack/react-form";
 import { AppText } from "../../components/base/AppText";
 import { BottomSheet } from "../../components/base/BottomSheet";
 import { FilterChip } from "../../components/base/FilterChip";
+import { useIsTextLarge } from "../../components/base/useIsTextLarge";
 import { BoundTextField, SubmitButton } from "../../components/forms/BoundFields";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 
@@ -22,6 +23,7 @@ export function NoteSheet({
   ...sheetProps
 }) {
   const form = useSchemaForm({ schema, defaultValues: DEFAULT_VALUES, onSubmit });
+  const isTextLarge = useIsTextLarge();
   const note = useStore(form.api.store, (state) => state.values.note);
 
   function togglePreset(sentence) {
@@ -32,7 +34,14 @@ export function NoteSheet({
   return (
     <BottomSheet
       {...sheetProps}
-      footer={<SubmitButton form={form} label={submitLabel} variant="danger" />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          variant="danger"
+          hasErrorSummary={isTextLarge}
+        />
+      }
     >
       <AppText color="foregroundMuted">{message}</AppText>
       <XStack flexWrap="wrap" gap={8}>

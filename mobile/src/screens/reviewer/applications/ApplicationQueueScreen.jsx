@@ -45,7 +45,7 @@ export function ApplicationQueueScreen({ navigation }) {
           searchText ? (
             <EmptyState
               icon={Search}
-              title="No waiting application matches"
+              title="No match in the queue"
               message="Someone who was approved is on the Members tab."
               actionLabel="Clear"
               onAction={() => setInputText("")}

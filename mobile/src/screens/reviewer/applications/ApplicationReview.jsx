@@ -1,6 +1,10 @@
+import { XStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
+import Lock from "lucide-react-native/icons/lock";
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { AppText } from "../../../components/base/AppText";
+import { Icon } from "../../../components/base/Icon";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -19,7 +23,7 @@ import { EarlierAttempts } from "./EarlierAttempts";
 import { ProofFrame } from "./ProofFrame";
 import { QueueHeader } from "./QueueHeader";
 import { RejectionSheet } from "./RejectionSheet";
-import { ReviewNotices } from "./ReviewNotices";
+import { SameNameWarnings } from "./SameNameWarnings";
 
 export function ApplicationReview({ query, onOpen, onClose }) {
   const { haptics } = useServices();
@@ -76,8 +80,9 @@ export function ApplicationReview({ query, onOpen, onClose }) {
             attemptNumber === 1 ? "first application" : `attempt ${attemptNumber}`
           )}
         />
+        <SameNameWarnings application={application} />
         <ProofFrame proofUrl={application.proofUrl} nextProofUrl={nextApplication?.proofUrl} />
-        <ReviewNotices application={application} />
+        {application.status === "pending" && <ProofDeletionNotice />}
         <EarlierAttempts application={application} />
       </ScrollView>
       <RejectionSheet
@@ -88,6 +93,17 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         onSubmit={({ note }) => decision.mutateAsync({ application, note })}
       />
     </ScreenLayout>
+  );
+}
+
+function ProofDeletionNotice() {
+  return (
+    <XStack alignItems="center" gap={6}>
+      <Icon icon={Lock} size={14} color="foregroundMuted" />
+      <AppText variant="caption" color="foregroundMuted">
+        The proof is deleted when you approve.
+      </AppText>
+    </XStack>
   );
 }
 

@@ -1,13 +1,9 @@
-import { DAY_MS } from "@fyraften/domain";
-import Clock from "lucide-react-native/icons/clock";
 import { Avatar } from "../../../components/base/Avatar";
 import { ListRow } from "../../../components/base/ListRow";
-import { StatusTag } from "../../../components/base/StatusTag";
 import { formatElapsedTime } from "../../../utils/formatElapsedTime";
 import { formatJob } from "../../../utils/formatJob";
 import { joinDetails } from "../../../utils/textFormats";
-
-const LONG_WAIT_MS = 2 * DAY_MS;
+import { WaitingTimeTag } from "../WaitingTimeTag";
 
 export function ApplicationRow({ application, now, onPress }) {
   const { fullName, photoUrl, submittedAt, attemptNumber } = application;
@@ -20,13 +16,7 @@ export function ApplicationRow({ application, now, onPress }) {
       leading={<Avatar fullName={fullName} photoUrl={photoUrl} size={48} />}
       title={fullName}
       subtitle={subtitle}
-      trailing={
-        <StatusTag
-          icon={Clock}
-          label={waitingTime}
-          tone={now - new Date(submittedAt) >= LONG_WAIT_MS ? "warning" : "neutral"}
-        />
-      }
+      trailing={<WaitingTimeTag submittedAt={submittedAt} now={now} />}
       onPress={onPress}
     />
   );

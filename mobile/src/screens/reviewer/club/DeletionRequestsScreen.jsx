@@ -15,7 +15,7 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useDeletionRequests } from "../../../state/club/useDeletionRequests";
 import { useCallable } from "../../../state/queries/useCallable";
 import { getDeletionState } from "../../../utils/getDeletionState";
-import { formatRecentInstant, joinDetails } from "../../../utils/textFormats";
+import { formatRecentInstant } from "../../../utils/textFormats";
 import { EmailSheet } from "../../shared/EmailSheet";
 
 const STATE_TAGS = {
@@ -77,14 +77,16 @@ export function DeletionRequestsScreen({ navigation }) {
 
 function DeletionRequestRow({ request, now }) {
   const { requestedAt, deadlineAt, completedAt } = request;
+  const deadlineText = `Deadline ${formatCopenhagenDate(new Date(deadlineAt), "d MMM yyyy")}`;
 
   return (
     <ListRow
       title={`Requested ${formatCopenhagenDate(new Date(requestedAt), "d MMM yyyy")}`}
-      subtitle={joinDetails(
-        `Deadline ${formatCopenhagenDate(new Date(deadlineAt), "d MMM yyyy")}`,
-        completedAt && `finished ${formatRecentInstant(new Date(completedAt), now)}`
-      )}
+      subtitle={
+        completedAt
+          ? `${deadlineText}\nFinished ${formatRecentInstant(new Date(completedAt), now)}`
+          : deadlineText
+      }
       trailing={<StatusTag {...STATE_TAGS[getDeletionState(request, now)]} />}
     />
   );

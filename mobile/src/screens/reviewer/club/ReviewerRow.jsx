@@ -5,6 +5,7 @@ import { Avatar } from "../../../components/base/Avatar";
 import { ConfirmSheet } from "../../../components/base/ConfirmSheet";
 import { IconButton } from "../../../components/base/IconButton";
 import { ListRow } from "../../../components/base/ListRow";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useReviewerRemoval } from "../../../state/club/useReviewers";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { joinDetails } from "../../../utils/textFormats";
@@ -12,6 +13,7 @@ import { joinDetails } from "../../../utils/textFormats";
 export function ReviewerRow({ reviewer, isLastReviewer }) {
   const { userId, email, fullName, photoUrl } = reviewer;
   const isCaller = useAccount().userId === userId;
+  const isNarrow = useIsNarrowLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useReviewerRemoval({
     onSuccess: () => toast(`${email} is no longer a reviewer`)
@@ -20,7 +22,7 @@ export function ReviewerRow({ reviewer, isLastReviewer }) {
   return (
     <>
       <ListRow
-        leading={<Avatar fullName={fullName ?? email} photoUrl={photoUrl} size={40} />}
+        leading={!isNarrow && <Avatar fullName={fullName ?? email} photoUrl={photoUrl} size={40} />}
         title={fullName ?? email}
         subtitle={joinDetails(
           isCaller && "You",

@@ -25,6 +25,7 @@ export function MemberDirectoryScreen({ navigation }) {
   const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);
   const searchText = useDebouncedValue(inputText.trim());
   const query = useMemberDirectory({ searchText, isSuspendedOnly });
+  const hasFailed = !query.data && Boolean(query.error);
 
   function clearFilters() {
     setInputText("");
@@ -44,7 +45,7 @@ export function MemberDirectoryScreen({ navigation }) {
         ItemSeparatorComponent={Divider}
         header={
           <>
-            {!searchText && <MemberQueues navigation={navigation} />}
+            {!searchText && !hasFailed && <MemberQueues navigation={navigation} />}
             <XStack flexWrap="wrap" gap={8}>
               <FilterChip
                 role="radio"
@@ -107,7 +108,7 @@ function MemberQueues({ navigation }) {
         query={changesQuery}
         icon={UserRoundPen}
         title="New names and photos"
-        subtitle="Changes to members' cards"
+        subtitle="For members' cards"
         onPress={() => navigation.navigate("ProfileChanges")}
       />
     </RowGroup>

@@ -13,15 +13,23 @@ import { joinDetails } from "../../../utils/textFormats";
 export function ReportCard({ report, onViewMember }) {
   const closing = useCallable("closeMemberReport", { onSuccess: () => toast("Report closed") });
   const closeReport = () => closing.mutate({ reportId: report.id });
-  const buttonProps = { isCompact: true, flex: 1 };
+  const buttonProps = { isCompact: true, style: { flexGrow: 1 } };
 
   return (
     <ContentCard>
       <YStack gap={2}>
         {onViewMember && (
-          <AppText variant="subhead">
-            {joinDetails(report.reportedName, report.reportedMemberNumber)}
-          </AppText>
+          <XStack
+            flexWrap="wrap"
+            alignItems="baseline"
+            justifyContent="space-between"
+            columnGap={12}
+          >
+            <AppText variant="subhead">{report.reportedName}</AppText>
+            <AppText variant="label" color="foregroundMuted" isTabular>
+              {report.reportedMemberNumber}
+            </AppText>
+          </XStack>
         )}
         <AppText variant="caption" color="foregroundMuted">
           {joinDetails(
@@ -33,7 +41,7 @@ export function ReportCard({ report, onViewMember }) {
       {Boolean(report.note) && <AppText>{report.note}</AppText>}
       <FailureBanner error={closing.error} onRetry={closeReport} />
       {report.status === "open" ? (
-        <XStack gap={8}>
+        <XStack flexWrap="wrap" gap={8}>
           <ActionButton
             label="Close report"
             variant="quiet"

@@ -5,7 +5,7 @@ import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { usePendingPartnerRequests } from "../../../state/venues/usePartnerRequests";
-import { formatRecentInstant, joinDetails } from "../../../utils/textFormats";
+import { WaitingTimeTag } from "../WaitingTimeTag";
 import { VenueRow } from "./VenueRow";
 
 export function PartnerRequestsScreen({ navigation }) {
@@ -25,10 +25,7 @@ export function PartnerRequestsScreen({ navigation }) {
         renderItem={({ item: request }) => (
           <VenueRow
             venue={request}
-            subtitle={joinDetails(
-              request.neighbourhood,
-              `Sent ${formatRecentInstant(new Date(request.submittedAt), now)}`
-            )}
+            trailing={<WaitingTimeTag submittedAt={request.submittedAt} now={now} />}
             onPress={() => navigation.navigate("PartnerRequestReview", { requestId: request.id })}
           />
         )}

@@ -4,6 +4,7 @@ import {
   formatDiscount,
   takeDownOfferSchema
 } from "@fyraften/domain";
+import { YStack } from "@tamagui/stacks";
 import { useState } from "react";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
@@ -13,7 +14,6 @@ import { ListRow } from "../../../components/base/ListRow";
 import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { useServices } from "../../../state/ServicesContext";
 import { usePublishedEvents, usePublishedOffers } from "../../../state/venues/useVenue";
-import { joinDetails } from "../../../utils/textFormats";
 import { RowGroup } from "../../../components/base/RowGroup";
 import { TAKE_DOWN_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
@@ -27,7 +27,7 @@ export function PublishedOffers({ venueId }) {
       <ListingRows
         query={query}
         emptyText="No offer is published."
-        getSubtitle={(item) => joinDetails(formatDiscount(item), item.description)}
+        getSubtitle={formatDiscount}
         onTakeDown={setOffer}
       />
       {offer && (
@@ -66,7 +66,7 @@ export function PublishedEvents({ venueId }) {
           isOpen
           presets={TAKE_DOWN_PRESETS}
           title="Take down this event?"
-          message={`“${event.title}” is cancelled and its guests are told by e-mail. This can't be undone.`}
+          message={`“${event.title}” is cancelled and its guests are told by e-mail. Only the venue's staff get your note. This can't be undone.`}
           label="Note to the venue (optional)"
           submitLabel="Take down event"
           successMessage="Event taken down"
@@ -88,21 +88,40 @@ function ListingRows({ query, emptyText, getSubtitle, onTakeDown }) {
   return (
     <RowGroup>
       {query.data.map((item) => (
-        <ListRow
+        <ListingRow
           key={item.id}
-          title={item.title}
+          listing={item}
           subtitle={getSubtitle(item)}
-          trailing={
-            <ActionButton
-              label="Take down"
-              aria-label={`Take down ${item.title}`}
-              variant="quiet"
-              isCompact
-              onPress={() => onTakeDown(item)}
-            />
-          }
+          onTakeDown={() => onTakeDown(item)}
         />
       ))}
     </RowGroup>
+  );
+}
+
+/** `listing` is an offer or an event, shown with all the text that members read. */
+function ListingRow({ listing: { title, description, terms }, subtitle, onTakeDown }) {
+  const text = [description, terms].filter(Boolean).join("\n");
+  return (
+    <YStack>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <ActionButton
+            label="Take down"
+            aria-label={`Take down ${title}`}
+            variant="quiet"
+            isCompact
+            onPress={onTakeDown}
+          />
+        }
+      />
+      {text !== "" && (
+        <AppText variant="caption" color="foregroundMuted" style={{ paddingBottom: 12 }}>
+          {text}
+        </AppText>
+      )}
+    </YStack>
   );
 }

@@ -3,19 +3,15 @@ import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { joinDetails } from "../../../utils/textFormats";
 import { VenueStatusTag } from "../../shared/venues/VenueStatusTag";
 
-/** A list row for a venue or a partner request. */
-export function VenueRow({
-  venue,
-  subtitle = joinDetails(venue.neighbourhood, venue.address),
-  onPress
-}) {
+/** A list row for a venue or a partner request. Other props go to ListRow. */
+export function VenueRow({ venue, ...rowProps }) {
   return (
     <ListRow
       leading={<VenuePhoto venue={venue} isThumbnail width={52} height={52} borderRadius="input" />}
       title={venue.name}
-      subtitle={subtitle}
+      subtitle={joinDetails(venue.neighbourhood, venue.address)}
       trailing={venue.active === false ? <VenueStatusTag venue={venue} /> : undefined}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

@@ -14,7 +14,7 @@ export function ResendButton({ resendAt, isLoading, onPress }) {
     <YStack minHeight={SIZES.touchTarget} alignItems="flex-start" justifyContent="center">
       {remainingSeconds > 0 ? (
         <AppText color="foregroundMuted" isTabular>
-          No mail? Check spam, or ask again in {remainingSeconds} s.
+          No mail? Check spam, or ask again in {remainingSeconds}&nbsp;s.
         </AppText>
       ) : (
         <ActionButton

@@ -40,10 +40,7 @@ function VenuePhotoForm({ venue }) {
 
   return (
     <VenueFormLayout form={form} title={TITLE} subtitle={venue.name} submitLabel="Save">
-      <AppText color="foregroundMuted">
-        Members see this on every offer. A wide shot of the room, the bar or a favourite dish works
-        best.
-      </AppText>
+      <AppText color="foregroundMuted">Members see this on every offer.</AppText>
       <BoundField form={form} name="photo">
         {(controlProps) => (
           <>

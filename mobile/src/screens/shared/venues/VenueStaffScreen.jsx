@@ -11,6 +11,7 @@ import { ListRow } from "../../../components/base/ListRow";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useAccount, useActiveView } from "../../../state/session/SessionProvider";
 import { useVenue, useVenueStaff } from "../../../state/venues/useVenue";
 import { joinDetails } from "../../../utils/textFormats";
@@ -33,15 +34,17 @@ export function VenueStaffScreen({ navigation, route }) {
       subtitle={venue?.name}
       onBack={navigation.goBack}
       footer={
-        <ActionButton
-          label="Invite by e-mail"
-          icon={UserRoundPlus}
-          onPress={() => setIsInviting(true)}
-        />
+        <>
+          {isDashboard && venue && <PinResetSuggestion venue={venue} />}
+          <ActionButton
+            label="Invite by e-mail"
+            icon={UserRoundPlus}
+            onPress={() => setIsInviting(true)}
+          />
+        </>
       }
     >
       <OfflineBanner query={staffQuery} />
-      {isDashboard && venue && <PinResetSuggestion venue={venue} />}
       {staffQuery.data ? (
         <StaffList staff={staffQuery.data} onRemove={setStaffToRemove} />
       ) : (
@@ -61,6 +64,7 @@ export function VenueStaffScreen({ navigation, route }) {
 
 function StaffList({ staff, onRemove }) {
   const { userId } = useAccount();
+  const isNarrow = useIsNarrowLayout();
   if (staff.length === 0) {
     return (
       <EmptyState
@@ -82,7 +86,7 @@ function StaffList({ staff, onRemove }) {
         {staff.map((staffMember) => (
           <ListRow
             key={staffMember.id}
-            leading={<Avatar fullName={staffMember.email} size={40} />}
+            leading={!isNarrow && <Avatar fullName={staffMember.email} size={40} />}
             title={staffMember.email}
             subtitle={joinDetails(
               staffMember.userId === userId && "You",

@@ -27,7 +27,7 @@ export function VenueSummaryCard({ venue, statusTag }) {
           icon={VENUE_KIND_ICONS[kind]}
           text={joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
         />
-        <SummaryLine icon={MapPin} text={joinDetails(neighbourhood, address)} />
+        <SummaryLine icon={MapPin} text={`${address}\n${neighbourhood}`} />
         {Boolean(menuUrl) && (
           <SummaryLine
             icon={BookOpen}
@@ -42,8 +42,10 @@ export function VenueSummaryCard({ venue, statusTag }) {
 
 function SummaryLine({ icon, text, numberOfLines }) {
   return (
-    <XStack gap={8} alignItems="center">
-      <Icon icon={icon} size={16} color="foregroundMuted" />
+    <XStack gap={8}>
+      <YStack paddingTop={3}>
+        <Icon icon={icon} size={16} color="foregroundMuted" />
+      </YStack>
       <AppText color="foregroundMuted" flex={1} numberOfLines={numberOfLines} selectable>
         {text}
       </AppText>

@@ -26,21 +26,21 @@ export function SetupChecklist() {
     {
       icon: Camera,
       title: "Add a photo",
-      subtitle: "The first thing members see",
+      subtitle: "Members see it first",
       isDone: venue.photoUrl !== null,
       onPress: () => navigation.navigate("VenuePhoto", { venueId })
     },
     {
       icon: KeyRound,
       title: "Choose a PIN",
-      subtitle: "Staff type it to confirm a discount",
+      subtitle: "It confirms a discount",
       isDone: venue.hasPin,
       onPress: () => navigation.navigate("VenuePin")
     },
     {
       icon: TicketPercent,
       title: "Publish your first offer",
-      subtitle: "You set the discount, days and hours",
+      subtitle: "Your days, your hours",
       isDone: hasFirstOffer,
       onPress: () => navigation.navigate("OfferEditor", {})
     }

@@ -71,7 +71,9 @@ function EstimatedSaving({ form }) {
       paddingVertical={12}
     >
       <AppText>Estimated saving</AppText>
-      <AppText variant="heading">{savingText}</AppText>
+      <AppText variant="heading" style={{ flexShrink: 0 }}>
+        {savingText}
+      </AppText>
     </ContentCard>
   );
 }

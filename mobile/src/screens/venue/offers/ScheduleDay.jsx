@@ -53,7 +53,7 @@ export function ScheduleDay({ weekday, schedules, onChange, onCopy }) {
         {windows.length === 0 ? (
           <ActionButton isCompact variant="quiet" label="Add hours" {...addProps} />
         ) : (
-          <XStack alignItems="center" gap={6}>
+          <XStack alignItems="center" gap={6} marginLeft="auto">
             {allDayChip}
             <IconButton icon={Copy} label={`Copy ${dayLabel} to other days`} onPress={onCopy} />
             {isAllDay ? (

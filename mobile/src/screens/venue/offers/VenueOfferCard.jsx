@@ -66,6 +66,7 @@ export function VenueOfferCard({ offer, venue, now }) {
           <ActionButton
             isCompact
             variant={nextStatus === "published" ? "secondary" : "quiet"}
+            style={{ flexGrow: 1 }}
             icon={icon}
             label={label}
             aria-label={`${label} ${offer.title}`}

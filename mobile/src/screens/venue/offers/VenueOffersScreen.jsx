@@ -53,7 +53,7 @@ export function VenueOffersScreen({ navigation }) {
             icon={TicketPercent}
             venueKind={venue?.kind}
             title="No offers yet"
-            message="Pick your quiet hours and give the city's chefs and bartenders a reason to come by."
+            message="Give the trade a reason to come by."
           />
         }
       />

@@ -2,16 +2,16 @@ import { formatCopenhagenTime, formatDkk, getRedemptionReference } from "@fyraft
 import { XStack, YStack } from "@tamagui/stacks";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { memo } from "react";
-import { useWindowDimensions } from "react-native";
 import { AppText } from "../../../components/base/AppText";
 import { StatusTag } from "../../../components/base/StatusTag";
-import { MAX_DISPLAY_FONT_SCALE, SIZES } from "../../../theme/designTokens";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
+import { SIZES } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
 
 export const RedemptionRow = memo(function RedemptionRow({ redemption }) {
   const { id, redeemedAt, offerTitle, memberNumber, estSavingDkk, isOffline } = redemption;
   // Large text leaves no room for three columns.
-  const isStacked = useWindowDimensions().fontScale > MAX_DISPLAY_FONT_SCALE;
+  const isStacked = useIsTextLarge();
 
   return (
     <XStack
