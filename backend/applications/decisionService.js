@@ -1,5 +1,6 @@
 import { DAY_MS, DomainError, formatMemberNumber } from "@fyraften/domain";
 import { syncClaims } from "../auth/accountService.js";
+import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createApplicationRepository } from "../database/repositories/applicationRepository.js";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createCounterRepository } from "../database/repositories/counterRepository.js";
@@ -11,32 +12,27 @@ import { buildApprovalMessage, buildRejectionMessage } from "./applicationMessag
 
 const REJECTED_PROOF_RETENTION_MS = 30 * DAY_MS;
 
-let lastApproval = Promise.resolve();
-
 export async function approveApplication({ database, auth, fileStore, caller, input, now }) {
-  const { application, memberNumber } = await runApprovalTransaction(
-    database,
-    async (transaction) => {
-      const { application, user } = await getUndecidedApplication(transaction, { caller, input });
-      const counters = createCounterRepository(transaction);
-      const sequenceNumber = await counters.getNextValue("memberNumber");
-      const memberNumber = formatMemberNumber(sequenceNumber);
+  const { application, memberNumber } = await database.runTransaction(async (transaction) => {
+    const { application, user } = await getUndecidedApplication(transaction, { caller, input });
+    const counters = createCounterRepository(transaction);
+    const { nextValue, writeIncrement } = await counters.prepareIncrement("memberNumber");
+    const memberNumber = formatMemberNumber(nextValue);
 
-      await counters.setValue("memberNumber", sequenceNumber);
-      await createMemberRepository(transaction).createMember({ ...application, memberNumber, now });
-      await createUserRepository(transaction).updateAccess(user, { memberStatus: "active" });
-      await discardImages(transaction, [application.proofUrl]);
-      await writeDecision(transaction, {
-        application,
-        user,
-        caller,
-        now,
-        fields: { status: "approved", proofUrl: null },
-        message: buildApprovalMessage({ fullName: application.fullName, memberNumber })
-      });
-      return { application, memberNumber };
-    }
-  );
+    await writeIncrement();
+    await createMemberRepository(transaction).createMember({ ...application, memberNumber, now });
+    await createUserRepository(transaction).updateAccess(user, { memberStatus: "active" });
+    await discardImages(transaction, [application.proofUrl]);
+    await writeDecision(transaction, {
+      application,
+      user,
+      caller,
+      now,
+      fields: { status: "approved", proofUrl: null },
+      message: buildApprovalMessage({ fullName: application.fullName, memberNumber })
+    });
+    return { application, memberNumber };
+  });
 
   await Promise.all([
     syncClaims({ database, auth, userId: application.userId }),
@@ -63,22 +59,12 @@ export function rejectApplication({ database, caller, input, now }) {
   });
 }
 
-// Every approval writes one counter, so overlapping transactions abort each other and back off for
-// seconds. An instance runs its own in sequence; the transaction guards against other instances.
-function runApprovalTransaction(database, callback) {
-  const approval = lastApproval.then(() => database.runTransaction(callback));
-  lastApproval = approval.catch(() => {});
-  return approval;
-}
-
 async function getUndecidedApplication(transaction, { caller, input: { applicationId } }) {
   const application = await createApplicationRepository(transaction).getApplication(applicationId);
   if (!application) {
     throw new DomainError("not_found", `application ${applicationId} does not exist`);
   }
-  if (application.userId === caller.userId) {
-    throw new DomainError("self_review_forbidden", "userId is the caller's own userId");
-  }
+  requireOtherUser(caller, application.userId);
   if (application.status !== "pending") {
     throw new DomainError("already_decided", `status is ${application.status}, expected pending`);
   }

@@ -14,7 +14,7 @@ export async function submitApplication({ database, fileStore, caller, input, no
       const user = await createUserRepository(transaction).getUser(userId);
       const previousAttempt = await applications.getAttempt(userId, attemptNumber - 1);
       const concurrentAttempt = await applications.getAttempt(userId, attemptNumber);
-      assertCanApply({ user, previousAttempt, concurrentAttempt });
+      requireEligibleApplicant({ user, previousAttempt, concurrentAttempt });
 
       await attachImages(transaction, { caller, input });
       const replacedImageUrls = previousAttempt
@@ -34,7 +34,7 @@ export async function submitApplication({ database, fileStore, caller, input, no
   return { applicationId };
 }
 
-function assertCanApply({ user, previousAttempt, concurrentAttempt }) {
+function requireEligibleApplicant({ user, previousAttempt, concurrentAttempt }) {
   if (!user) throw new DomainError("permission_denied", "the caller has no user document");
   if (user.memberStatus !== null) {
     throw new DomainError("already_member", `memberStatus is ${user.memberStatus}, expected null`);

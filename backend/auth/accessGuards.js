@@ -1,4 +1,4 @@
-import { DomainError } from "@fyraften/domain";
+import { DomainError, isQueuedRedemption } from "@fyraften/domain";
 
 // Each callable names one of these guards as its `authorize`. A guard gets `{ caller, input }`.
 
@@ -23,4 +23,18 @@ export function requireVenueStaff({ caller, input }) {
 
 export function requireVenueStaffOrReviewer({ caller, input }) {
   if (!caller.isReviewer) requireVenueStaff({ caller, input });
+}
+
+/** Admits an active member, and a suspended member who sends a queued entry. */
+export function requireRedeemingMember({ caller, input }) {
+  if (input.memberUserId && input.memberUserId !== caller.userId) {
+    throw new DomainError("account_mismatch", "memberUserId is not the caller's user id");
+  }
+  if (caller.memberStatus === "suspended" && isQueuedRedemption(input)) return;
+  requireActiveMember({ caller });
+}
+
+/** Any account may upload its own photo or proof; a venue's photo needs access to that venue. */
+export function requireUploadAccess({ caller, input }) {
+  if (input.purpose === "venue_photo") requireVenueStaffOrReviewer({ caller, input });
 }

@@ -32,6 +32,11 @@ export async function syncClaims({ database, auth, userId }) {
   await users.incrementClaimsVersion(userId);
 }
 
+/** The app calls this when its token's claims differ from the user document. */
+export function repairClaims({ database, auth, caller }) {
+  return syncClaims({ database, auth, userId: caller.userId });
+}
+
 // An invited account has no Auth user before its first sign-in, and claims require one.
 async function ensureAuthUser(auth, uid) {
   try {

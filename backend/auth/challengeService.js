@@ -3,8 +3,9 @@ import { CODE_LENGTH, CODE_LIFETIME_MS, DomainError } from "@fyraften/domain";
 import { createChallengeRepository } from "../database/repositories/challengeRepository.js";
 import { createRateLimitRepository } from "../database/repositories/rateLimitRepository.js";
 import { renderMail } from "../notifications/renderMail.js";
-import { getAddressCounters, getIpCounter, requireBelowLimit } from "./codeLimits.js";
+import { getAddressCounters, getIpCounter } from "./codeLimits.js";
 import { computeHmac, isSameHmac } from "./computeHmac.js";
+import { requireBelowLimit } from "./rateLimitService.js";
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -44,13 +45,18 @@ export async function consumeChallenge(context, purpose) {
       return { refusal: createWrongCodeError(MAX_ATTEMPT_COUNT - challenge.failureCount - 1) };
     }
 
-    for (const { id } of await challenges.listByEmail(challenge.email)) {
-      await challenges.deleteChallenge(id);
-    }
+    await challenges.deleteChallenge(challenge.id);
     return { email: challenge.email };
   });
   if (refusal) throw refusal;
+
+  await deleteOtherChallenges(database, email);
   return email;
+}
+
+async function deleteOtherChallenges(database, email) {
+  const challenges = createChallengeRepository(database);
+  for (const { id } of await challenges.listByEmail(email)) await challenges.deleteChallenge(id);
 }
 
 function storeChallenge(context, challenge) {

@@ -1,4 +1,4 @@
-import { DAY_MS, DomainError, HOUR_MS } from "@fyraften/domain";
+import { DAY_MS, HOUR_MS } from "@fyraften/domain";
 import { createAccountEmailRepository } from "../database/repositories/accountEmailRepository.js";
 import { createRateLimitRepository } from "../database/repositories/rateLimitRepository.js";
 import { computeHmac } from "./computeHmac.js";
@@ -43,13 +43,6 @@ export function getIpCounter(transaction, context, email) {
     windowMs: HOUR_MS,
     limit: getLimits(context, email).maxHourlySendsPerIp,
     reason: "code_request_limit_reached"
-  });
-}
-
-export function requireBelowLimit({ count, limit, reason, expiresAt }, now) {
-  if (count < limit) return;
-  throw new DomainError(reason, `count ${count} has reached limit ${limit}`, {
-    retryAfterMs: expiresAt - now
   });
 }
 

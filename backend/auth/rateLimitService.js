@@ -7,11 +7,14 @@ export function consumeDailyLimit({ database, action, userId, limit, reason, now
     const rateLimits = createRateLimitRepository(transaction);
     const key = `${action}_${userId}`;
     const counter = await rateLimits.getCounter({ key, windowMs: DAY_MS, now, userId });
-    if (counter.count >= limit) {
-      throw new DomainError(reason, `${action} count has reached the daily limit ${limit}`, {
-        retryAfterMs: counter.expiresAt - now
-      });
-    }
+    requireBelowLimit({ ...counter, limit, reason }, now);
     await rateLimits.incrementCounter(counter);
+  });
+}
+
+export function requireBelowLimit({ count, limit, reason, expiresAt }, now) {
+  if (count < limit) return;
+  throw new DomainError(reason, `count ${count} has reached limit ${limit}`, {
+    retryAfterMs: expiresAt - now
   });
 }

@@ -18,7 +18,7 @@ export async function verifySignInCode(context) {
   const email = await consumeChallenge(context, "sign_in");
   const userId = await findOrCreateAccount({ database, email, now });
 
-  // A deletion releases the address last, and a token would recreate the deleted Auth user.
+  // A deletion can start during this call, and a token would recreate the deleted Auth user.
   if (!(await createUserRepository(database).getUser(userId))) {
     throw new DomainError("account_deletion_pending", "the address's account is being deleted");
   }

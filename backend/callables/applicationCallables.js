@@ -1,22 +1,24 @@
 import { applicationIdSchema, applicationSchema, rejectionSchema } from "@fyraften/domain";
-import { approveApplication, rejectApplication } from "../applications/decisionService.js";
-import { submitApplication } from "../applications/submissionService.js";
 import { allowSignedIn, requireReviewer } from "../auth/accessGuards.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadDecisionService = () => import("../applications/decisionService.js");
+const loadSubmissionService = () => import("../applications/submissionService.js");
 
 export const applicationCallables = {
   submitApplication: {
     schema: applicationSchema,
     authorize: allowSignedIn,
-    handler: submitApplication
+    handler: createLazyHandler(loadSubmissionService, "submitApplication")
   },
   approveApplication: {
     schema: applicationIdSchema,
     authorize: requireReviewer,
-    handler: approveApplication
+    handler: createLazyHandler(loadDecisionService, "approveApplication")
   },
   rejectApplication: {
     schema: rejectionSchema,
     authorize: requireReviewer,
-    handler: rejectApplication
+    handler: createLazyHandler(loadDecisionService, "rejectApplication")
   }
 };

@@ -1,25 +1,35 @@
 import { codeRequestSchema, codeVerificationSchema, emptySchema } from "@fyraften/domain";
 import { allowSignedIn } from "../auth/accessGuards.js";
-import { syncClaims } from "../auth/accountService.js";
-import { confirmEmailChange, requestEmailChange } from "../auth/emailChangeService.js";
-import { requestSignInCode, verifySignInCode } from "../auth/signInService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadAccountService = () => import("../auth/accountService.js");
+const loadEmailChangeService = () => import("../auth/emailChangeService.js");
+const loadSignInService = () => import("../auth/signInService.js");
 
 export const authCallables = {
-  requestSignInCode: { schema: codeRequestSchema, isPublic: true, handler: requestSignInCode },
-  verifySignInCode: { schema: codeVerificationSchema, isPublic: true, handler: verifySignInCode },
+  requestSignInCode: {
+    schema: codeRequestSchema,
+    isPublic: true,
+    handler: createLazyHandler(loadSignInService, "requestSignInCode")
+  },
+  verifySignInCode: {
+    schema: codeVerificationSchema,
+    isPublic: true,
+    handler: createLazyHandler(loadSignInService, "verifySignInCode")
+  },
   requestEmailChange: {
     schema: codeRequestSchema,
     authorize: allowSignedIn,
-    handler: requestEmailChange
+    handler: createLazyHandler(loadEmailChangeService, "requestEmailChange")
   },
   confirmEmailChange: {
     schema: codeVerificationSchema,
     authorize: allowSignedIn,
-    handler: confirmEmailChange
+    handler: createLazyHandler(loadEmailChangeService, "confirmEmailChange")
   },
   repairClaims: {
     schema: emptySchema,
     authorize: allowSignedIn,
-    handler: ({ database, auth, caller }) => syncClaims({ database, auth, userId: caller.userId })
+    handler: createLazyHandler(loadAccountService, "repairClaims")
   }
 };

@@ -1,9 +1,23 @@
 import { emptySchema, newReviewerSchema, reviewerIdSchema } from "@fyraften/domain";
 import { requireReviewer } from "../auth/accessGuards.js";
-import { addReviewer, listReviewers, removeReviewer } from "../club/reviewerService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadReviewerService = () => import("../club/reviewerService.js");
 
 export const clubCallables = {
-  listReviewers: { schema: emptySchema, authorize: requireReviewer, handler: listReviewers },
-  addReviewer: { schema: newReviewerSchema, authorize: requireReviewer, handler: addReviewer },
-  removeReviewer: { schema: reviewerIdSchema, authorize: requireReviewer, handler: removeReviewer }
+  listReviewers: {
+    schema: emptySchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadReviewerService, "listReviewers")
+  },
+  addReviewer: {
+    schema: newReviewerSchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadReviewerService, "addReviewer")
+  },
+  removeReviewer: {
+    schema: reviewerIdSchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadReviewerService, "removeReviewer")
+  }
 };

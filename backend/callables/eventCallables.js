@@ -9,26 +9,36 @@ import {
   requireVenueStaff,
   requireVenueStaffOrReviewer
 } from "../auth/accessGuards.js";
-import { exportEventCalendar } from "../events/calendarFileService.js";
-import { cancelEvent, saveEvent } from "../events/eventService.js";
-import { joinWaitingList, setRsvp } from "../events/rsvpService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadCalendarFileService = () => import("../events/calendarFileService.js");
+const loadEventService = () => import("../events/eventService.js");
+const loadRsvpService = () => import("../events/rsvpService.js");
 
 export const eventCallables = {
-  saveEvent: { schema: saveEventSchema, authorize: requireVenueStaff, handler: saveEvent },
+  saveEvent: {
+    schema: saveEventSchema,
+    authorize: requireVenueStaff,
+    handler: createLazyHandler(loadEventService, "saveEvent")
+  },
   cancelEvent: {
     schema: cancelEventSchema,
     authorize: requireVenueStaffOrReviewer,
-    handler: cancelEvent
+    handler: createLazyHandler(loadEventService, "cancelEvent")
   },
-  rsvp: { schema: rsvpSchema, authorize: requireActiveMember, handler: setRsvp },
+  rsvp: {
+    schema: rsvpSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadRsvpService, "setRsvp")
+  },
   joinWaitingList: {
     schema: eventReferenceSchema,
     authorize: requireActiveMember,
-    handler: joinWaitingList
+    handler: createLazyHandler(loadRsvpService, "joinWaitingList")
   },
   exportEventCalendar: {
     schema: eventReferenceSchema,
     authorize: requireActiveMember,
-    handler: exportEventCalendar
+    handler: createLazyHandler(loadCalendarFileService, "exportEventCalendar")
   }
 };

@@ -7,29 +7,58 @@ import {
   setVisitSharingSchema
 } from "@fyraften/domain";
 import { requireActiveMember } from "../auth/accessGuards.js";
-import { blockMember, unblockMember } from "../friendships/blockService.js";
-import {
-  removeFriend,
-  respondToFriendRequest,
-  sendFriendRequest,
-  withdrawFriendRequest
-} from "../friendships/friendRequestService.js";
-import { searchMembers } from "../friendships/memberSearchService.js";
-import { reportMember } from "../friendships/reportMemberService.js";
-import { setVisitSharing } from "../friendships/visitSharingService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadBlockService = () => import("../friendships/blockService.js");
+const loadFriendRequestService = () => import("../friendships/friendRequestService.js");
+const loadMemberSearchService = () => import("../friendships/memberSearchService.js");
+const loadReportMemberService = () => import("../friendships/reportMemberService.js");
+const loadVisitSharingService = () => import("../friendships/visitSharingService.js");
 
 export const friendshipCallables = {
-  searchMembers: defineForMembers(searchMembersSchema, searchMembers),
-  sendFriendRequest: defineForMembers(memberTargetSchema, sendFriendRequest),
-  respondToFriendRequest: defineForMembers(respondToFriendRequestSchema, respondToFriendRequest),
-  withdrawFriendRequest: defineForMembers(friendshipReferenceSchema, withdrawFriendRequest),
-  removeFriend: defineForMembers(friendshipReferenceSchema, removeFriend),
-  setVisitSharing: defineForMembers(setVisitSharingSchema, setVisitSharing),
-  blockMember: defineForMembers(memberTargetSchema, blockMember),
-  unblockMember: defineForMembers(memberTargetSchema, unblockMember),
-  reportMember: defineForMembers(reportMemberSchema, reportMember)
+  searchMembers: {
+    schema: searchMembersSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadMemberSearchService, "searchMembers")
+  },
+  sendFriendRequest: {
+    schema: memberTargetSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadFriendRequestService, "sendFriendRequest")
+  },
+  respondToFriendRequest: {
+    schema: respondToFriendRequestSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadFriendRequestService, "respondToFriendRequest")
+  },
+  withdrawFriendRequest: {
+    schema: friendshipReferenceSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadFriendRequestService, "withdrawFriendRequest")
+  },
+  removeFriend: {
+    schema: friendshipReferenceSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadFriendRequestService, "removeFriend")
+  },
+  setVisitSharing: {
+    schema: setVisitSharingSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadVisitSharingService, "setVisitSharing")
+  },
+  blockMember: {
+    schema: memberTargetSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadBlockService, "blockMember")
+  },
+  unblockMember: {
+    schema: memberTargetSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadBlockService, "unblockMember")
+  },
+  reportMember: {
+    schema: reportMemberSchema,
+    authorize: requireActiveMember,
+    handler: createLazyHandler(loadReportMemberService, "reportMember")
+  }
 };
-
-function defineForMembers(schema, handler) {
-  return { schema, authorize: requireActiveMember, handler };
-}

@@ -1,9 +1,11 @@
-import { shareRedemptionVisit } from "../friendships/visitSharingService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadVisitSharingService = () => import("../friendships/visitSharingService.js");
 
 export const friendshipTriggers = {
   shareRedemptionVisit: {
     document: "redemptions/{clientId}",
-    handler: shareRedemptionVisit,
+    handler: createLazyHandler(loadVisitSharingService, "shareRedemptionVisit"),
     options: { retry: true }
   }
 };

@@ -1,8 +1,10 @@
-import { deliverMail } from "../notifications/mailDeliveryService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadMailDeliveryService = () => import("../notifications/mailDeliveryService.js");
 
 export const mailTriggers = {
   sendQueuedMail: {
     document: "mailQueue/{mailId}",
-    handler: (context) => deliverMail(context, context.record.id)
+    handler: createLazyHandler(loadMailDeliveryService, "sendQueuedMail")
   }
 };

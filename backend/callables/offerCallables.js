@@ -1,13 +1,23 @@
 import { saveOfferSchema, setOfferStatusSchema, takeDownOfferSchema } from "@fyraften/domain";
 import { requireReviewer, requireVenueStaff } from "../auth/accessGuards.js";
-import { saveOffer, setOfferStatus, takeDownOffer } from "../offers/offerService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadOfferService = () => import("../offers/offerService.js");
 
 export const offerCallables = {
-  saveOffer: { schema: saveOfferSchema, authorize: requireVenueStaff, handler: saveOffer },
+  saveOffer: {
+    schema: saveOfferSchema,
+    authorize: requireVenueStaff,
+    handler: createLazyHandler(loadOfferService, "saveOffer")
+  },
   setOfferStatus: {
     schema: setOfferStatusSchema,
     authorize: requireVenueStaff,
-    handler: setOfferStatus
+    handler: createLazyHandler(loadOfferService, "setOfferStatus")
   },
-  takeDownOffer: { schema: takeDownOfferSchema, authorize: requireReviewer, handler: takeDownOffer }
+  takeDownOffer: {
+    schema: takeDownOfferSchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadOfferService, "takeDownOffer")
+  }
 };

@@ -1,18 +1,24 @@
 import { deletionByEmailSchema, emptySchema } from "@fyraften/domain";
 import { allowSignedIn, requireReviewer } from "../auth/accessGuards.js";
-import { exportPersonalData } from "../privacy/dataExportService.js";
-import { requestDeletion, requestDeletionByEmail } from "../privacy/deletionService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadDataExportService = () => import("../privacy/dataExportService.js");
+const loadDeletionService = () => import("../privacy/deletionService.js");
 
 export const privacyCallables = {
   exportPersonalData: {
     schema: emptySchema,
     authorize: allowSignedIn,
-    handler: exportPersonalData
+    handler: createLazyHandler(loadDataExportService, "exportPersonalData")
   },
-  requestDeletion: { schema: emptySchema, authorize: allowSignedIn, handler: requestDeletion },
+  requestDeletion: {
+    schema: emptySchema,
+    authorize: allowSignedIn,
+    handler: createLazyHandler(loadDeletionService, "requestDeletion")
+  },
   requestDeletionByEmail: {
     schema: deletionByEmailSchema,
     authorize: requireReviewer,
-    handler: requestDeletionByEmail
+    handler: createLazyHandler(loadDeletionService, "requestDeletionByEmail")
   }
 };

@@ -1,5 +1,7 @@
-import { runDeletionJob } from "../privacy/deletionJob.js";
-import { runSweep } from "../privacy/sweepService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadDeletionJob = () => import("../privacy/deletionJob.js");
+const loadSweepService = () => import("../privacy/sweepService.js");
 
 const LONG_JOB_OPTIONS = { timeoutSeconds: 540 };
 
@@ -7,7 +9,11 @@ export const privacyTriggers = {
   eraseDeletedAccount: {
     document: "deletionRequests/{userId}",
     options: LONG_JOB_OPTIONS,
-    handler: (context) => runDeletionJob({ ...context, userId: context.record.userId })
+    handler: createLazyHandler(loadDeletionJob, "eraseDeletedAccount")
   },
-  runSweep: { schedule: "every 5 minutes", options: LONG_JOB_OPTIONS, handler: runSweep }
+  runSweep: {
+    schedule: "every 5 minutes",
+    options: LONG_JOB_OPTIONS,
+    handler: createLazyHandler(loadSweepService, "runSweep")
+  }
 };

@@ -6,37 +6,35 @@ import {
   profileUpdateSchema
 } from "@fyraften/domain";
 import { requireActiveMember, requireReviewer } from "../auth/accessGuards.js";
-import { approveProfileChange, rejectProfileChange } from "../profiles/profileReviewService.js";
-import {
-  submitProfileChange,
-  updateProfile,
-  withdrawProfileChange
-} from "../profiles/profileService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadProfileReviewService = () => import("../profiles/profileReviewService.js");
+const loadProfileService = () => import("../profiles/profileService.js");
 
 export const profileCallables = {
   updateProfile: {
     schema: profileUpdateSchema,
     authorize: requireActiveMember,
-    handler: updateProfile
+    handler: createLazyHandler(loadProfileService, "updateProfile")
   },
   submitProfileChange: {
     schema: profileChangeSchema,
     authorize: requireActiveMember,
-    handler: submitProfileChange
+    handler: createLazyHandler(loadProfileService, "submitProfileChange")
   },
   withdrawProfileChange: {
     schema: emptySchema,
     authorize: requireActiveMember,
-    handler: withdrawProfileChange
+    handler: createLazyHandler(loadProfileService, "withdrawProfileChange")
   },
   approveProfileChange: {
     schema: profileApprovalSchema,
     authorize: requireReviewer,
-    handler: approveProfileChange
+    handler: createLazyHandler(loadProfileReviewService, "approveProfileChange")
   },
   rejectProfileChange: {
     schema: profileRejectionSchema,
     authorize: requireReviewer,
-    handler: rejectProfileChange
+    handler: createLazyHandler(loadProfileReviewService, "rejectProfileChange")
   }
 };

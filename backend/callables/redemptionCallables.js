@@ -1,15 +1,21 @@
 import { emptySchema, recordRedemptionSchema, verifyPinSchema } from "@fyraften/domain";
-import { requireVenueStaff } from "../auth/accessGuards.js";
-import { verifyPin } from "../redemptions/pinService.js";
-import { recordRedemption, requireRedeemingMember } from "../redemptions/redemptionService.js";
+import { requireRedeemingMember, requireVenueStaff } from "../auth/accessGuards.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadPinService = () => import("../redemptions/pinService.js");
+const loadRedemptionService = () => import("../redemptions/redemptionService.js");
 
 export const redemptionCallables = {
   recordRedemption: {
     schema: recordRedemptionSchema,
     authorize: requireRedeemingMember,
-    handler: recordRedemption
+    handler: createLazyHandler(loadRedemptionService, "recordRedemption")
   },
-  verifyPin: { schema: verifyPinSchema, authorize: requireVenueStaff, handler: verifyPin },
+  verifyPin: {
+    schema: verifyPinSchema,
+    authorize: requireVenueStaff,
+    handler: createLazyHandler(loadPinService, "verifyPin")
+  },
   // The phone compares its clock with this. It is public so that it costs no document read.
   getServerTime: {
     schema: emptySchema,

@@ -1,12 +1,14 @@
 import { exportRedemptionsSchema } from "@fyraften/domain";
 import { requireVenueStaff } from "../auth/accessGuards.js";
-import { exportRedemptionsCsv } from "../reports/exportService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadExportService = () => import("../reports/exportService.js");
 
 export const reportCallables = {
   exportRedemptionsCsv: {
     schema: exportRedemptionsSchema,
     authorize: requireVenueStaff,
-    handler: exportRedemptionsCsv,
+    handler: createLazyHandler(loadExportService, "exportRedemptionsCsv"),
     options: { memory: "1GiB", timeoutSeconds: 120, concurrency: 2 }
   }
 };

@@ -18,65 +18,75 @@ import {
   requireVenueStaff,
   requireVenueStaffOrReviewer
 } from "../auth/accessGuards.js";
-import { setClosedDates } from "../venues/closedDateService.js";
-import {
-  approvePartnerRequest,
-  declinePartnerRequest,
-  submitPartnerRequest
-} from "../venues/partnerRequestService.js";
-import { resetPin } from "../venues/pinResetService.js";
-import { inviteStaff, removeStaff } from "../venues/staffService.js";
-import { deactivateVenue, reactivateVenue } from "../venues/venueActivationService.js";
-import { createVenue } from "../venues/venueCreationService.js";
-import { setVenuePhoto, updateVenue } from "../venues/venueDetailsService.js";
+import { createLazyHandler } from "./createLazyHandler.js";
+
+const loadClosedDateService = () => import("../venues/closedDateService.js");
+const loadPartnerRequestService = () => import("../venues/partnerRequestService.js");
+const loadPinResetService = () => import("../venues/pinResetService.js");
+const loadStaffService = () => import("../venues/staffService.js");
+const loadVenueActivationService = () => import("../venues/venueActivationService.js");
+const loadVenueCreationService = () => import("../venues/venueCreationService.js");
+const loadVenueDetailsService = () => import("../venues/venueDetailsService.js");
 
 export const venueCallables = {
   submitPartnerRequest: {
     schema: submitPartnerRequestSchema,
     authorize: allowSignedIn,
-    handler: submitPartnerRequest
+    handler: createLazyHandler(loadPartnerRequestService, "submitPartnerRequest")
   },
   approvePartnerRequest: {
     schema: approvePartnerRequestSchema,
     authorize: requireReviewer,
-    handler: approvePartnerRequest
+    handler: createLazyHandler(loadPartnerRequestService, "approvePartnerRequest")
   },
   declinePartnerRequest: {
     schema: declinePartnerRequestSchema,
     authorize: requireReviewer,
-    handler: declinePartnerRequest
+    handler: createLazyHandler(loadPartnerRequestService, "declinePartnerRequest")
   },
-  createVenue: { schema: createVenueSchema, authorize: requireReviewer, handler: createVenue },
+  createVenue: {
+    schema: createVenueSchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadVenueCreationService, "createVenue")
+  },
   deactivateVenue: {
     schema: deactivateVenueSchema,
     authorize: requireReviewer,
-    handler: deactivateVenue
+    handler: createLazyHandler(loadVenueActivationService, "deactivateVenue")
   },
-  reactivateVenue: { schema: venueIdSchema, authorize: requireReviewer, handler: reactivateVenue },
+  reactivateVenue: {
+    schema: venueIdSchema,
+    authorize: requireReviewer,
+    handler: createLazyHandler(loadVenueActivationService, "reactivateVenue")
+  },
   updateVenue: {
     schema: updateVenueSchema,
     authorize: requireVenueStaffOrReviewer,
-    handler: updateVenue
+    handler: createLazyHandler(loadVenueDetailsService, "updateVenue")
   },
   setVenuePhoto: {
     schema: setVenuePhotoSchema,
     authorize: requireVenueStaffOrReviewer,
-    handler: setVenuePhoto
+    handler: createLazyHandler(loadVenueDetailsService, "setVenuePhoto")
   },
   setClosedDates: {
     schema: setClosedDatesSchema,
     authorize: requireVenueStaff,
-    handler: setClosedDates
+    handler: createLazyHandler(loadClosedDateService, "setClosedDates")
   },
-  resetPin: { schema: resetPinSchema, authorize: requireVenueStaff, handler: resetPin },
+  resetPin: {
+    schema: resetPinSchema,
+    authorize: requireVenueStaff,
+    handler: createLazyHandler(loadPinResetService, "resetPin")
+  },
   inviteStaff: {
     schema: inviteStaffSchema,
     authorize: requireVenueStaffOrReviewer,
-    handler: inviteStaff
+    handler: createLazyHandler(loadStaffService, "inviteStaff")
   },
   removeStaff: {
     schema: removeStaffSchema,
     authorize: requireVenueStaffOrReviewer,
-    handler: removeStaff
+    handler: createLazyHandler(loadStaffService, "removeStaff")
   }
 };

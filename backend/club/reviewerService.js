@@ -64,7 +64,6 @@ export async function createFirstReviewer({ database, auth, email, now }) {
   await syncClaims({ database, auth, userId });
 }
 
-// An address stays reserved for a deleted user until the deletion job has finished.
 async function getUser(transaction, userId) {
   const user = await createUserRepository(transaction).getUser(userId);
   if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);

@@ -1,7 +1,8 @@
 import { Timestamp } from "firebase-admin/firestore";
+import { retryOnFailedPrecondition } from "./retryOnFailedPrecondition.js";
 
-// Firestore aborts a transaction under contention; the default of 5 attempts is too few when a
-// whole guest list or review queue writes one counter.
+// Firestore aborts a transaction under contention; the default of 5 attempts is too few when
+// many calls write one document.
 const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
 /**
@@ -19,18 +20,17 @@ export function createDatabase(firestore) {
       reference[method](...args)
     ),
 
-    /** Every read must precede the first write, and `callback` can run more than once. */
+    /**
+     * Every read must precede the first write. `callback` runs again after contention, and when
+     * the precondition of one of its writes is stale.
+     */
     runTransaction(callback) {
-      return firestore.runTransaction(
-        (transaction) =>
-          callback(
-            createStore(
-              firestore,
-              transaction,
-              (method, ...args) => void transaction[method](...args)
-            )
-          ),
-        { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT }
+      function runCallback(transaction) {
+        const write = (method, ...args) => void transaction[method](...args);
+        return callback(createStore(firestore, transaction, write));
+      }
+      return retryOnFailedPrecondition(() =>
+        firestore.runTransaction(runCallback, { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT })
       );
     },
 

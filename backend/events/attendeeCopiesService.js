@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { createAttendeeRepository } from "../database/repositories/attendeeRepository.js";
 import { createEventRepository } from "../database/repositories/eventRepository.js";
 import { findActiveMember, getPublicProfile } from "../members/memberProfiles.js";
@@ -6,9 +7,14 @@ import { leaveEvent } from "./rsvpService.js";
 
 /** Copies the profile to each of the member's RSVPs. A suspended member leaves every event. */
 export async function syncAttendeeCopies({ database, userId, now }) {
-  if (!(await findActiveMember(database, userId))) return leaveAllEvents({ database, userId, now });
+  const member = await findActiveMember(database, userId);
+  if (!member) return leaveAllEvents({ database, userId, now });
 
-  for (const { eventId } of await createAttendeeRepository(database).listByMember(userId)) {
+  const attendees = await createAttendeeRepository(database).listByMember(userId);
+  const outdatedAttendees = attendees.filter(
+    (attendee) => !isDeepStrictEqual(getPublicProfile(attendee), getPublicProfile(member))
+  );
+  for (const { eventId } of outdatedAttendees) {
     await database.runTransaction((transaction) => copyProfile({ transaction, eventId, userId }));
   }
 }

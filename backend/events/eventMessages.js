@@ -33,3 +33,15 @@ export function buildPromotionMessage(event) {
     ]
   };
 }
+
+export function buildTakedownMessage(event, note) {
+  return {
+    subject: `An event at ${event.venueName} was taken down`,
+    heading: "We took an event down",
+    paragraphs: [
+      `The club has cancelled “${event.title}” on ${formatEventSchedule(event)}, and told its guests.`,
+      ...(note ? ["This is the club's note:"] : [])
+    ],
+    ...(note && { quote: note })
+  };
+}

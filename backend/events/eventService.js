@@ -1,7 +1,10 @@
 import { createInvalidInputError } from "@fyraften/domain";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createEventRepository } from "../database/repositories/eventRepository.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
+import { listStaffUsers } from "../venues/listStaffUsers.js";
 import { getActiveVenue, getExistingEvent, requireOpenEvent } from "./eventGuards.js";
+import { buildTakedownMessage } from "./eventMessages.js";
 import { updateEventGuests } from "./guestUpdateService.js";
 
 export async function saveEvent({ database, input, now }) {
@@ -30,7 +33,7 @@ export async function saveEvent({ database, input, now }) {
   return { eventId };
 }
 
-/** A reviewer who is not the venue's staff takes the event down, which is audited. */
+/** A reviewer who is not the venue's staff takes the event down, and the staff are told. */
 export async function cancelEvent({ database, caller, input, now }) {
   const { venueId, eventId } = input;
   const note = input.note || null;
@@ -40,6 +43,7 @@ export async function cancelEvent({ database, caller, input, now }) {
     const event = await getExistingEvent(transaction, input);
     if (event.status === "cancelled") return;
     requireOpenEvent(event, now);
+    const recipients = isTakeDown ? await listStaffUsers(transaction, venueId) : [];
 
     await createEventRepository(transaction).updateEvent(event, {
       status: "cancelled",
@@ -50,6 +54,9 @@ export async function cancelEvent({ database, caller, input, now }) {
       isGuestUpdatePending: true
     });
     if (!isTakeDown) return;
+
+    const message = buildTakedownMessage(event, note);
+    await enqueueMailToAll(transaction, { recipients, message, now });
     await createAuditRepository(transaction).addEntry({
       action: "take_down_event",
       caller,

@@ -5,6 +5,7 @@ import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createEventScenario } from "../tests/createEventScenario.js";
+import { listQueuedMail } from "../tests/listQueuedMail.js";
 
 test("a start in the past is refused on its field", async (t) => {
   const { backend, venue } = await createEventScenario(t);
@@ -84,4 +85,15 @@ test("a reviewer's take-down is audited once", async (t) => {
     entries.map(({ action, targetName }) => [action, targetName]),
     [["take_down_event", event.title]]
   );
+});
+
+test("a take-down's note is mailed to the venue's staff and to no guest", async (t) => {
+  const { backend, venue, guests, cancelEvent } = await createEventScenario(t, { guestCount: 1 });
+  const listQuotes = async (account) =>
+    (await listQueuedMail(backend, account)).flatMap(({ quote }) => quote ?? []);
+
+  await cancelEvent(await createReviewer(backend), "Not an industry event");
+
+  assert.deepEqual(await listQuotes(venue.staff), ["Not an industry event"]);
+  assert.deepEqual(await listQuotes(guests[0]), []);
 });

@@ -1,9 +1,9 @@
 import { getRemainingCapacity, isEventOpen } from "@fyraften/domain";
 import { createAttendeeRepository } from "../database/repositories/attendeeRepository.js";
 import { createEventRepository } from "../database/repositories/eventRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
 import { getPublicProfile } from "../members/memberProfiles.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
 import {
   buildCancellationMessage,
   buildPromotionMessage,
@@ -94,7 +94,5 @@ async function promoteWaitingMembers({ transaction, event, now }) {
 
 async function enqueueMails({ transaction, batch, message, now }) {
   const users = await createUserRepository(transaction).getUsers(batch.map(({ id }) => id));
-  for (const recipient of users.filter(Boolean)) {
-    await createMailQueueRepository(transaction).enqueueMail({ recipient, message, now });
-  }
+  await enqueueMailToAll(transaction, { recipients: users.filter(Boolean), message, now });
 }

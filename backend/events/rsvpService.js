@@ -1,7 +1,6 @@
 import { DomainError, isEventFull, isEventOpen } from "@fyraften/domain";
 import { createAttendeeRepository } from "../database/repositories/attendeeRepository.js";
 import { createEventRepository } from "../database/repositories/eventRepository.js";
-import { retryOnFailedPrecondition } from "../database/retryOnFailedPrecondition.js";
 import { getActiveCaller, getPublicProfile } from "../members/memberProfiles.js";
 import { getActiveVenue, getExistingEvent, requireOpenEvent } from "./eventGuards.js";
 import { buildGuestPreview, GUEST_PREVIEW_SIZE } from "./guestPreview.js";
@@ -43,10 +42,8 @@ async function joinEvent({ database, caller, eventId, canWait, now }) {
   await getActiveVenue(database, venueId);
   await pruneEndedAttendances({ database, userId: caller.userId, now });
 
-  const status = await retryOnFailedPrecondition(() =>
-    database.runTransaction((transaction) =>
-      addAttendee({ transaction, caller, eventId, canWait, now })
-    )
+  const status = await database.runTransaction((transaction) =>
+    addAttendee({ transaction, caller, eventId, canWait, now })
   );
   return { status };
 }
@@ -89,7 +86,10 @@ function getJoinChanges({ event, status, member }) {
 async function getLeaveChanges({ attendees, event, status, userId }) {
   if (status === "waiting") return { waitingCount: event.waitingCount - 1 };
 
-  const guests = await attendees.listEarliest(event.id, "going", GUEST_PREVIEW_SIZE + 1);
+  const isInPreview = event.guestPreview.some((guest) => guest.id === userId);
+  const guests = isInPreview
+    ? await attendees.listEarliest(event.id, "going", GUEST_PREVIEW_SIZE + 1)
+    : event.guestPreview;
   return {
     rsvpCount: event.rsvpCount - 1,
     guestPreview: buildGuestPreview(guests.filter((guest) => guest.id !== userId)),

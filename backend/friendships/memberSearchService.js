@@ -7,7 +7,6 @@ import {
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
 import { createBlockRepository } from "../database/repositories/blockRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
-import { createMemberSearchRepository } from "../database/repositories/memberSearchRepository.js";
 import { getPublicProfile } from "../members/memberProfiles.js";
 
 const MAX_RESULT_COUNT = 10;
@@ -40,7 +39,7 @@ async function findMatches(database, query) {
     return member?.status === "active" ? [member] : [];
   }
 
-  const candidates = await createMemberSearchRepository(database).listActiveByToken(
+  const candidates = await createMemberRepository(database).listActiveByToken(
     getMemberQueryToken(query),
     MAX_CANDIDATE_COUNT
   );

@@ -1,8 +1,9 @@
 import { FRIENDSHIP_LIMITS } from "@fyraften/domain";
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
 import { createMemberReportRepository } from "../database/repositories/memberReportRepository.js";
+import { createUserRepository } from "../database/repositories/userRepository.js";
 import { getActiveCaller } from "../members/memberProfiles.js";
-import { getTargetMember } from "./targetMember.js";
+import { createMemberNotFoundError, getTargetMember } from "./targetMember.js";
 
 export async function reportMember({ database, caller, input: { memberNumber, note }, now }) {
   await consumeDailyLimit({
@@ -17,6 +18,10 @@ export async function reportMember({ database, caller, input: { memberNumber, no
 
   await database.runTransaction(async (transaction) => {
     const reporter = await getActiveCaller(transaction, caller);
+    // A report written during the deletion job would keep the deleted member's name.
+    const reportedUser = await createUserRepository(transaction).getUser(reported.id);
+    if (!reportedUser) throw createMemberNotFoundError();
+
     await createMemberReportRepository(transaction).createReport({ reporter, reported, note, now });
   });
 }

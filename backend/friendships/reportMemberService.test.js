@@ -27,3 +27,13 @@ test("the 11th report of a day is refused", async (t) => {
     "member_report_limit_reached"
   );
 });
+
+test("a member whose deletion has started cannot be reported", async (t) => {
+  const { backend, freja, jonas } = await createFriendScenario(t);
+  await backend.call("requestDeletion", jonas);
+
+  await assertRefusal(
+    backend.call("reportMember", freja, { memberNumber: jonas.memberNumber, note: NOTE }),
+    "member_not_found"
+  );
+});

@@ -1,16 +1,23 @@
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
+import { syncMemberCopies } from "../members/memberCopiesService.js";
 import { syncFriendshipCopies } from "./friendshipCopiesService.js";
 
 /** Returns only after every friendship reflects `shareVisits`. */
-export async function setVisitSharing({ database, caller: { userId }, input: { shareVisits } }) {
+export async function setVisitSharing({
+  database,
+  caller: { userId },
+  input: { shareVisits },
+  now
+}) {
   await createMemberRepository(database).updateMember(userId, {
     shareVisits,
     hasChosenVisitSharing: true
   });
-  await syncFriendshipCopies({ database, userId });
+  await syncMemberCopies({ database, userId, now });
 }
 
 export async function shareRedemptionVisit({ database, record: redemption }) {
-  if (!redemption.memberUserId) return;
-  await syncFriendshipCopies({ database, userId: redemption.memberUserId });
+  const userId = redemption.memberUserId;
+  const member = userId && (await createMemberRepository(database).getMember(userId));
+  if (member?.shareVisits) await syncFriendshipCopies({ database, userId });
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from "node:crypto";
 import { DomainError, getImageUrl, MAX_DAILY_UPLOAD_COUNT } from "@fyraften/domain";
-import { requireVenueStaffOrReviewer } from "../auth/accessGuards.js";
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
 import { createImageRepository } from "../database/repositories/imageRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
@@ -9,11 +8,6 @@ import { deleteImages } from "./imageReferences.js";
 import { reencodeImage } from "./reencodeImage.js";
 
 const IMAGE_ID_BYTES = 16;
-
-/** Any account may upload its own photo or proof; a venue's photo needs access to that venue. */
-export function authorizeUpload({ caller, input }) {
-  if (input.purpose === "venue_photo") requireVenueStaffOrReviewer({ caller, input });
-}
 
 export async function uploadImage({ database, fileStore, caller, input, now }) {
   const { purpose, base64, redactions } = input;

@@ -40,13 +40,13 @@ export async function reencodeImage({ buffer, purpose, redactions }) {
   // Painted before resizing, which would otherwise blend covered pixels into their neighbours.
   for (const redaction of redactions) paintBlack(data, info, redaction);
 
-  const encodeWithin = (side) =>
+  const encodeJpeg = (side) =>
     sharp(data, { raw: info })
       .resize(side, side, { fit: "inside", withoutEnlargement: true })
       .jpeg({ quality: JPEG_QUALITY })
       .toBuffer();
   const [full, thumbnail] = await Promise.all(
-    [MAX_IMAGE_SIDES[purpose], THUMBNAIL_SIDE].map(encodeWithin)
+    [MAX_IMAGE_SIDES[purpose], THUMBNAIL_SIDE].map(encodeJpeg)
   );
   return { full, thumbnail };
 }

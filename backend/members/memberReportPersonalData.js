@@ -1,7 +1,7 @@
-import { createReportReviewRepository } from "../database/repositories/reportReviewRepository.js";
+import { createMemberReportRepository } from "../database/repositories/memberReportRepository.js";
 
 export async function exportMemberReportData({ database, userId }) {
-  const reports = await createReportReviewRepository(database).listReportsBy(userId);
+  const reports = await createMemberReportRepository(database).listReportsBy(userId);
   return {
     sentReports: reports.map(({ reportedName, note, status, createdAt }) => ({
       reportedName,
@@ -14,14 +14,14 @@ export async function exportMemberReportData({ database, userId }) {
 
 /** Deletes the reports about the person. A report that they sent stays, without its sender. */
 export async function eraseMemberReportData({ database, userId }) {
-  const reports = createReportReviewRepository(database);
+  const reports = createMemberReportRepository(database);
   const [receivedReports, sentReports] = await Promise.all([
     reports.listReportsAbout(userId),
     reports.listReportsBy(userId)
   ]);
 
   await database.runBulkWrite((writer) => {
-    const reportWrites = createReportReviewRepository(writer);
+    const reportWrites = createMemberReportRepository(writer);
     for (const { id } of receivedReports) reportWrites.deleteReport(id);
     for (const { id } of sentReports) {
       reportWrites.updateReport(id, { reporterUserId: null, reporterName: null });

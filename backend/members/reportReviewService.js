@@ -1,15 +1,14 @@
 import { DomainError } from "@fyraften/domain";
+import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
-import { createReportReviewRepository } from "../database/repositories/reportReviewRepository.js";
+import { createMemberReportRepository } from "../database/repositories/memberReportRepository.js";
 
 export function closeMemberReport({ database, caller, input, now }) {
   return database.runTransaction(async (transaction) => {
-    const reports = createReportReviewRepository(transaction);
+    const reports = createMemberReportRepository(transaction);
     const report = await reports.getReport(input.reportId);
     if (!report) throw new DomainError("not_found", `report ${input.reportId} does not exist`);
-    if (report.reportedUserId === caller.userId) {
-      throw new DomainError("self_review_forbidden", "reportedUserId is the caller's own userId");
-    }
+    requireOtherUser(caller, report.reportedUserId);
     if (report.status !== "open") {
       throw new DomainError("already_decided", `status is ${report.status}, expected open`);
     }

@@ -1,5 +1,6 @@
 import { DomainError } from "@fyraften/domain";
 import { syncClaims } from "../auth/accountService.js";
+import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
@@ -33,9 +34,7 @@ async function changeMemberStatus(
   { fields, action, unchangedReason, buildMessage }
 ) {
   const userId = input.memberUserId;
-  if (userId === caller.userId) {
-    throw new DomainError("self_review_forbidden", "memberUserId is the caller's own userId");
-  }
+  requireOtherUser(caller, userId);
 
   const isChanged = await database.runTransaction(async (transaction) => {
     const members = createMemberRepository(transaction);

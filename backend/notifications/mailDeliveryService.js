@@ -18,6 +18,11 @@ export async function sendPendingMail(context) {
   } while (outcomes.length === BATCH_SIZE && outcomes.some((outcome) => outcome !== "failed"));
 }
 
+/** The trigger for a new mail, which is `context.record`. */
+export function sendQueuedMail(context) {
+  return deliverMail(context, context.record.id);
+}
+
 /** Sends one queued mail unless another sender has it. Returns "sent", "skipped" or "failed". */
 export async function deliverMail(context, mailId) {
   const { database, clock, mailSender, getContactEmail, errorReporter } = context;

@@ -43,29 +43,29 @@ function renderTextBlock({ kind, text }) {
 
 function renderHtml({ subject, heading, blocks, footer }) {
   const paragraphs = blocks.map(
-    ({ kind, text }) => `<p style="${STYLES[kind]}">${toHtml(text)}</p>`
+    ({ kind, text }) => `<p style="${STYLES[kind]}">${formatHtmlText(text)}</p>`
   );
   return `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${toHtml(subject)}</title>
+<title>${formatHtmlText(subject)}</title>
 </head>
 <body style="${STYLES.page}">
 <table role="presentation" cellpadding="0" cellspacing="0" style="${STYLES.frame}">
 <tr><td style="${STYLES.banner}">fyraften<span style="color:#63E2BE">.</span></td></tr>
 <tr><td style="${STYLES.content}">
-<h1 style="${STYLES.heading}">${toHtml(heading)}</h1>
+<h1 style="${STYLES.heading}">${formatHtmlText(heading)}</h1>
 ${paragraphs.join("\n")}
 </td></tr>
-<tr><td style="${STYLES.footer}">${toHtml(footer)}</td></tr>
+<tr><td style="${STYLES.footer}">${formatHtmlText(footer)}</td></tr>
 </table>
 </body>
 </html>`;
 }
 
-function toHtml(text) {
+function formatHtmlText(text) {
   return splitLines(escapeHtml(text)).join("<br>");
 }
 

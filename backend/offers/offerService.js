@@ -5,10 +5,11 @@ import {
   MISSING_WINDOW_MESSAGE
 } from "@fyraften/domain";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createOfferRepository } from "../database/repositories/offerRepository.js";
-import { createStaffRepository } from "../database/repositories/staffRepository.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
 import { prepareCatalogUpdate } from "../venues/catalogService.js";
+import { listStaffUsers } from "../venues/listStaffUsers.js";
+import { buildTakedownMessage } from "./offerMessages.js";
 
 /** A new offer takes `clientId` as its id, so a repeated call creates one offer. */
 export async function saveOffer({ database, input: { offerId, clientId, ...fields }, now }) {
@@ -16,7 +17,9 @@ export async function saveOffer({ database, input: { offerId, clientId, ...field
 
   await database.runTransaction(async (transaction) => {
     const catalog = await prepareCatalogUpdate(transaction, fields.venueId);
-    const previous = offerId ? await getExistingOffer(transaction, fields.venueId, offerId) : null;
+    const previous = offerId
+      ? await getExistingOffer(transaction, fields.venueId, offerId)
+      : await createOfferRepository(transaction).getOffer(fields.venueId, id);
     await writeOffer(transaction, catalog, {
       ...fields,
       id,
@@ -43,7 +46,7 @@ export function takeDownOffer({ database, caller, input: { venueId, offerId, not
   return database.runTransaction(async (transaction) => {
     const catalog = await prepareCatalogUpdate(transaction, venueId);
     const offer = await getExistingOffer(transaction, venueId, offerId);
-    const staff = await createStaffRepository(transaction).listStaff(venueId);
+    const recipients = await listStaffUsers(transaction, venueId);
     if (offer.takedownNote) throw new DomainError("already_decided", `${offerId} is taken down`);
 
     const changes = { status: "paused", takedownNote: note, updatedAt: now };
@@ -57,10 +60,7 @@ export function takeDownOffer({ database, caller, input: { venueId, offerId, not
       now
     });
     const message = buildTakedownMessage(catalog.venue, offer, note);
-    for (const { userId, email } of staff) {
-      const recipient = { id: userId, email };
-      await createMailQueueRepository(transaction).enqueueMail({ recipient, message, now });
-    }
+    await enqueueMailToAll(transaction, { recipients, message, now });
   });
 }
 
@@ -97,16 +97,4 @@ function requirePublishable(offer, venue, otherOfferCount) {
       `venue ${venue.id} has ${otherOfferCount} published offers`
     );
   }
-}
-
-function buildTakedownMessage(venue, offer, note) {
-  return {
-    subject: `An offer at ${venue.name} was taken down`,
-    heading: "We took an offer down",
-    paragraphs: [
-      `Members no longer see “${offer.title}” at ${venue.name}.`,
-      "You can edit it on the Offers tab and publish it again. This is the club's note:"
-    ],
-    quote: note
-  };
 }

@@ -27,10 +27,13 @@ async function setUpFullVenue(testContext, publishedCount) {
   const context = await setUpVenue(testContext);
   const offer = await context.saveOffer();
   const storedOffer = await context.getOffer(offer);
+  const copies = Array.from({ length: publishedCount - 1 }, (_, index) => ({
+    ...storedOffer,
+    id: `copy-${index}`
+  }));
   await context.backend.database.runBulkWrite((writer) => {
-    for (let index = 1; index < publishedCount; index += 1) {
-      createOfferRepository(writer).setOffer({ ...storedOffer, id: `copy-${index}` });
-    }
+    copies.forEach(createOfferRepository(writer).setOffer);
+    writer.update(`catalogVenues/${storedOffer.venueId}`, { offers: [storedOffer, ...copies] });
   });
   return { ...context, offer };
 }
@@ -44,6 +47,16 @@ test("a published offer reaches the catalog under a higher version", async (t) =
   const catalog = await getCatalog();
   assert.equal(catalog.offers[0].id, offerId);
   assert.ok(catalog.catalogVersion > catalogVersion);
+});
+
+test("10 venues that publish at once get 10 different catalog versions", async (t) => {
+  const backend = createTestBackend(t);
+  const venues = await Promise.all(Array.from({ length: 10 }, () => createVenue(backend)));
+
+  await Promise.all(venues.map((venue) => createOffer(backend, venue)));
+
+  const catalog = await backend.listDocuments("catalogVenues");
+  assert.equal(new Set(catalog.map(({ catalogVersion }) => catalogVersion)).size, 10);
 });
 
 test("a draft leaves the catalog untouched", async (t) => {
@@ -83,6 +96,17 @@ test("a repeated save with one clientId creates one offer", async (t) => {
   await saveOffer({ clientId });
 
   assert.equal((await getCatalog()).offers.length, 1);
+});
+
+test("a repeated save with one clientId keeps a status that was set meanwhile", async (t) => {
+  const { saveOffer, setStatus, getOffer } = await setUpVenue(t);
+  const fields = { clientId: randomUUID(), status: null };
+  const offer = await saveOffer(fields);
+  await setStatus(offer, "published");
+
+  await saveOffer(fields);
+
+  assert.equal((await getOffer(offer)).status, "published");
 });
 
 test("another venue's offer cannot be edited through one's own venue", async (t) => {

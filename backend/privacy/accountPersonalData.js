@@ -29,6 +29,8 @@ export async function eraseAccountData({ database, auth, userId }) {
   if (errors.length > 0) throw errors[0].error;
 }
 
-function getCardFields({ id, userId, photoUrl, normalizedName, searchTokens, ...cardFields }) {
+function getCardFields(member) {
+  const { id, userId, photoUrl, normalizedName, searchTokens, hasOutdatedCopies, ...cardFields } =
+    member;
   return cardFields;
 }

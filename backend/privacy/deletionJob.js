@@ -21,6 +21,11 @@ export async function runDeletionJob(context) {
   await requests.markCompleted(userId, now);
 }
 
+/** The trigger for a new deletion request, which is `context.record`. */
+export function eraseDeletedAccount(context) {
+  return runDeletionJob({ ...context, userId: context.record.userId });
+}
+
 /** Runs the job of every incomplete request. One that fails does not hold up the others. */
 export async function finishStuckDeletions(context) {
   for (const { userId } of await createDeletionRequestRepository(

@@ -2,12 +2,14 @@ import { deleteRejectedProofs } from "../applications/proofRetentionService.js";
 import { deleteExpiredChallenges } from "../auth/deleteExpiredChallenges.js";
 import { finishGuestUpdates } from "../events/guestUpdateService.js";
 import { deleteUnusedImages } from "../images/deleteUnusedImages.js";
+import { finishMemberCopies } from "../members/memberCopiesService.js";
 import { sendPendingMail } from "../notifications/mailDeliveryService.js";
 import { finishStuckDeletions } from "./deletionJob.js";
 
 // Deletions come first, so that no queued mail goes to a person who has left.
 const SWEEP_STEPS = [
   finishStuckDeletions,
+  finishMemberCopies,
   finishGuestUpdates,
   sendPendingMail,
   deleteExpiredChallenges,

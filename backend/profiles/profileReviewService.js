@@ -1,4 +1,5 @@
 import { DomainError } from "@fyraften/domain";
+import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
@@ -58,9 +59,7 @@ export async function rejectProfileChange({ database, fileStore, caller, input, 
 }
 
 async function getPendingChange(transaction, { caller, input: { memberUserId, changeId } }) {
-  if (memberUserId === caller.userId) {
-    throw new DomainError("self_review_forbidden", "memberUserId is the caller's own userId");
-  }
+  requireOtherUser(caller, memberUserId);
   const change = await createProfileChangeRepository(transaction).getChange(memberUserId);
   const user = await createUserRepository(transaction).getUser(memberUserId);
   if (!user || change?.changeId !== changeId || change.status !== "pending") {

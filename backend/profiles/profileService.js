@@ -1,14 +1,15 @@
-import { createInvalidInputError, DomainError } from "@fyraften/domain";
+import { createInvalidInputError } from "@fyraften/domain";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createProfileChangeRepository } from "../database/repositories/profileChangeRepository.js";
-import { createUserRepository } from "../database/repositories/userRepository.js";
 import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
 import { syncMemberCopies } from "../members/memberCopiesService.js";
+import { getActiveCaller } from "../members/memberProfiles.js";
 
 /** Changes the role and workplace, which need no review. */
-export async function updateProfile({ database, caller: { userId }, input, now }) {
+export async function updateProfile({ database, caller, input, now }) {
+  const { userId } = caller;
   await database.runTransaction(async (transaction) => {
-    await getOwnMember(transaction, userId);
+    await getActiveCaller(transaction, caller);
     await createMemberRepository(transaction).updateMember(userId, input);
   });
   await syncMemberCopies({ database, userId, now });
@@ -18,7 +19,7 @@ export async function updateProfile({ database, caller: { userId }, input, now }
 export async function submitProfileChange({ database, fileStore, caller, input, now }) {
   const imageUrls = await database.runTransaction(async (transaction) => {
     const changes = createProfileChangeRepository(transaction);
-    const member = await getOwnMember(transaction, caller.userId);
+    const member = await getActiveCaller(transaction, caller);
     const fullName = input.fullName === member.fullName ? null : input.fullName;
     const photoUrl = input.photoUrl === member.photoUrl ? null : input.photoUrl;
     if (!fullName && !photoUrl) {
@@ -53,12 +54,4 @@ export async function withdrawProfileChange({ database, fileStore, caller }) {
     return withdrawnUrls;
   });
   await deleteImages({ database, fileStore, imageUrls });
-}
-
-// The card outlives the user document during a deletion, so both are read.
-async function getOwnMember(transaction, userId) {
-  const user = await createUserRepository(transaction).getUser(userId);
-  const member = user && (await createMemberRepository(transaction).getMember(userId));
-  if (!member) throw new DomainError("permission_denied", "the caller has no member document");
-  return member;
 }

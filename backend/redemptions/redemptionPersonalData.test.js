@@ -26,10 +26,9 @@ test("the export lists the member's recorded and refused uses", async (t) => {
   );
 });
 
-test("erasure keeps the venue's rows without the member, and can run twice", async (t) => {
+test("erasure keeps the venue's rows without the member", async (t) => {
   const { backend, member, listRows, listRefusals } = await createRowAndRefusal(t);
 
-  await eraseRedemptionData({ ...backend, ...member });
   await eraseRedemptionData({ ...backend, ...member });
 
   const rows = [...(await listRows()), ...(await listRefusals())];
@@ -40,5 +39,16 @@ test("erasure keeps the venue's rows without the member, and can run twice", asy
       [null, null]
     ]
   );
+  assert.deepEqual(await backend.listDocuments("redemptionLedgers"), []);
+});
+
+test("a second erasure changes nothing", async (t) => {
+  const { backend, member, listRows, listRefusals } = await createRowAndRefusal(t);
+  await eraseRedemptionData({ ...backend, ...member });
+  const expected = [await listRows(), await listRefusals()];
+
+  await eraseRedemptionData({ ...backend, ...member });
+
+  assert.deepEqual([await listRows(), await listRefusals()], expected);
   assert.deepEqual(await backend.listDocuments("redemptionLedgers"), []);
 });

@@ -9,22 +9,12 @@ import {
   MAX_PIN_ATTEMPT_COUNT,
   MAX_QUEUE_DURATION_MS
 } from "@fyraften/domain";
-import { requireActiveMember } from "../auth/accessGuards.js";
 import { createRedemptionRepository } from "../database/repositories/redemptionRepository.js";
 import { findAccessRefusal, findOfferRefusal } from "./findRefusal.js";
 import { isPinValid } from "./pinService.js";
 import { writeRedemption } from "./writeRedemption.js";
 
 const OFFER_USE_RETENTION_MS = MAX_QUEUE_DURATION_MS + DAY_MS;
-
-/** Admits an active member, and a suspended member who sends a queued entry. */
-export function requireRedeemingMember({ caller, input }) {
-  if (input.memberUserId && input.memberUserId !== caller.userId) {
-    throw new DomainError("account_mismatch", "memberUserId is not the caller's user id");
-  }
-  if (caller.memberStatus === "suspended" && isQueuedRedemption(input)) return;
-  requireActiveMember({ caller });
-}
 
 export async function recordRedemption({ database, getHmacSecret, caller, input, now }) {
   const isQueued = isQueuedRedemption(input);

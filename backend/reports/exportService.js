@@ -4,7 +4,7 @@ import { createVenueRepository } from "../database/repositories/venueRepository.
 import { formatRedemptionsCsv } from "./formatRedemptionsCsv.js";
 
 // A callable's response is limited to 32 MB, and the longest row takes about 310 bytes as JSON.
-export const MAX_EXPORT_ROW_COUNT = 100_000;
+const MAX_EXPORT_ROW_COUNT = 100_000;
 const MAX_FILE_NAME_PREFIX_LENGTH = 40;
 
 export async function exportRedemptionsCsv({

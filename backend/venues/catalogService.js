@@ -11,7 +11,7 @@ const CATALOG_VERSION_COUNTER = "catalogVersion";
  */
 export async function prepareCatalogUpdate(transaction, venueId) {
   const venue = await getExistingVenue(transaction, venueId);
-  const publishedOffers = await createCatalogRepository(transaction).listPublishedOffers(venueId);
+  const publishedOffers = await createCatalogRepository(transaction).getPublishedOffers(venueId);
   const writeCatalogVenue = await prepareCatalogWrite(transaction, venueId);
   return {
     venue,
@@ -23,12 +23,12 @@ export async function prepareCatalogUpdate(transaction, venueId) {
 /** Reads the next catalogVersion, and returns a function that writes `{ venue, publishedOffers }`. */
 export async function prepareCatalogWrite(transaction, venueId) {
   const counters = createCounterRepository(transaction);
-  const catalogVersion = await counters.getNextValue(CATALOG_VERSION_COUNTER);
+  const { nextValue, writeIncrement } = await counters.prepareIncrement(CATALOG_VERSION_COUNTER);
   return async (contents) => {
-    await counters.setValue(CATALOG_VERSION_COUNTER, catalogVersion);
+    await writeIncrement();
     await createCatalogRepository(transaction).setCatalogVenue(venueId, {
       ...contents,
-      catalogVersion
+      catalogVersion: nextValue
     });
   };
 }

@@ -37,7 +37,15 @@ test("a daily 22:00-02:00 offer closed on 24 December is live on the 24th at 01:
   assert.equal(isLiveAt("2027-12-25T01:00+01:00"), false);
 });
 
-test("at 01:00 yesterday can be closed, and older dates are dropped", async (t) => {
+test("at 01:00 yesterday can be closed", async (t) => {
+  const { closeDates, getCatalogVenue } = await setUpVenue(t);
+
+  await closeDates("2027-01-15");
+
+  assert.deepEqual((await getCatalogVenue()).closedDates, ["2027-01-15"]);
+});
+
+test("a change drops the closed dates before yesterday", async (t) => {
   const { closeDates, getCatalogVenue } = await setUpVenue(t, { closedDates: ["2027-01-01"] });
 
   await closeDates("2027-01-15");

@@ -1,23 +1,24 @@
 import { DomainError, MAX_DAILY_PARTNER_REQUEST_COUNT, getVenueDetails } from "@fyraften/domain";
 import { syncClaims } from "../auth/accountService.js";
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
+import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createPartnerRequestRepository } from "../database/repositories/partnerRequestRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
-import { enqueueMailToAll } from "./enqueueMailToAll.js";
-import { assertBelowVenueLimit } from "./staffService.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
+import { requireBelowVenueLimit } from "./staffService.js";
 import { auditVenueAction } from "./venueAudit.js";
 import { addVenue, enqueueManagerInvitation } from "./venueCreationService.js";
 import {
-  buildRequestDeclinedMail,
-  buildRequestReceivedMail,
-  buildRequestWaitingMail
-} from "./venueMails.js";
+  buildRequestDeclinedMessage,
+  buildRequestReceivedMessage,
+  buildRequestWaitingMessage
+} from "./venueMessages.js";
 
 /** Each submission is a new document, so a reviewer never decides text that she has not seen. */
 export async function submitPartnerRequest({ database, caller, input, now }) {
-  assertBelowVenueLimit(caller);
+  requireBelowVenueLimit(caller);
   await consumeDailyLimit({
     database,
     action: "submitPartnerRequest",
@@ -40,10 +41,10 @@ export async function submitPartnerRequest({ database, caller, input, now }) {
     await requests.createRequest(requestId, { caller, input, now });
     await createMailQueueRepository(transaction).enqueueMail({
       recipient: requester,
-      message: buildRequestReceivedMail(input),
+      message: buildRequestReceivedMessage(input),
       now
     });
-    const message = buildRequestWaitingMail(input);
+    const message = buildRequestWaitingMessage(input);
     await enqueueMailToAll(transaction, { recipients: reviewers, message, now });
   });
   return { requestId };
@@ -86,7 +87,7 @@ export function declinePartnerRequest({ database, caller, input, now }) {
     });
     await createMailQueueRepository(transaction).enqueueMail({
       recipient: requester,
-      message: buildRequestDeclinedMail(request, note),
+      message: buildRequestDeclinedMessage(request, note),
       now
     });
     await createAuditRepository(transaction).addEntry({
@@ -103,9 +104,7 @@ export function declinePartnerRequest({ database, caller, input, now }) {
 async function getRequestToDecide(transaction, { caller, input: { requestId } }) {
   const request = await createPartnerRequestRepository(transaction).getRequest(requestId);
   if (!request) throw new DomainError("not_found", `partner request ${requestId} does not exist`);
-  if (request.userId === caller.userId) {
-    throw new DomainError("self_review_forbidden", `partner request ${requestId} is the caller's`);
-  }
+  requireOtherUser(caller, request.userId);
   if (request.status !== "pending") {
     throw new DomainError("already_decided", `status is ${request.status}, expected pending`);
   }

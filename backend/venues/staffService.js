@@ -12,7 +12,7 @@ import { createUserRepository } from "../database/repositories/userRepository.js
 import { createVenueRepository } from "../database/repositories/venueRepository.js";
 import { getExistingVenue } from "./catalogService.js";
 import { auditUnlessOwnVenue } from "./venueAudit.js";
-import { buildStaffInvitationMail } from "./venueMails.js";
+import { buildStaffInvitationMessage } from "./venueMessages.js";
 
 export async function inviteStaff({ database, auth, caller, input, now }) {
   const { venueId, email } = input;
@@ -31,7 +31,7 @@ export async function inviteStaff({ database, auth, caller, input, now }) {
     await writeStaff({ venueId, now });
     await createMailQueueRepository(transaction).enqueueMail({
       recipient: user,
-      message: buildStaffInvitationMail(venue),
+      message: buildStaffInvitationMessage(venue),
       now
     });
     await auditUnlessOwnVenue(transaction, { action: "invite_staff", caller, venue, now });
@@ -76,7 +76,7 @@ export async function prepareStaffAddition(transaction, { userId, field }) {
   const users = createUserRepository(transaction);
   const user = await users.getUser(userId);
   if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
-  assertBelowVenueLimit(user, field && { field });
+  requireBelowVenueLimit(user, field && { field });
 
   async function writeStaff({ venueId, now }) {
     await createStaffRepository(transaction).addStaff({ venueId, user, now });
@@ -85,7 +85,7 @@ export async function prepareStaffAddition(transaction, { userId, field }) {
   return { user, writeStaff };
 }
 
-export function assertBelowVenueLimit({ venueIds }, details) {
+export function requireBelowVenueLimit({ venueIds }, details) {
   if (venueIds.length < MAX_VENUE_COUNT_PER_ACCOUNT) return;
   throw new DomainError(
     "venue_limit_reached",

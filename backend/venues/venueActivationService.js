@@ -1,10 +1,9 @@
 import { DomainError } from "@fyraften/domain";
-import { createStaffRepository } from "../database/repositories/staffRepository.js";
-import { createUserRepository } from "../database/repositories/userRepository.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
 import { prepareVenueUpdate } from "./catalogService.js";
-import { enqueueMailToAll } from "./enqueueMailToAll.js";
+import { listStaffUsers } from "./listStaffUsers.js";
 import { auditVenueAction } from "./venueAudit.js";
-import { buildVenueDeactivatedMail, buildVenueReactivatedMail } from "./venueMails.js";
+import { buildVenueDeactivatedMessage, buildVenueReactivatedMessage } from "./venueMessages.js";
 
 export function deactivateVenue({ database, caller, input, now }) {
   const { venueId, note } = input;
@@ -14,7 +13,7 @@ export function deactivateVenue({ database, caller, input, now }) {
     const recipients = await listStaffUsers(transaction, venueId);
 
     await writeVenue({ active: false, deactivationNote: note });
-    const message = buildVenueDeactivatedMail(venue, note);
+    const message = buildVenueDeactivatedMessage(venue, note);
     await enqueueMailToAll(transaction, { recipients, message, now });
     await auditVenueAction(transaction, { action: "deactivate_venue", caller, venue, note, now });
   });
@@ -34,14 +33,8 @@ export function reactivateVenue({ database, caller, input, now }) {
     }
 
     await writeVenue({ active: true, deactivationNote: null });
-    const message = buildVenueReactivatedMail(venue);
+    const message = buildVenueReactivatedMessage(venue);
     await enqueueMailToAll(transaction, { recipients, message, now });
     await auditVenueAction(transaction, { action: "reactivate_venue", caller, venue, now });
   });
-}
-
-async function listStaffUsers(transaction, venueId) {
-  const staff = await createStaffRepository(transaction).listStaff(venueId);
-  const users = await createUserRepository(transaction).getUsers(staff.map(({ id }) => id));
-  return users.filter(Boolean);
 }

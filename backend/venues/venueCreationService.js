@@ -5,7 +5,7 @@ import { createVenueRepository } from "../database/repositories/venueRepository.
 import { prepareCatalogWrite } from "./catalogService.js";
 import { prepareStaffAddition } from "./staffService.js";
 import { auditVenueAction } from "./venueAudit.js";
-import { buildManagerInvitationMail } from "./venueMails.js";
+import { buildManagerInvitationMessage } from "./venueMessages.js";
 
 const NEW_VENUE_FIELDS = {
   photoUrl: null,
@@ -57,7 +57,7 @@ export async function addVenue(transaction, { venueId, fields, managerUserId, ma
 export function enqueueManagerInvitation(transaction, { venue, manager, now }) {
   return createMailQueueRepository(transaction).enqueueMail({
     recipient: manager,
-    message: buildManagerInvitationMail(venue),
+    message: buildManagerInvitationMessage(venue),
     now
   });
 }

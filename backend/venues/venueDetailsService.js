@@ -1,5 +1,5 @@
 import { getVenueDetails } from "@fyraften/domain";
-import { createVenueEventRepository } from "../database/repositories/venueEventRepository.js";
+import { createEventRepository } from "../database/repositories/eventRepository.js";
 import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
 import { prepareVenueUpdate } from "./catalogService.js";
 import { auditUnlessOwnVenue } from "./venueAudit.js";
@@ -7,7 +7,7 @@ import { auditUnlessOwnVenue } from "./venueAudit.js";
 export function updateVenue({ database, caller, input, now }) {
   const { venueId, name } = input;
   return database.runTransaction(async (transaction) => {
-    const events = createVenueEventRepository(transaction);
+    const events = createEventRepository(transaction);
     const { venue, writeVenue } = await prepareVenueUpdate(transaction, { venueId, now });
     const outdatedEvents = name === venue.name ? [] : await events.listUpcomingEvents(venueId, now);
 

@@ -45,11 +45,18 @@ test("a new name reaches the venue's upcoming events", async (t) => {
   assert.equal((await backend.database.get(`events/${eventId}`)).venueName, "Morgenfrue");
 });
 
-test("a reviewer's edit is audited, and the staff's own is not", async (t) => {
+test("the staff's own edit is not audited", async (t) => {
+  const { backend, venue } = await setUpVenue(t);
+
+  await backend.call("updateVenue", venue.staff, venue);
+
+  assert.deepEqual(await backend.listDocuments("auditEntries"), []);
+});
+
+test("a reviewer's edit is audited", async (t) => {
   const { backend, venue } = await setUpVenue(t);
   const reviewer = await createReviewer(backend);
 
-  await backend.call("updateVenue", venue.staff, venue);
   await backend.call("updateVenue", reviewer, venue);
 
   const entries = await backend.listDocuments("auditEntries");

@@ -3,9 +3,9 @@ import { createPartnerRequestRepository } from "../database/repositories/partner
 import { createStaffRepository } from "../database/repositories/staffRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
 import { createVenueRepository } from "../database/repositories/venueRepository.js";
+import { enqueueMailToAll } from "../notifications/enqueueMailToAll.js";
 import { prepareVenueUpdate } from "./catalogService.js";
-import { enqueueMailToAll } from "./enqueueMailToAll.js";
-import { buildVenueWithoutStaffMail } from "./venueMails.js";
+import { buildVenueWithoutStaffMessage } from "./venueMessages.js";
 
 const NO_STAFF_NOTE = "The venue's last staff member deleted their account.";
 
@@ -57,7 +57,7 @@ function eraseStaffRole({ database, venueId, userId, now }) {
     if (!isDeactivating) return;
 
     await writeVenue({ active: false, deactivationNote: NO_STAFF_NOTE });
-    const message = buildVenueWithoutStaffMail(venue);
+    const message = buildVenueWithoutStaffMessage(venue);
     await enqueueMailToAll(transaction, { recipients: reviewers, message, now });
   });
 }

@@ -69,14 +69,14 @@ export function drawPortrait(seed, traits = {}) {
 
 function pickTraits(seed) {
   const bytes = createHash("sha256").update(String(seed)).digest();
-  const pick = (options, byteIndex) => options[bytes[byteIndex] % options.length];
+  const pickOption = (options, byteIndex) => options[bytes[byteIndex] % options.length];
   return {
-    backgroundColor: pick(BACKGROUND_COLORS, 0),
+    backgroundColor: pickOption(BACKGROUND_COLORS, 0),
     skinIndex: bytes[1] % SKIN_COLORS.length,
-    hairColor: pick(HAIR_COLORS, 2),
-    hairStyle: pick(Object.keys(HAIR_STYLES), 3),
-    outfit: pick(Object.keys(OUTFITS), 4),
-    clothingColor: pick(CLOTHING_COLORS, 5),
+    hairColor: pickOption(HAIR_COLORS, 2),
+    hairStyle: pickOption(Object.keys(HAIR_STYLES), 3),
+    outfit: pickOption(Object.keys(OUTFITS), 4),
+    clothingColor: pickOption(CLOTHING_COLORS, 5),
     hasGlasses: bytes[6] % 5 === 0,
     hasBeard: false
   };

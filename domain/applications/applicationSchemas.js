@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { createTextSchema, idSchema } from "../common/commonSchemas.js";
+import { createNoteSchema, idSchema } from "../common/commonSchemas.js";
 import { imageUrlSchema } from "../images/imageSchemas.js";
 import { fullNameSchema, jobRoleSchema, workplaceSchema } from "../members/memberSchemas.js";
 
@@ -25,11 +25,7 @@ export const applicationFormSchema = v.object({
 export const applicationIdSchema = v.object({ applicationId: idSchema });
 
 export const rejectionNoteSchema = v.object({
-  note: createTextSchema({
-    minLength: 1,
-    maxLength: 500,
-    requiredMessage: "Tell the applicant what to fix."
-  })
+  note: createNoteSchema("Tell the applicant what to fix.")
 });
 
 export const rejectionSchema = v.object({

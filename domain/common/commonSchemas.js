@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { isCalendarDate } from "../time/copenhagenTime.js";
 
 const MAX_EMAIL_LENGTH = 254;
+const MAX_NOTE_LENGTH = 500;
 // Firestore reserves ids of the form __name__, and a "/" would address another path.
 const DOCUMENT_ID_PATTERN = /^(?!__.*__$)[\w-]{1,128}$/;
 const EMAIL_MESSAGE = "Enter an e-mail address, like anna@example.com.";
@@ -42,4 +43,9 @@ export function createSingleLineSchema(options) {
     v.transform((text) => text.replace(/[\s\u0000-\u001f\u007f]+/g, " ")),
     createTextSchema(options)
   );
+}
+
+/** A required note from one person to another. */
+export function createNoteSchema(requiredMessage) {
+  return createTextSchema({ minLength: 1, maxLength: MAX_NOTE_LENGTH, requiredMessage });
 }

@@ -11,7 +11,7 @@ export const IMAGE_UNAVAILABLE_MESSAGE = "Add this photo again.";
 const fractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 /** A box to paint black, in fractions of the upright image's width and height. */
-export const redactionSchema = v.object({
+const redactionSchema = v.object({
   x: fractionSchema,
   y: fractionSchema,
   width: fractionSchema,

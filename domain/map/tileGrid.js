@@ -11,7 +11,7 @@ import {
 export const TILE_SIZE = 512;
 
 /** A decoded tile takes 4 MB of memory. */
-export const MAX_MOUNTED_TILE_COUNT = 12;
+const MAX_MOUNTED_TILE_COUNT = 12;
 
 /** The area that the map's geodata covers. */
 export const MAP_EXTENT = { west: 12.42, east: 12.7, south: 55.595, north: 55.75 };

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { createSingleLineSchema, createTextSchema, idSchema } from "../common/commonSchemas.js";
+import { createNoteSchema, createSingleLineSchema, idSchema } from "../common/commonSchemas.js";
 import { JOB_ROLES } from "./jobRoles.js";
 
 export const fullNameSchema = createSingleLineSchema({
@@ -19,11 +19,7 @@ export const workplaceSchema = createSingleLineSchema({
 export const memberIdSchema = v.object({ memberUserId: idSchema });
 
 export const suspensionNoteSchema = v.object({
-  note: createTextSchema({
-    minLength: 1,
-    maxLength: 500,
-    requiredMessage: "Tell the member why."
-  })
+  note: createNoteSchema("Tell the member why.")
 });
 
 export const suspensionSchema = v.object({

@@ -10,7 +10,7 @@ import { menuUrlSchema } from "../venues/menuUrl.js";
 import { parseDkkAmount, parsePercentage } from "./parseAmounts.js";
 import { schedulesSchema } from "./scheduleSchemas.js";
 
-export const OFFER_STATUSES = ["published", "paused", "draft"];
+const OFFER_STATUSES = ["published", "paused", "draft"];
 export const MAX_PUBLISHED_OFFER_COUNT = 50;
 export const MAX_OFFER_TITLE_LENGTH = 60;
 export const MAX_OFFER_TEXT_LENGTH = 500;

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { createTextSchema, idSchema } from "../common/commonSchemas.js";
+import { createNoteSchema, idSchema } from "../common/commonSchemas.js";
 import { imageUrlSchema } from "../images/imageSchemas.js";
 import { fullNameSchema, jobRoleSchema, workplaceSchema } from "../members/memberSchemas.js";
 
@@ -20,7 +20,7 @@ export const profileFormSchema = v.object({
 export const profileApprovalSchema = v.object({ memberUserId: idSchema, changeId: idSchema });
 
 export const profileRejectionNoteSchema = v.object({
-  note: createTextSchema({ minLength: 1, maxLength: 500, requiredMessage: "Tell the member why." })
+  note: createNoteSchema("Tell the member why.")
 });
 
 export const profileRejectionSchema = v.object({

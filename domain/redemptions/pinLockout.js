@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/durations.js";
 
 export const MAX_PIN_ATTEMPT_COUNT = 3;
-export const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
-export const MAX_DAILY_VENUE_PIN_FAILURE_COUNT = 10;
-export const MAX_DAILY_PIN_FAILURE_COUNT = 20;
+const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
+const MAX_DAILY_VENUE_PIN_FAILURE_COUNT = 10;
+const MAX_DAILY_PIN_FAILURE_COUNT = 20;
 // A wrong entry this long after the previous one starts a new set of attempts.
 const ATTEMPT_RESET_MS = HOUR_MS;
 

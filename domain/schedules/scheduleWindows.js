@@ -14,7 +14,7 @@ export const WEEKDAY_LABELS = [
 export const WEEKDAY_SHORT_LABELS = WEEKDAY_LABELS.map((label) => label.slice(0, 3));
 
 /** Returns the minutes since midnight of an HH:mm `time`. "24:00" gives 1440. */
-export function parseMinuteOfDay(time) {
+function parseMinuteOfDay(time) {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -56,10 +56,11 @@ for (const [fieldName, query, fields] of [
 }
 
 test("search agrees with matchesSearchQuery for any name and query", () => {
-  const texts = (maxLength) => fc.string({ unit: fc.constantFrom(..."aeoøæÅé .*-'李"), maxLength });
+  const generateText = (maxLength) =>
+    fc.string({ unit: fc.constantFrom(..."aeoøæÅé .*-'李"), maxLength });
 
   fc.assert(
-    fc.property(texts(12), texts(4), (name, query) => {
+    fc.property(generateText(12), generateText(4), (name, query) => {
       const text = `${name} bar Stormgade 14 Indre By Cocktails Late shift cocktails`;
       assert.equal(findNames([{ name }], { query }).length > 0, matchesSearchQuery(text, query));
     }),

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import {
+  createNoteSchema,
   createSingleLineSchema,
   createTextSchema,
   dateSchema,
@@ -19,11 +20,7 @@ const CUISINE_MESSAGE = "Choose at least one.";
 
 const coordinateSchema = v.pipe(v.number(POSITION_MESSAGE), v.finite(POSITION_MESSAGE));
 
-const noteSchema = createTextSchema({
-  minLength: 1,
-  maxLength: 500,
-  requiredMessage: "Write a short note. It is sent by e-mail."
-});
+const noteSchema = createNoteSchema("Write a short note. It is sent by e-mail.");
 
 const venueDetailEntries = {
   name: createSingleLineSchema({

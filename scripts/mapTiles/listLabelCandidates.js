@@ -47,8 +47,8 @@ export function listLabelCandidates(layers, zoom) {
   const quarters = selectByClass(layers.places, ["quarter", "neighbourhood", "square"]);
   const streets = layers.roads.filter((road) => road.structure !== "tunnel");
   const mainStreets = selectByClass(streets, ["trunk", "primary", "secondary", "tertiary"]);
-  const byClearance = (first, second) => second.clearance - first.clearance;
-  const byStreetLength = (first, second) => second.streetLength - first.streetLength;
+  const compareClearance = (first, second) => second.clearance - first.clearance;
+  const compareStreetLength = (first, second) => second.streetLength - first.streetLength;
 
   return [
     ...listCandidates("sea", listAdditionalPlaces("sea"), placeAtPoint),
@@ -60,11 +60,11 @@ export function listLabelCandidates(layers, zoom) {
     ...listCandidates("station", layers.stations, placeBesideDot),
     ...listCandidates("suburb", suburbs, placeAtPoint),
     ...listCandidates("quarter", [...listAdditionalPlaces("quarter"), ...quarters], placeAtPoint),
-    ...listCandidates("lake", layers.water, placeInsideArea).sort(byClearance),
-    ...listCandidates("park", layers.parks, placeInsideArea).sort(byClearance),
-    ...listCandidates("mainStreet", mainStreets, placeAlongStreet).sort(byStreetLength),
+    ...listCandidates("lake", layers.water, placeInsideArea).sort(compareClearance),
+    ...listCandidates("park", layers.parks, placeInsideArea).sort(compareClearance),
+    ...listCandidates("mainStreet", mainStreets, placeAlongStreet).sort(compareStreetLength),
     ...listCandidates("street", selectByClass(streets, SMALL_STREETS), placeAlongStreet).sort(
-      byStreetLength
+      compareStreetLength
     )
   ];
 }

@@ -12,6 +12,9 @@ export function createBlockRepository(store) {
       return otherUserIds.filter((_, index) => blocks[2 * index] || blocks[2 * index + 1]);
     },
 
+    getBlock: ({ blockerUserId, blockedUserId }) =>
+      store.get(getPath(blockerUserId, blockedUserId)),
+
     listByBlocker: (userId) => listWhere("blockerUserId", userId),
 
     listByBlocked: (userId) => listWhere("blockedUserId", userId),

@@ -2,8 +2,7 @@ import { getVenueDetails } from "@fyraften/domain";
 
 export function createCatalogRepository(store) {
   return {
-    listPublishedOffers: (venueId) =>
-      store.list(store.collection(`venues/${venueId}/offers`).where("status", "==", "published")),
+    getPublishedOffers: async (venueId) => (await store.get(`catalogVenues/${venueId}`)).offers,
 
     setCatalogVenue: (venueId, { venue, publishedOffers, catalogVersion }) =>
       store.set(`catalogVenues/${venueId}`, {

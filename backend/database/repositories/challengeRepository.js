@@ -1,15 +1,15 @@
 export function createChallengeRepository(store) {
-  const challenges = () => store.collection("signInChallenges");
+  const getCollection = () => store.collection("signInChallenges");
 
   return {
     getChallenge: (challengeId) => store.get(`signInChallenges/${challengeId}`),
 
-    listByEmail: (email) => store.list(challenges().where("email", "==", email)),
+    listByEmail: (email) => store.list(getCollection().where("email", "==", email)),
 
-    listByUser: (userId) => store.list(challenges().where("userId", "==", userId)),
+    listByUser: (userId) => store.list(getCollection().where("userId", "==", userId)),
 
     listExpired: (now, limit) =>
-      store.list(challenges().where("expiresAt", "<=", now).limit(limit)),
+      store.list(getCollection().where("expiresAt", "<=", now).limit(limit)),
 
     /** `purpose` is sign_in or email_change. `userId` is null when a new person signs in. */
     createChallenge: ({ challengeId, purpose, email, userId, codeHash, expiresAt }) =>

@@ -1,6 +1,32 @@
+import { FieldValue } from "firebase-admin/firestore";
+
 export function createCounterRepository(store) {
   return {
     getNextValue: async (name) => ((await store.get(`counters/${name}`))?.value ?? 0) + 1,
-    setValue: (name, value) => store.set(`counters/${name}`, { value })
+
+    setValue: (name, value) => store.set(`counters/${name}`, { value }),
+
+    /**
+     * Returns `{ nextValue, writeIncrement }`. The counter is read without a lock and written under
+     * a precondition: transactions that each held a read lock would block each other's write.
+     */
+    async prepareIncrement(name) {
+      const snapshot = await readCounter(store.collection("counters").doc(name));
+      const nextValue = snapshot.get("value") + 1;
+      const precondition = { lastUpdateTime: snapshot.updateTime };
+      return {
+        nextValue,
+        writeIncrement: () => store.update(`counters/${name}`, { value: nextValue }, precondition)
+      };
+    }
   };
+}
+
+// A precondition needs an existing document. Adding 0 creates one and changes no existing value.
+async function readCounter(reference) {
+  const snapshot = await reference.get();
+  if (snapshot.exists) return snapshot;
+
+  await reference.set({ value: FieldValue.increment(0) }, { merge: true });
+  return reference.get();
 }

@@ -16,6 +16,11 @@ export function createEventRepository(store) {
 
     getEvents: (eventIds) => store.getAll(eventIds.map((eventId) => `events/${eventId}`)),
 
+    listUpcomingEvents: (venueId, now) =>
+      store.list(
+        store.collection("events").where("venueId", "==", venueId).where("endsAt", ">", now)
+      ),
+
     listWithPendingGuestUpdate: () =>
       store.list(store.collection("events").where("isGuestUpdatePending", "==", true)),
 
@@ -32,6 +37,8 @@ export function createEventRepository(store) {
         cancellationNote: null,
         createdAt: now
       }),
+
+    updateVenueName: (eventId, venueName) => store.update(`events/${eventId}`, { venueName }),
 
     /** `event` is the record as read in this transaction, or together with `precondition`. */
     updateEvent: (event, changes, precondition = { exists: true }) =>

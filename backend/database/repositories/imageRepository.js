@@ -1,17 +1,18 @@
 // An image's status is "unused" after its upload, "attached" while a document refers to it, and
 // "discarded" from the decision to delete it until its files are gone.
 export function createImageRepository(store) {
-  const images = () => store.collection("images");
+  const getCollection = () => store.collection("images");
 
   return {
     getImage: (imageId) => store.get(`images/${imageId}`),
 
-    listByOwner: (userId) => store.list(images().where("ownerUserId", "==", userId)),
+    listByOwner: (userId) => store.list(getCollection().where("ownerUserId", "==", userId)),
 
     listUnusedBefore: (instant, limit) =>
-      store.list(images().where("unusedSinceAt", "<=", instant).limit(limit)),
+      store.list(getCollection().where("unusedSinceAt", "<=", instant).limit(limit)),
 
-    listDiscarded: (limit) => store.list(images().where("status", "==", "discarded").limit(limit)),
+    listDiscarded: (limit) =>
+      store.list(getCollection().where("status", "==", "discarded").limit(limit)),
 
     createImage: ({ imageId, ownerUserId, purpose, venueId, now }) =>
       store.create(`images/${imageId}`, {

@@ -1,14 +1,16 @@
 // `availableAt` orders the queue. While `isLeased`, it is when the sender's lease ends.
 export function createMailQueueRepository(store) {
-  const queue = () => store.collection("mailQueue");
+  const getCollection = () => store.collection("mailQueue");
 
   return {
     getMail: (mailId) => store.get(`mailQueue/${mailId}`),
 
     listAvailable: (now, limit) =>
-      store.list(queue().where("availableAt", "<=", now).orderBy("availableAt").limit(limit)),
+      store.list(
+        getCollection().where("availableAt", "<=", now).orderBy("availableAt").limit(limit)
+      ),
 
-    listByUser: (userId) => store.list(queue().where("userId", "==", userId)),
+    listByUser: (userId) => store.list(getCollection().where("userId", "==", userId)),
 
     /** `recipient` is a user record; `message` is `{ subject, heading, paragraphs, quote? }`. */
     enqueueMail: ({ recipient, message, now }) =>

@@ -23,16 +23,35 @@ export function createMemberRepository(store) {
         suspendedAt: null,
         suspensionNote: null,
         shareVisits: true,
+        hasOutdatedCopies: false,
         memberSince: getCopenhagenDate(now),
         totalSavingDkk: 0,
         redemptionCount: 0
       }),
 
+    listActiveByToken: (token, limit) =>
+      store.list(
+        store
+          .collection("members")
+          .where("status", "==", "active")
+          .where("searchTokens", "array-contains", token)
+          .orderBy("normalizedName")
+          .select("fullName", "jobRole", "memberNumber", "photoUrl", "status")
+          .limit(limit)
+      ),
+
+    listWithOutdatedCopies: () =>
+      store.list(store.collection("members").where("hasOutdatedCopies", "==", true)),
+
+    /** Call syncMemberCopies after the write. The sweep does so if that call never completes. */
     updateMember: (userId, fields) =>
       store.update(`members/${userId}`, {
         ...fields,
+        hasOutdatedCopies: true,
         ...(fields.fullName && getNameFields(fields.fullName))
       }),
+
+    markCopiesCurrent: (userId) => store.update(`members/${userId}`, { hasOutdatedCopies: false }),
 
     deleteMember: (userId) => store.delete(`members/${userId}`)
   };

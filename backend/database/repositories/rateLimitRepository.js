@@ -1,5 +1,5 @@
 export function createRateLimitRepository(store) {
-  const counters = () => store.collection("rateLimits");
+  const getCollection = () => store.collection("rateLimits");
 
   return {
     /** Returns the counter of `key`, or a new one of `windowMs` when its window has ended. */
@@ -9,9 +9,10 @@ export function createRateLimitRepository(store) {
       return { id: key, userId, count: 0, expiresAt: new Date(now.getTime() + windowMs) };
     },
 
-    listByUser: (userId) => store.list(counters().where("userId", "==", userId)),
+    listByUser: (userId) => store.list(getCollection().where("userId", "==", userId)),
 
-    listExpired: (now, limit) => store.list(counters().where("expiresAt", "<=", now).limit(limit)),
+    listExpired: (now, limit) =>
+      store.list(getCollection().where("expiresAt", "<=", now).limit(limit)),
 
     incrementCounter: ({ id, userId, count, expiresAt }) =>
       store.set(`rateLimits/${id}`, { userId, count: count + 1, expiresAt }),

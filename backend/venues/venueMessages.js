@@ -2,7 +2,7 @@ const SIGN_IN_PARAGRAPH = "Open the Fyraften app and sign in with this e-mail ad
 const SETUP_PARAGRAPH =
   "A short checklist gets you started: add a photo, choose the PIN that your staff will use, and publish your first offer.";
 
-export function buildManagerInvitationMail(venue) {
+export function buildManagerInvitationMessage(venue) {
   return {
     subject: `${venue.name} is now a Fyraften partner`,
     heading: "Welcome to Fyraften",
@@ -10,7 +10,7 @@ export function buildManagerInvitationMail(venue) {
   };
 }
 
-export function buildStaffInvitationMail(venue) {
+export function buildStaffInvitationMessage(venue) {
   return {
     subject: `You have been added to ${venue.name} on Fyraften`,
     heading: "You're on the team",
@@ -22,7 +22,7 @@ export function buildStaffInvitationMail(venue) {
   };
 }
 
-export function buildRequestReceivedMail(request) {
+export function buildRequestReceivedMessage(request) {
   return {
     subject: `We have your request for ${request.name}`,
     heading: "Thank you",
@@ -33,7 +33,7 @@ export function buildRequestReceivedMail(request) {
   };
 }
 
-export function buildRequestWaitingMail(request) {
+export function buildRequestWaitingMessage(request) {
   return {
     subject: `New partner request: ${request.name}`,
     heading: "A venue wants to join",
@@ -44,7 +44,7 @@ export function buildRequestWaitingMail(request) {
   };
 }
 
-export function buildRequestDeclinedMail(request, note) {
+export function buildRequestDeclinedMessage(request, note) {
   return {
     subject: `About your request for ${request.name}`,
     heading: "We can't add your venue yet",
@@ -55,7 +55,7 @@ export function buildRequestDeclinedMail(request, note) {
   };
 }
 
-export function buildVenueDeactivatedMail(venue, note) {
+export function buildVenueDeactivatedMessage(venue, note) {
   return {
     subject: `${venue.name} is no longer shown on Fyraften`,
     heading: "Your venue is deactivated",
@@ -67,7 +67,7 @@ export function buildVenueDeactivatedMail(venue, note) {
   };
 }
 
-export function buildVenueReactivatedMail(venue) {
+export function buildVenueReactivatedMessage(venue) {
   return {
     subject: `${venue.name} is back on Fyraften`,
     heading: "Welcome back",
@@ -75,7 +75,7 @@ export function buildVenueReactivatedMail(venue) {
   };
 }
 
-export function buildVenueWithoutStaffMail(venue) {
+export function buildVenueWithoutStaffMessage(venue) {
   return {
     subject: `${venue.name} has no staff left`,
     heading: "A venue was deactivated",
