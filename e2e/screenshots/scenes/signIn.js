@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createMember } from "@fyraften/dev/fixtures/accountFixtures.js";
 import {
   expireCodes,
   getWrongCode,
@@ -52,10 +53,19 @@ export async function captureCodeEntry({ backend, openPhone }) {
   await phone.capture("code-mail");
 }
 
+export async function captureSigningIn({ backend, openPhone }) {
+  const member = await createMember(backend);
+  const phone = await openPhone();
+  await phone.page.route(/Firestore\/Listen/, () => {});
+  await phone.signIn(member);
+  await phone.getText("Signing you in…").waitFor();
+  await phone.capture("signing-in");
+}
+
 // In a frame over the app, because a capture needs the app's own document.
 function showHtml(page, srcdoc) {
   return page.evaluate((srcdoc) => {
-    const style = "position:fixed;inset:0;width:100%;height:100%;border:0;z-index:99999";
+    const style = "position:fixed;inset:50px 0 0;width:100%;height:100%;border:0;z-index:99999";
     document.body.append(Object.assign(document.createElement("iframe"), { srcdoc, style }));
   }, srcdoc);
 }

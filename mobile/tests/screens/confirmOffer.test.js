@@ -132,7 +132,7 @@ test("History loads older visits at the end of the list", async () => {
 
   await waitFor(() => {
     scrollToEnd();
-    expect(screen.getByText(/^Fri 25 Dec/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Fri 25 Dec/)).toBeOnTheScreen();
   });
 });
 

@@ -165,6 +165,17 @@ test("the menu browser loads only http and https pages", async () => {
   expect(loadedUrls).toEqual(["https://lanterne.example/wine"]);
 });
 
+test("a menu opened offline says that it needs signal", async () => {
+  const menuUrl = "https://lanterne.example/menu";
+  const { device } = await openOffers([buildCatalogVenue(1, { menuUrl })]);
+  await pressControl(/^Venue 1,/);
+  act(() => device.connectivity.setOnline(false));
+
+  await pressControl("Menu");
+
+  expect(await screen.findByText(/so it needs signal\.$/)).toBeOnTheScreen();
+});
+
 test("a menu that fails to load can be tried again", async () => {
   await openMenu("https://lanterne.example/menu");
   fireEvent(await screen.findByTestId("web-view"), "error");

@@ -4,7 +4,7 @@ import Svg, { G, Path } from "react-native-svg";
 import { ILLUSTRATION_COLORS } from "../../theme/designTokens";
 import { buildStreetScene, GROUND_Y, SCENE_WIDTH, SIGN_PATHS } from "./buildStreetScene";
 
-// The tall variant is for a hero picture: a closer view under a high sky with a moon.
+// The tall variant is for a hero picture: a closer view under a high sky, with room for the moon.
 const VIEW_BOXES = {
   wide: { left: 0, top: 36, width: SCENE_WIDTH },
   tall: { left: 58, top: -70, width: 244 }
@@ -12,7 +12,12 @@ const VIEW_BOXES = {
 const MOON_PATH = "M252 -8a16 16 0 1 0 17 22a14 14 0 0 1 -17 -22z";
 
 /** Fills its parent with Copenhagen house fronts at night, varied by `seed`, with a `kind` sign. */
-export const VenueIllustration = memo(function VenueIllustration({ seed, kind, variant = "wide" }) {
+export const VenueIllustration = memo(function VenueIllustration({
+  seed,
+  kind,
+  variant = "wide",
+  hasMoon = false
+}) {
   const { left, top, width } = VIEW_BOXES[variant];
   const scene = buildStreetScene(seed, top);
   const { outline, litWindow, shopWindow, awningStripe } = ILLUSTRATION_COLORS;
@@ -32,7 +37,7 @@ export const VenueIllustration = memo(function VenueIllustration({ seed, kind, v
           strokeLinecap="round"
           opacity={0.75}
         />
-        {variant === "tall" && <Path d={MOON_PATH} fill={litWindow} />}
+        {hasMoon && <Path d={MOON_PATH} fill={litWindow} />}
         <G stroke={outline} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">
           {scene.houses.map(({ path, color }, index) => (
             <Path key={index} d={path} fill={color} />

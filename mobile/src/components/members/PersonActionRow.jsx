@@ -1,6 +1,5 @@
 import { XStack, YStack } from "@tamagui/stacks";
-import { useWindowDimensions } from "react-native";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
+import { useIsTextLarge } from "../base/useIsTextLarge";
 import { useIsNarrowLayout } from "../layout/useIsNarrowLayout";
 import { PersonRow } from "./PersonRow";
 
@@ -13,11 +12,11 @@ const NAME_INSET = 56;
  * the name where it would otherwise break the name's words.
  */
 export function PersonActionRow({ action, ...rowProps }) {
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const isNarrow = useIsNarrowLayout();
   const isNameLong = rowProps.person.fullName.length > MAX_SHORT_NAME_LENGTH;
 
-  if (fontScale > MAX_DISPLAY_FONT_SCALE || (isNarrow && isNameLong)) {
+  if (isTextLarge || (isNarrow && isNameLong)) {
     return (
       <YStack paddingBottom={12}>
         <PersonRow trailing={null} {...rowProps} />

@@ -1,17 +1,14 @@
 import { formatDiscount, formatDkk, getEstimatedSavingDkk } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
-import { useWindowDimensions } from "react-native";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
+import { useIsTextLarge } from "../base/useIsTextLarge";
 
 const MAX_COLUMN_TITLE_LENGTH = 30;
 
 /** The discount beside the saving, or above it when the title or the text size needs the width. */
 export function SavingPanel({ offer }) {
-  const { fontScale } = useWindowDimensions();
-  const isStacked =
-    fontScale > MAX_DISPLAY_FONT_SCALE || offer.title.length > MAX_COLUMN_TITLE_LENGTH;
+  const isStacked = useIsTextLarge() || offer.title.length > MAX_COLUMN_TITLE_LENGTH;
   const discount = (
     <>
       <AppText variant="heading">{formatDiscount(offer)}</AppText>

@@ -67,6 +67,7 @@ function ChartTrack({ bars, nowFraction, isLive }) {
       {bars.map(({ startFraction, endFraction }) => (
         <YStack
           key={startFraction}
+          testID="schedule-bar"
           position="absolute"
           top={isCurrent ? -SIZES.outline : 0}
           bottom={isCurrent ? -SIZES.outline : 0}

@@ -1,5 +1,5 @@
 import { codeRequestSchema } from "@fyraften/domain";
-import { YStack } from "@tamagui/stacks";
+import { XStack, YStack } from "@tamagui/stacks";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../../components/base/AppText";
 import { PressableArea } from "../../components/base/PressableArea";
@@ -106,12 +106,12 @@ function PitchSwitch({ switchQuestion, switchLabel, onPress }) {
       style={{ minHeight: SIZES.touchTarget, justifyContent: "center" }}
       onPress={onPress}
     >
-      <AppText align="center">
-        {switchQuestion}{" "}
+      <XStack flexWrap="wrap" justifyContent="center" columnGap={4}>
+        <AppText>{switchQuestion}</AppText>
         <AppText variant="bodyStrong" style={{ textDecorationLine: "underline" }}>
           {switchLabel}
         </AppText>
-      </AppText>
+      </XStack>
     </PressableArea>
   );
 }

@@ -20,7 +20,7 @@ export function MenuScreen({ navigation, route }) {
   const openInSystem = useOpenInSystem();
   const webViewRef = useRef(null);
   const [page, setPage] = useState({ url, canGoBack: false });
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(!isOnline);
   const isPageShown = !hasFailed && getLinkTarget(url) === "browser";
   const hasPreviousPage = isPageShown && page.canGoBack;
   const showPreviousPage = () => webViewRef.current.goBack();
