@@ -93,7 +93,7 @@ export function PendingScreen({ query }) {
           <Divider />
           <XStack alignItems="center" justifyContent="space-between" gap={12}>
             <AppText variant="subhead">Status</AppText>
-            <StatusTag label={label} tone={tone} />
+            <StatusTag label={label} tone={tone} alignSelf="center" />
           </XStack>
           <ApplicationSteps application={application} />
         </YStack>

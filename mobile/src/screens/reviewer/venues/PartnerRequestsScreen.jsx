@@ -21,10 +21,12 @@ export function PartnerRequestsScreen({ navigation }) {
     >
       <QueryList
         query={query}
+        extraData={now}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: request }) => (
           <VenueRow
             venue={request}
+            subtitle={request.neighbourhood}
             trailing={<WaitingTimeTag submittedAt={request.submittedAt} now={now} />}
             onPress={() => navigation.navigate("PartnerRequestReview", { requestId: request.id })}
           />

@@ -75,7 +75,7 @@ function PartnerRequestsRow({ onPress }) {
         query={query}
         icon={Handshake}
         title="Partner requests"
-        subtitle="Venues that want to join"
+        subtitle="Asking to join"
         onPress={onPress}
       />
     </RowGroup>

@@ -5,7 +5,6 @@ import { AppText } from "../../../components/base/AppText";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useVenueOffers } from "../../../state/dashboard/useVenueOffers";
 import { useActiveVenue } from "../../../state/useActiveVenue";
@@ -14,6 +13,7 @@ import { ProfileButton } from "../../account/ProfileButton";
 import { SetupChecklist } from "../joining/SetupChecklist";
 import { groupOffers } from "./groupOffers";
 import { VenueOfferCard } from "./VenueOfferCard";
+import { VenueOffersSkeleton } from "./VenueOffersSkeleton";
 
 export function VenueOffersScreen({ navigation }) {
   const now = useCurrentTime();
@@ -47,7 +47,7 @@ export function VenueOffersScreen({ navigation }) {
         getItemType={getItemType}
         renderItem={renderItem}
         header={<SetupChecklist />}
-        skeleton={<CardsSkeleton cardHeight={168} />}
+        skeleton={<VenueOffersSkeleton />}
         emptyState={
           <EmptyState
             icon={TicketPercent}
