@@ -93,13 +93,13 @@ test("a drag and its momentum stop at the city's edge", async () => {
   expect(map.controller.getCenter().lng).toBeCloseTo(CITY_BOUNDS.west, 6);
 });
 
-test("a pinch keeps the spot under the fingers still", async () => {
+test("a pinch keeps the point under the fingers still", async () => {
   const map = renderMap(14);
-  const spot = getWorldPoint(map.getView(), FINGERS, SIZE);
+  const worldPoint = getWorldPoint(map.getView(), FINGERS, SIZE);
 
   await pinchMap(1.7);
 
-  expectSamePoint(getWorldPoint(map.getView(), FINGERS, SIZE), spot);
+  expectSamePoint(getWorldPoint(map.getView(), FINGERS, SIZE), worldPoint);
 });
 
 test.each([
@@ -118,14 +118,14 @@ test.each([
   }
 );
 
-test("a double tap zooms in one level about the tapped spot", async () => {
+test("a double tap zooms in one level about the tapped point", async () => {
   const map = renderMap(14);
-  const spot = getWorldPoint(map.getView(), FINGERS, SIZE);
+  const worldPoint = getWorldPoint(map.getView(), FINGERS, SIZE);
 
   await performGesture("map-double-tap", [FINGERS, FINGERS, FINGERS]);
 
   expect(map.controller.getZoom()).toBe(15);
-  expectSamePoint(getWorldPoint(map.getView(), FINGERS, SIZE), spot);
+  expectSamePoint(getWorldPoint(map.getView(), FINGERS, SIZE), worldPoint);
 });
 
 test("Zoom in is disabled once it has reached the last level", async () => {

@@ -5,9 +5,6 @@ import { SIZES } from "../../theme/designTokens";
 import { AppText } from "./AppText";
 import { useAnnouncement } from "./useAnnouncement";
 
-// Keeps the Back button and the title of a ScreenHeader uncovered.
-const HEADER_CLEARANCE = 68;
-
 /** Shows each message passed to `toast` of @tamagui/toast. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
@@ -17,7 +14,7 @@ export function ToastHost() {
       <Toast.Viewport
         portalToRoot={false}
         maxWidth={width - 2 * SIZES.gutter}
-        offset={{ top: insets.top + HEADER_CLEARANCE, left: SIZES.gutter, right: SIZES.gutter }}
+        offset={{ top: insets.top + 8, left: SIZES.gutter, right: SIZES.gutter }}
       >
         <Toast.List
           renderItem={({ toast, index }) => <ToastMessage toast={toast} index={index} />}

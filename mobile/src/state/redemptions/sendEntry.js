@@ -2,7 +2,7 @@ import { MAX_REPORTED_QUEUE_DURATION_MS, SECOND_MS } from "@fyraften/domain";
 import { applyTimeout } from "../../utils/applyTimeout";
 import { RequestError } from "../../utils/RequestError";
 
-export const SEND_TIMEOUT_MS = 10 * SECOND_MS;
+const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Calls recordRedemption for `entry`. Resolves to `{ result }`, to `{ refusal }`, or to `{}` when
