@@ -57,6 +57,8 @@ export async function captureOfferDetail({ openPhone }) {
   await phone.restart();
   await openOffer(phone, "Plat du jour");
   await phone.capture("offer-detail-not-live-offline");
+  await phone.press("Back");
+  await openOffer(phone, "Late shift cocktails");
   await phone.press("Menu");
   await phone.getText("The menu is on the venue's own site, so it needs signal.").waitFor();
   await phone.capture("offer-menu-offline");

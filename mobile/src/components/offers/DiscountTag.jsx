@@ -3,8 +3,7 @@ import { YStack } from "@tamagui/stacks";
 import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 
-/** Other props go to its YStack. */
-export function DiscountTag({ offer, ...stackProps }) {
+export function DiscountTag({ offer }) {
   return (
     <YStack
       alignSelf="flex-start"
@@ -12,7 +11,6 @@ export function DiscountTag({ offer, ...stackProps }) {
       paddingVertical={3}
       borderRadius="small"
       backgroundColor="highlight"
-      {...stackProps}
     >
       <AppText
         variant="heading"

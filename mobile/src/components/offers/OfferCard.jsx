@@ -5,7 +5,6 @@ import {
   getOfferStatus
 } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
-import { SIZES } from "../../theme/designTokens";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
@@ -35,7 +34,7 @@ export function OfferCard({ offer, venue, now, onPress }) {
 export function OfferCardLayout(props) {
   const { offer, venue, isLive, badgeText, hoursText, distanceText, onPress } = props;
   const photoHeight = useCoverPhotoHeight();
-  // In a narrow card the discount sits on the photo, so that the name keeps its line.
+  // In a narrow card the discount sits beside the offer's title, so that the name keeps its line.
   const isNarrow = useIsNarrowLayout();
   const details = joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText);
   const label = [venue.name, offer.title, formatDiscount(offer), badgeText, hoursText, details];
@@ -46,11 +45,6 @@ export function OfferCardLayout(props) {
         <YStack position="absolute" top={12} left={12} right={60}>
           <OfferBadge isLive={isLive} label={badgeText} inactiveTone="plain" />
         </YStack>
-        {isNarrow && (
-          <YStack position="absolute" bottom={8} left={12}>
-            <DiscountTag offer={offer} borderWidth={SIZES.outline} borderColor="onBright" />
-          </YStack>
-        )}
       </VenuePhoto>
       <YStack gap={2} paddingHorizontal={18} paddingTop={12} paddingBottom={16}>
         <XStack
@@ -65,7 +59,16 @@ export function OfferCardLayout(props) {
           </AppText>
           {!isNarrow && <DiscountTag offer={offer} />}
         </XStack>
-        <AppText numberOfLines={2}>{offer.title}</AppText>
+        <XStack
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap={8}
+          rowGap={4}
+        >
+          <AppText numberOfLines={2}>{offer.title}</AppText>
+          {isNarrow && <DiscountTag offer={offer} />}
+        </XStack>
         <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} rowGap={2}>
           <AppText variant="caption" color="foregroundMuted">
             {details}

@@ -26,7 +26,7 @@ export function EventsScreen({ navigation }) {
   const ownEvents = useOwnEvents();
   const { data: statusByEventId } = useAttendance();
   const { data: blockedUserIds } = useBlockedUserIds();
-  const { data: venues } = useCatalog();
+  const { data: venues, error: catalogError } = useCatalog();
   const openEvent = useCallback(
     (eventId) => navigation.navigate("EventDetail", { eventId }),
     [navigation]
@@ -35,7 +35,9 @@ export function EventsScreen({ navigation }) {
   const query = isOwnOnly ? ownEvents : upcomingEvents;
   const findVenue = (event) => venues?.find((venue) => venue.id === event.venueId);
   // A deactivated venue leaves the catalog. Its events stay only for those who can still leave them.
-  const isListed = (event) => !venues || findVenue(event) || statusByEventId?.[event.id];
+  // A catalog whose sync failed may lack active venues too.
+  const isListed = (event) =>
+    !venues || catalogError || findVenue(event) || statusByEventId?.[event.id];
 
   function renderRow({ item: { type, title, event } }) {
     if (type === "heading") return <ListHeading title={title} />;

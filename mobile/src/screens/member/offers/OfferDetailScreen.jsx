@@ -5,9 +5,12 @@ import {
   getOfferStatus,
   hasOfferEnded
 } from "@fyraften/domain";
+import { XStack } from "@tamagui/stacks";
+import Info from "lucide-react-native/icons/info";
 import { AppText } from "../../../components/base/AppText";
 import { ContentSection } from "../../../components/base/ContentSection";
 import { Divider } from "../../../components/base/Divider";
+import { Icon } from "../../../components/base/Icon";
 import { ListRow } from "../../../components/base/ListRow";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
@@ -55,11 +58,15 @@ export function OfferDetailScreen({ navigation, route }) {
       />
       <OfflineBanner query={venueQuery} />
       <SavingPanel offer={offer} />
-      <TextSection title="Terms" text={offer.terms} />
+      {Boolean(offer.terms) && <OfferTerms terms={offer.terms} />}
       <ClosedDatesNotice venue={venue} now={now} />
       <ScheduleSection offer={offer} status={status} now={now} />
       <VenueActions venue={venue} menuUrl={offer.menuUrl ?? venue.menuUrl} />
-      <TextSection title="About this offer" text={offer.description} />
+      {Boolean(offer.description) && (
+        <ContentSection title="About this offer" gap={2}>
+          <AppText color="foregroundMuted">{offer.description}</AppText>
+        </ContentSection>
+      )}
       <Divider />
       <ListRow
         icon={VENUE_KIND_ICONS[venue.kind]}
@@ -88,11 +95,13 @@ function ScheduleSection({ offer, status, now }) {
   );
 }
 
-function TextSection({ title, text }) {
-  if (!text) return null;
+function OfferTerms({ terms }) {
   return (
-    <ContentSection title={title} gap={2}>
-      <AppText color="foregroundMuted">{text}</AppText>
-    </ContentSection>
+    <XStack accessible aria-label={`Terms: ${terms}`} alignItems="center" gap={6} marginTop={-6}>
+      <Icon icon={Info} size={16} color="foregroundMuted" />
+      <AppText variant="caption" color="foregroundMuted" flex={1}>
+        {terms}
+      </AppText>
+    </XStack>
   );
 }
