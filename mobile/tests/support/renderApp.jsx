@@ -7,11 +7,14 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "../../App";
 import { bindFirestoreToConnectivity } from "../../src/services/bindFirestoreToConnectivity";
 import { createAuthPersistence } from "../../src/services/createAuthPersistence";
+import { applyTimeout } from "../../src/utils/applyTimeout";
 import { createTestDevice } from "./createTestDevice";
 import { trackRenderedApp } from "./renderedApps";
 
 // Firestore logs each dropped connection, and tests drop them on purpose.
 setLogLevel("silent");
+
+const LISTENER_REMOVAL_TIMEOUT_MS = 1500;
 
 /**
  * Renders the whole app against the emulators, signed in as `account` if given. `now` sets the
@@ -47,6 +50,7 @@ export async function renderApp({
   const close = trackRenderedApp(async () => {
     view.unmount();
     unbindFirestore();
+    await waitForListenerRemoval(emulatorServices);
     await deleteApp(emulatorServices.clients.app);
   });
 
@@ -60,4 +64,13 @@ export async function renderApp({
       return renderApp({ device, ...options });
     }
   };
+}
+
+// The emulator keeps serving the listeners of a closed connection, which slows every later write.
+// A read travels on the same stream behind their removal, so any answer shows that it has arrived.
+async function waitForListenerRemoval({ database }) {
+  await new Promise((resolve) => setTimeout(resolve));
+  await Promise.allSettled([
+    applyTimeout(database.read({ document: "users/none" }), LISTENER_REMOVAL_TIMEOUT_MS)
+  ]);
 }
