@@ -58,7 +58,7 @@ export async function cancelEvent({ database, caller, input, now }) {
     const message = buildTakedownMessage(event, note);
     await enqueueMailToAll(transaction, { recipients, message, now });
     await createAuditRepository(transaction).addEntry({
-      action: "take_down_event",
+      action: "event_takedown",
       caller,
       targetName: event.title,
       venueId,

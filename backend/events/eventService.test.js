@@ -83,7 +83,7 @@ test("a reviewer's take-down is audited once", async (t) => {
   const entries = await backend.listDocuments("auditEntries");
   assert.deepEqual(
     entries.map(({ action, targetName }) => [action, targetName]),
-    [["take_down_event", event.title]]
+    [["event_takedown", event.title]]
   );
 });
 

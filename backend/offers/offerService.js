@@ -52,7 +52,7 @@ export function takeDownOffer({ database, caller, input: { venueId, offerId, not
     const changes = { status: "paused", takedownNote: note, updatedAt: now };
     await writeOffer(transaction, catalog, { ...offer, ...changes });
     await createAuditRepository(transaction).addEntry({
-      action: "take_down_offer",
+      action: "offer_takedown",
       caller,
       targetName: `${offer.title} at ${catalog.venue.name}`,
       venueId,

@@ -38,7 +38,7 @@ test("a takedown is written to the audit log", async (t) => {
 
   const [entry] = await backend.listDocuments("auditEntries");
 
-  assert.deepEqual([entry.action, entry.reviewerUserId], ["take_down_offer", reviewer.userId]);
+  assert.deepEqual([entry.action, entry.reviewerUserId], ["offer_takedown", reviewer.userId]);
 });
 
 test("a second takedown is refused as already decided", async (t) => {

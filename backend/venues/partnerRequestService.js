@@ -67,7 +67,7 @@ export async function approvePartnerRequest({ database, auth, caller, input, now
       decidedAt: now
     });
     await enqueueManagerInvitation(transaction, { venue, manager, now });
-    await auditVenueAction(transaction, { action: "approve_partner_request", caller, venue, now });
+    await auditVenueAction(transaction, { action: "partner_request_approved", caller, venue, now });
     return request.userId;
   });
   await syncClaims({ database, auth, userId });
@@ -91,7 +91,7 @@ export function declinePartnerRequest({ database, caller, input, now }) {
       now
     });
     await createAuditRepository(transaction).addEntry({
-      action: "decline_partner_request",
+      action: "partner_request_declined",
       caller,
       targetName: request.name,
       targetUserId: request.userId,

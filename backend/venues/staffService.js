@@ -34,7 +34,7 @@ export async function inviteStaff({ database, auth, caller, input, now }) {
       message: buildStaffInvitationMessage(venue),
       now
     });
-    await auditUnlessOwnVenue(transaction, { action: "invite_staff", caller, venue, now });
+    await auditUnlessOwnVenue(transaction, { action: "staff_invited", caller, venue, now });
   });
   await syncClaims({ database, auth, userId });
   return { staffUserId: userId };
@@ -63,7 +63,7 @@ export async function removeStaff({ database, auth, caller, input, now }) {
     await createVenueRepository(transaction).updateVenue(venueId, {
       isPinResetSuggested: venue.hasPin
     });
-    await auditUnlessOwnVenue(transaction, { action: "remove_staff", caller, venue, now });
+    await auditUnlessOwnVenue(transaction, { action: "staff_removed", caller, venue, now });
   });
   await syncClaims({ database, auth, userId: staffUserId });
 }

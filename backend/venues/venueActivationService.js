@@ -15,7 +15,7 @@ export function deactivateVenue({ database, caller, input, now }) {
     await writeVenue({ active: false, deactivationNote: note });
     const message = buildVenueDeactivatedMessage(venue, note);
     await enqueueMailToAll(transaction, { recipients, message, now });
-    await auditVenueAction(transaction, { action: "deactivate_venue", caller, venue, note, now });
+    await auditVenueAction(transaction, { action: "venue_deactivated", caller, venue, note, now });
   });
 }
 
@@ -35,6 +35,6 @@ export function reactivateVenue({ database, caller, input, now }) {
     await writeVenue({ active: true, deactivationNote: null });
     const message = buildVenueReactivatedMessage(venue);
     await enqueueMailToAll(transaction, { recipients, message, now });
-    await auditVenueAction(transaction, { action: "reactivate_venue", caller, venue, now });
+    await auditVenueAction(transaction, { action: "venue_reactivated", caller, venue, now });
   });
 }

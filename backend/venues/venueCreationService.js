@@ -30,7 +30,7 @@ export async function createVenue({ database, auth, caller, input, now }) {
       now
     });
     await enqueueManagerInvitation(transaction, { venue, manager, now });
-    await auditVenueAction(transaction, { action: "create_venue", caller, venue, now });
+    await auditVenueAction(transaction, { action: "venue_created", caller, venue, now });
   });
   await syncClaims({ database, auth, userId });
   return { venueId };

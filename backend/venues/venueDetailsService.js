@@ -13,7 +13,7 @@ export function updateVenue({ database, caller, input, now }) {
 
     await writeVenue(getVenueDetails(input));
     for (const event of outdatedEvents) await events.updateVenueName(event.id, name);
-    await auditUnlessOwnVenue(transaction, { action: "update_venue", caller, venue, now });
+    await auditUnlessOwnVenue(transaction, { action: "venue_updated", caller, venue, now });
   });
 }
 
@@ -36,7 +36,7 @@ export async function setVenuePhoto({ database, fileStore, caller, input, now })
     }
     await writeVenue({ photoUrl });
     await discardImages(transaction, [venue.photoUrl]);
-    await auditUnlessOwnVenue(transaction, { action: "update_venue", caller, venue, now });
+    await auditUnlessOwnVenue(transaction, { action: "venue_updated", caller, venue, now });
     return venue.photoUrl;
   });
   await deleteImages({ database, fileStore, imageUrls: [replacedPhotoUrl] });

@@ -62,7 +62,7 @@ test("a reviewer's edit is audited", async (t) => {
   const entries = await backend.listDocuments("auditEntries");
   assert.deepEqual(
     entries.map(({ action, reviewerUserId }) => [action, reviewerUserId]),
-    [["update_venue", reviewer.userId]]
+    [["venue_updated", reviewer.userId]]
   );
 });
 

@@ -3,7 +3,7 @@ import { openOfferDetail, typePin } from "../../support/redemptionSteps.js";
 
 /** The screens in the README's picture, on the demo data alone. */
 export async function captureMemberTour({ openPhone }) {
-  const phone = await openPhone({ login: "member", now: "2027-01-15T22:41+01:00" });
+  const phone = await openPhone({ login: "member" });
   await phone.getText("Live now").waitFor();
   await phone.capture("offers");
 

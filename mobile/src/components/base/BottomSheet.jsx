@@ -1,14 +1,8 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { useEffect } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming
-} from "react-native-reanimated";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
@@ -16,10 +10,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { InputScrollView } from "./InputScrollView";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
-
-const ENTRY_OFFSET = 240;
-const DISMISS_OFFSET = 90;
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+import { useSheetMotion } from "./useSheetMotion";
 
 /**
  * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. Its
@@ -61,20 +52,7 @@ function SheetPanel({ title, footer, onClose, children }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingBottom = useIsKeyboardVisible() ? 12 : Math.max(insets.bottom, 16);
-  const offset = useSharedValue(ENTRY_OFFSET);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => {
-    offset.set(withTiming(0, SLIDE_TIMING));
-  }, [offset]);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_OFFSET) onClose();
-      else offset.set(withTiming(0, SLIDE_TIMING));
-    });
+  const { slideStyle, dragGesture } = useSheetMotion(onClose);
 
   return (
     <Animated.View

@@ -1,23 +1,13 @@
 import { YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "../base/IconButton";
 import { useMapPalette } from "./useMapPalette";
-
-const ENTRY_OFFSET = 200;
-const DISMISS_OFFSET = 60;
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+import { useSheetMotion } from "../base/useSheetMotion";
 
 /**
  * A sheet that leaves the map above it usable, unlike the modal BottomSheet. Dragging `header`
@@ -26,19 +16,7 @@ const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 export function MapSheet({ header, onClose, children }) {
   const { surface } = usePalette();
   const { shadow } = useMapPalette();
-  const offset = useSharedValue(ENTRY_OFFSET);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => {
-    offset.set(withTiming(0, SLIDE_TIMING));
-  }, [offset]);
-
-  const dragGesture = Gesture.Pan()
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_OFFSET) scheduleOnRN(onClose);
-      else offset.set(withTiming(0, SLIDE_TIMING));
-    });
+  const { slideStyle, dragGesture } = useSheetMotion(onClose);
   const colorStyle = { backgroundColor: surface, boxShadow: `0px -2px 16px ${shadow}` };
 
   return (

@@ -19,16 +19,16 @@ export const AUDIT_ACTIONS = {
   account_deleted: { label: "Deleted an account on request", icon: Trash },
   reviewer_added: { label: "Added a reviewer", icon: ShieldCheck },
   reviewer_removed: { label: "Removed a reviewer", icon: ShieldCheck },
-  approve_partner_request: { label: "Approved a partner request", icon: Store },
-  decline_partner_request: { label: "Declined a partner request", icon: Store },
-  create_venue: { label: "Created a venue", icon: Store },
-  update_venue: { label: "Edited a venue", icon: Store },
-  deactivate_venue: { label: "Deactivated a venue", icon: Store },
-  reactivate_venue: { label: "Reactivated a venue", icon: Store },
-  invite_staff: { label: "Invited staff", icon: Store },
-  remove_staff: { label: "Removed staff", icon: Store },
-  take_down_offer: { label: "Took down an offer", icon: TicketPercent },
-  take_down_event: { label: "Took down an event", icon: CalendarX }
+  partner_request_approved: { label: "Approved a partner request", icon: Store },
+  partner_request_declined: { label: "Declined a partner request", icon: Store },
+  venue_created: { label: "Created a venue", icon: Store },
+  venue_updated: { label: "Edited a venue", icon: Store },
+  venue_deactivated: { label: "Deactivated a venue", icon: Store },
+  venue_reactivated: { label: "Reactivated a venue", icon: Store },
+  staff_invited: { label: "Invited staff", icon: Store },
+  staff_removed: { label: "Removed staff", icon: Store },
+  offer_takedown: { label: "Took down an offer", icon: TicketPercent },
+  event_takedown: { label: "Took down an event", icon: CalendarX }
 };
 
 /** An entry written by a newer backend can have an action that this build does not know. */

@@ -9,7 +9,7 @@ const PRESET_NOTES = {
   Nickname: "Please use the name on your payslip."
 };
 
-export function DeclineChangeSheet({ change, onClose }) {
+export function DeclineChangeSheet({ change, isOpen, onClose }) {
   const rejection = useCallable("rejectProfileChange");
 
   async function declineChange({ note }) {
@@ -20,7 +20,7 @@ export function DeclineChangeSheet({ change, onClose }) {
 
   return (
     <NoteSheet
-      isOpen
+      isOpen={isOpen}
       title="Decline this change?"
       message={`${change.currentFullName} keeps the current card, and gets your note in the app and by e-mail.`}
       label="Note to the member"

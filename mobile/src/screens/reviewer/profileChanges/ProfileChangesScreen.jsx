@@ -1,16 +1,16 @@
 import Check from "lucide-react-native/icons/check";
-import { useState } from "react";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { CardsSkeleton } from "../../../components/base/Skeleton";
+import { useRowSheet } from "../../../hooks/useRowSheet";
 import { usePendingProfileChanges } from "../../../state/profiles/usePendingProfileChanges";
 import { DeclineChangeSheet } from "./DeclineChangeSheet";
 import { ProfileChangeCard } from "./ProfileChangeCard";
 
 export function ProfileChangesScreen({ navigation }) {
   const query = usePendingProfileChanges();
-  const [declinedChange, setDeclinedChange] = useState(null);
+  const { row: declinedChange, openSheet, sheetProps } = useRowSheet();
 
   return (
     <ScreenLayout title="New names and photos" onBack={navigation.goBack} isScrollable={false}>
@@ -18,7 +18,7 @@ export function ProfileChangesScreen({ navigation }) {
         query={query}
         // The key keeps a recycled card from showing another change's request state.
         renderItem={({ item }) => (
-          <ProfileChangeCard key={item.changeId} change={item} onDecline={setDeclinedChange} />
+          <ProfileChangeCard key={item.changeId} change={item} onDecline={openSheet} />
         )}
         ItemSeparatorComponent={CardSeparator}
         skeleton={<CardsSkeleton cardCount={2} cardHeight={280} />}
@@ -31,7 +31,7 @@ export function ProfileChangesScreen({ navigation }) {
         }
       />
       {declinedChange && (
-        <DeclineChangeSheet change={declinedChange} onClose={() => setDeclinedChange(null)} />
+        <DeclineChangeSheet key={declinedChange.changeId} change={declinedChange} {...sheetProps} />
       )}
     </ScreenLayout>
   );

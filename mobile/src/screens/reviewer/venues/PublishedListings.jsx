@@ -11,16 +11,17 @@ import { AppText } from "../../../components/base/AppText";
 import { ContentSection } from "../../../components/base/ContentSection";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { ListRow } from "../../../components/base/ListRow";
+import { RowGroup } from "../../../components/base/RowGroup";
 import { RowsSkeleton } from "../../../components/base/Skeleton";
+import { useRowSheet } from "../../../hooks/useRowSheet";
 import { useServices } from "../../../state/ServicesContext";
 import { usePublishedEvents, usePublishedOffers } from "../../../state/venues/useVenue";
-import { RowGroup } from "../../../components/base/RowGroup";
 import { TAKE_DOWN_PRESETS } from "./venueNotePresets";
 import { VenueNoteSheet } from "./VenueNoteSheet";
 
 export function PublishedOffers({ venueId }) {
   const query = usePublishedOffers(venueId);
-  const [offer, setOffer] = useState(null);
+  const { row: offer, openSheet, sheetProps } = useRowSheet();
 
   return (
     <ContentSection title="Published offers">
@@ -28,11 +29,11 @@ export function PublishedOffers({ venueId }) {
         query={query}
         emptyText="No offer is published."
         getSubtitle={formatDiscount}
-        onTakeDown={setOffer}
+        onTakeDown={openSheet}
       />
       {offer && (
         <VenueNoteSheet
-          isOpen
+          key={offer.id}
           presets={TAKE_DOWN_PRESETS}
           title="Take down this offer?"
           message={`“${offer.title}” disappears for members at once. The venue's staff get your note.`}
@@ -41,7 +42,7 @@ export function PublishedOffers({ venueId }) {
           functionName="takeDownOffer"
           schema={takeDownOfferSchema}
           input={{ venueId, offerId: offer.id }}
-          onClose={() => setOffer(null)}
+          {...sheetProps}
         />
       )}
     </ContentSection>
@@ -51,7 +52,7 @@ export function PublishedOffers({ venueId }) {
 export function PublishedEvents({ venueId }) {
   const [openedAt] = useState(useServices().clock.getNow);
   const query = usePublishedEvents(venueId, openedAt);
-  const [event, setEvent] = useState(null);
+  const { row: event, openSheet, sheetProps } = useRowSheet();
 
   return (
     <ContentSection title="Upcoming events">
@@ -59,11 +60,11 @@ export function PublishedEvents({ venueId }) {
         query={query}
         emptyText="No event is coming up."
         getSubtitle={(item) => formatCopenhagenDateTime(new Date(item.startsAt))}
-        onTakeDown={setEvent}
+        onTakeDown={openSheet}
       />
       {event && (
         <VenueNoteSheet
-          isOpen
+          key={event.id}
           presets={TAKE_DOWN_PRESETS}
           title="Take down this event?"
           message={`“${event.title}” is cancelled and its guests are told by e-mail. Only the venue's staff get your note. This can't be undone.`}
@@ -73,7 +74,7 @@ export function PublishedEvents({ venueId }) {
           functionName="cancelEvent"
           schema={cancelEventSchema}
           input={{ venueId, eventId: event.id }}
-          onClose={() => setEvent(null)}
+          {...sheetProps}
         />
       )}
     </ContentSection>

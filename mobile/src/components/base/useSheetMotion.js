@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+const ENTRY_OFFSET = 240;
+const DISMISS_OFFSET = 70;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/** Returns the style that slides a sheet in on mount, and the downward drag that calls `onClose`. */
+export function useSheetMotion(onClose) {
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_OFFSET) scheduleOnRN(onClose);
+      else offset.set(withTiming(0, SLIDE_TIMING));
+    });
+
+  return { slideStyle, dragGesture };
+}
