@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { BROWSER_LAUNCH_OPTIONS } from "./support/browserOptions.js";
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: "journeys",
   outputDir: "../output/journeys",
   globalSetup: "./support/buildPreviewBundle.js",
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",

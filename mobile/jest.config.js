@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -21,7 +23,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: "2GB",
   testTimeout: 180_000,
   // Firebase keeps idle connections open for about 45 s.

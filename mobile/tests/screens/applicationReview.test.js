@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { renderApp } from "../support/renderApp";
-import { fillField, pressControl } from "../support/userActions";
+import { fillField, pressControl, pressText } from "../support/userActions";
 
 const PAGE_SIZE = 25;
 
 async function openApplication({ fullName }, account) {
   await renderApp({ account: account ?? (await backend.createReviewer()) });
   await fillField("Name or workplace", fullName);
-  await waitFor(() => fireEvent.press(screen.getByText(fullName)));
+  await pressText(fullName);
   await screen.findByRole("heading", { name: fullName });
 }
 

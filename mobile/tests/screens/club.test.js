@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp";
-import { fillField, openTab, pressControl } from "../support/userActions";
+import { fillField, openTab, pressControl, pressText } from "../support/userActions";
 
 async function openReviewerTab(title) {
   const reviewer = await backend.createReviewer();
@@ -11,7 +11,7 @@ async function openReviewerTab(title) {
 
 async function openMember({ fullName }, searchText) {
   await fillField("Name or member number", searchText);
-  await waitFor(() => fireEvent.press(screen.getByText(fullName)));
+  await pressText(fullName);
 }
 
 function createNamedMember() {

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp";
-import { fillField, openTab, pressControl } from "../support/userActions";
+import { fillField, openTab, pressControl, pressText } from "../support/userActions";
 
 async function openVenuesTab() {
   await renderApp({ account: await backend.createReviewer() });
@@ -9,8 +9,7 @@ async function openVenuesTab() {
 
 async function openVenue({ name }) {
   await fillField("Name, street or area", name);
-  // The search replaces the rows, so finding the row and pressing it must be one step.
-  await waitFor(() => fireEvent.press(screen.getByText(name)));
+  await pressText(name);
 }
 
 test("a reviewer adds a venue and finds its manager on the staff list", async () => {

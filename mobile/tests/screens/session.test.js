@@ -43,5 +43,5 @@ test("suspension closes the member tabs at once", async () => {
 
   await backend.changeAccess(member, { memberStatus: "suspended" });
 
-  await waitFor(() => expect(screen.queryByRole("tab", { name: "Card" })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("tab", { name: "Card" })).not.toBeOnTheScreen());
 });
