@@ -12,10 +12,9 @@ async function openApplication({ fullName }, account) {
   await screen.findByRole("heading", { name: fullName });
 }
 
-// Dating the pair before every other application makes the second the first one's successor.
 async function createConsecutiveApplicants() {
   const applicants = [await backend.createApplicant(), await backend.createApplicant()];
-  await backend.moveToQueueHead(applicants.map(({ applicationId }) => applicationId));
+  await backend.makeConsecutive(applicants.map(({ applicationId }) => applicationId));
   return applicants;
 }
 
