@@ -105,7 +105,7 @@ async function addStaffData(backend, { member, venue, reviewer }) {
 
 async function addAccountData(backend, member) {
   await backend.call("requestSignInCode", null, { email: member.email });
-  await backend.call("requestEmailChange", member, { email: "zerlina@example.com" });
+  await backend.call("requestEmailChange", member, { email: `zerlina.${member.email}` });
   const photoUrl = await uploadTestImage(backend, member, { purpose: "member_photo" });
   await backend.call("submitProfileChange", member, {
     ...member,
