@@ -4,7 +4,6 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { formatAttendance } from "../../utils/eventListRows";
 import { formatCount, joinDetails } from "../../utils/textFormats";
-import { AlertBanner } from "../base/AlertBanner";
 import { ListRow } from "../base/ListRow";
 
 /** The time and capacity of `event`, with `children` as further rows between them. */
@@ -33,19 +32,5 @@ export function EventFacts({ event, now, children }) {
         />
       )}
     </YStack>
-  );
-}
-
-/** Says that `event` is cancelled or over, and otherwise renders nothing. */
-export function ClosedEventBanner({ event, now }) {
-  const phase = getEventPhase(event, now);
-  if (phase === "ended") return <AlertBanner message="This event has ended." />;
-  if (phase !== "cancelled") return null;
-  return (
-    <AlertBanner
-      tone="danger"
-      title="This event is cancelled"
-      message={event.cancellationNote ?? "Everyone on the guest list has been told by e-mail."}
-    />
   );
 }

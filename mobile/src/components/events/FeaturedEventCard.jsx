@@ -1,6 +1,7 @@
 import { EVENT_KIND_LABELS, formatEventHours } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { memo } from "react";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
@@ -35,7 +36,7 @@ export const FeaturedEventCard = memo(function FeaturedEventCard({
       <EventPhoto event={event} venue={venue} height={photoHeight} />
       <YStack gap={2} paddingHorizontal={16} paddingTop={12} paddingBottom={16}>
         <AppText variant="caption" color="foregroundMuted">
-          {details}
+          {preventLineBreaks(details)}
         </AppText>
         <AppText variant="heading" style={{ marginBottom: 8 }}>
           {event.title}

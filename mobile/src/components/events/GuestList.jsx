@@ -8,7 +8,8 @@ import { Divider } from "../base/Divider";
 import { EmptyState } from "../base/EmptyState";
 import { FailureBanner } from "../base/FailureBanner";
 import { QueryList } from "../base/QueryList";
-import { RowsSkeleton, Skeleton, SkeletonBlock } from "../base/Skeleton";
+import { RowsSkeleton } from "../base/Skeleton";
+import { EventDetailSkeleton } from "./EventDetailSkeleton";
 
 /** An event's `header` above its paged guests, with the loading and failure states of both. */
 export function GuestList({ eventQuery, guestQuery, header, emptyMessage, renderGuest, onBack }) {
@@ -32,7 +33,7 @@ export function GuestList({ eventQuery, guestQuery, header, emptyMessage, render
     <QueryList
       query={eventQuery}
       rows={(hasGuestList && guestQuery.data) || []}
-      skeleton={<EventSkeleton />}
+      skeleton={<EventDetailSkeleton />}
       header={
         <>
           {header}
@@ -69,17 +70,5 @@ function GuestListFallback({ query, emptyMessage }) {
         {query.data ? emptyMessage : "The guest list loads as soon as you have signal."}
       </AppText>
     </ContentCard>
-  );
-}
-
-function EventSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={180} borderRadius="card" />
-      <SkeletonBlock height={30} width="75%" />
-      <SkeletonBlock height={44} />
-      <SkeletonBlock height={44} />
-      <SkeletonBlock height={44} />
-    </Skeleton>
   );
 }

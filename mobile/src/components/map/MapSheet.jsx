@@ -1,4 +1,3 @@
-import { YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -6,8 +5,9 @@ import Animated from "react-native-reanimated";
 import { RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { IconButton } from "../base/IconButton";
-import { useMapPalette } from "./useMapPalette";
+import { SheetHandle } from "../base/SheetHandle";
 import { useSheetMotion } from "../base/useSheetMotion";
+import { useMapPalette } from "./useMapPalette";
 
 /**
  * A sheet that leaves the map above it usable, unlike the modal BottomSheet. Dragging `header`
@@ -23,13 +23,7 @@ export function MapSheet({ header, onClose, children }) {
     <Animated.View style={[styles.sheet, colorStyle, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
-          <YStack
-            alignSelf="center"
-            width={40}
-            height={4}
-            borderRadius="round"
-            backgroundColor="borderSubtle"
-          />
+          <SheetHandle />
           {header}
         </View>
       </GestureDetector>

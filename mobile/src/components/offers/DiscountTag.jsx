@@ -3,7 +3,7 @@ import { YStack } from "@tamagui/stacks";
 import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 
-export function DiscountTag({ offer }) {
+export function DiscountTag({ offer, label = formatDiscount(offer) }) {
   return (
     <YStack
       alignSelf="flex-start"
@@ -18,7 +18,7 @@ export function DiscountTag({ offer }) {
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         style={{ fontSize: 16, lineHeight: 22 }}
       >
-        {formatDiscount(offer)}
+        {label}
       </AppText>
     </YStack>
   );

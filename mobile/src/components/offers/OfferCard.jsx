@@ -5,6 +5,7 @@ import {
   getOfferStatus
 } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
@@ -16,12 +17,13 @@ import { OfferBadge } from "./OfferBadge";
 import { OfferHours } from "./OfferHours";
 
 /** An offer as members see it at `now`. With `onPress` it is a button. */
-export function OfferCard({ offer, venue, now, onPress }) {
+export function OfferCard({ offer, venue, now, discountText, onPress }) {
   const status = getOfferStatus(offer, venue, now);
   return (
     <OfferCardLayout
       offer={offer}
       venue={venue}
+      discountText={discountText}
       isLive={status.isLive}
       badgeText={formatOfferBadge(status, now)}
       hoursText={formatTodayHours(offer, venue, now)}
@@ -33,11 +35,12 @@ export function OfferCard({ offer, venue, now, onPress }) {
 /** Takes what depends on the time as text, so that a list can skip the cards that did not change. */
 export function OfferCardLayout(props) {
   const { offer, venue, isLive, badgeText, hoursText, distanceText, onPress } = props;
+  const { discountText = formatDiscount(offer) } = props;
   const photoHeight = useCoverPhotoHeight();
   // In a narrow card the discount sits beside the offer's title, so that the name keeps its line.
   const isNarrow = useIsNarrowLayout();
   const details = joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText);
-  const label = [venue.name, offer.title, formatDiscount(offer), badgeText, hoursText, details];
+  const label = [venue.name, offer.title, discountText, badgeText, hoursText, details];
 
   return (
     <ContentCard padding={0} gap={0} borderRadius="card" label={label.join(", ")} onPress={onPress}>
@@ -57,7 +60,7 @@ export function OfferCardLayout(props) {
           <AppText variant="heading" numberOfLines={2}>
             {venue.name}
           </AppText>
-          {!isNarrow && <DiscountTag offer={offer} />}
+          {!isNarrow && <DiscountTag label={discountText} />}
         </XStack>
         <XStack
           flexWrap="wrap"
@@ -67,11 +70,11 @@ export function OfferCardLayout(props) {
           rowGap={4}
         >
           <AppText numberOfLines={2}>{offer.title}</AppText>
-          {isNarrow && <DiscountTag offer={offer} />}
+          {isNarrow && <DiscountTag label={discountText} />}
         </XStack>
         <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12} rowGap={2}>
           <AppText variant="caption" color="foregroundMuted">
-            {details}
+            {preventLineBreaks(details)}
           </AppText>
           <OfferHours hoursText={hoursText} />
         </XStack>

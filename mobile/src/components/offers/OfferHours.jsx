@@ -1,5 +1,6 @@
 import { XStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { AppText } from "../base/AppText";
 import { Icon } from "../base/Icon";
 
@@ -8,7 +9,7 @@ export function OfferHours({ hoursText }) {
     <XStack alignItems="center" gap={4} maxWidth="100%">
       <Icon icon={Clock} size={14} color="foregroundMuted" />
       <AppText variant="caption" color="foregroundMuted" isTabular>
-        {hoursText}
+        {preventLineBreaks(hoursText)}
       </AppText>
     </XStack>
   );

@@ -34,7 +34,7 @@ export function SignOutRow() {
       <ConfirmSheet
         isOpen={isOpen}
         title="Sign out?"
-        message="What Fyraften keeps on this phone is removed. You'll need signal and your e-mail to sign in again."
+        message="What Fyraften keeps on this phone is removed. To sign in again you'll need signal and a new code."
         confirmLabel={isDiscarding ? "Discard and sign out" : "Yes, sign out"}
         cancelLabel="Stay signed in"
         isDestructive={isDiscarding}

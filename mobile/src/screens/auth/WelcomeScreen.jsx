@@ -17,7 +17,7 @@ import { LegalLinks } from "../shared/LegalLinks";
 import { WelcomeIllustration } from "./WelcomeIllustration";
 
 const MIN_ILLUSTRATION_HEIGHT = 120;
-const MEMBER_PITCH = {
+const MEMBER_INTRO = {
   title: "Your turn to be\nlooked after.",
   message:
     "Discounts, tastings and good company for everyone who works in Copenhagen's restaurants, bars and hotels.",
@@ -25,7 +25,7 @@ const MEMBER_PITCH = {
   switchQuestion: "Run a venue?",
   switchLabel: "Become a partner"
 };
-const PARTNER_PITCH = {
+const PARTNER_INTRO = {
   title: "Fill your tables\nwith the trade.",
   message:
     "Welcome the city's chefs, bartenders and waiters when it suits you. Sign in and tell us about your venue.",
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }) {
   const isPartner = useSession((session) =>
     isSameView(PARTNER_REQUEST_VIEW, session.preferredView)
   );
-  const pitch = isPartner ? PARTNER_PITCH : MEMBER_PITCH;
+  const intro = isPartner ? PARTNER_INTRO : MEMBER_INTRO;
   const { requestCode } = useSignIn();
   const form = useSchemaForm({
     schema: codeRequestSchema,
@@ -54,9 +54,14 @@ export function WelcomeScreen({ navigation }) {
 
   // With the keyboard open only the form stays, so that its button is in view on a small phone.
   return (
-    <ScreenLayout isFullBleed statusBarStyle="light" scrollViewProps={{ bounces: false }}>
+    <ScreenLayout
+      isFullBleed
+      statusBarStyle="light"
+      toastPosition="top"
+      scrollViewProps={{ bounces: false }}
+    >
       <WelcomeIllustration
-        venueKind={pitch.venueKind}
+        venueKind={intro.venueKind}
         minHeight={insets.top + (isKeyboardVisible ? RADII.card : MIN_ILLUSTRATION_HEIGHT)}
       />
       <YStack backgroundColor="memberCard">
@@ -70,13 +75,13 @@ export function WelcomeScreen({ navigation }) {
           backgroundColor="background"
         >
           <Wordmark size={26} />
-          {!isKeyboardVisible && <Pitch {...pitch} />}
+          {!isKeyboardVisible && <Intro {...intro} />}
           <EmailField form={form} label="Your e-mail" placeholder="Your e-mail" isLabelHidden />
-          <SubmitButton form={form} label="Send me a code" />
+          <SubmitButton form={form} label="Send me a code" hasRetry={false} />
           {!isKeyboardVisible && (
             <YStack marginTop={-6}>
-              <PitchSwitch
-                {...pitch}
+              <AudienceSwitch
+                {...intro}
                 onPress={() => selectView(isPartner ? null : PARTNER_REQUEST_VIEW)}
               />
               <LegalLinks />
@@ -88,7 +93,7 @@ export function WelcomeScreen({ navigation }) {
   );
 }
 
-function Pitch({ title, message }) {
+function Intro({ title, message }) {
   return (
     <YStack gap={8}>
       <AppText role="heading" variant="title">
@@ -99,7 +104,7 @@ function Pitch({ title, message }) {
   );
 }
 
-function PitchSwitch({ switchQuestion, switchLabel, onPress }) {
+function AudienceSwitch({ switchQuestion, switchLabel, onPress }) {
   return (
     <PressableArea
       aria-label={switchLabel}

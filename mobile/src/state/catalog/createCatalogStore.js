@@ -7,6 +7,7 @@ const PAGE_SIZE = 100;
 /**
  * Holds the phone's copy of the catalog. `activeVenues` is sorted by name, and is undefined until
  * storage or the server has supplied it. A venue keeps its object identity until it changes.
+ * `inactiveVenueIds` lists the venues that are known to be deactivated.
  */
 export function createCatalogStore({ database, userStorage }) {
   const venuesById = new Map();
@@ -15,6 +16,7 @@ export function createCatalogStore({ database, userStorage }) {
 
   const store = createStore(() => ({
     activeVenues: undefined,
+    inactiveVenueIds: [],
     syncedAtMs: 0,
     error: null,
     restoreCatalog,
@@ -74,8 +76,11 @@ export function createCatalogStore({ database, userStorage }) {
     if (newerVenues.length === 0) return false;
 
     newerVenues.forEach((venue) => venuesById.set(venue.id, venue));
-    const activeVenues = [...venuesById.values()].filter((venue) => venue.active);
-    store.setState({ activeVenues: activeVenues.sort(compareNames) });
+    const allVenues = [...venuesById.values()];
+    store.setState({
+      activeVenues: allVenues.filter(({ active }) => active).sort(compareNames),
+      inactiveVenueIds: allVenues.filter(({ active }) => !active).map(({ id }) => id)
+    });
     return true;
   }
 

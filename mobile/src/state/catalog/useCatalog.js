@@ -17,6 +17,10 @@ export function useCatalog() {
   return { data: activeVenues, error, dataUpdatedAt: syncedAtMs, refetch: refetchCatalog };
 }
 
+export function useInactiveVenueIds() {
+  return useStore(useCatalogContext().catalogStore, ({ inactiveVenueIds }) => inactiveVenueIds);
+}
+
 /** Returns the phone's copy of an active venue, or undefined. It sends no request. */
 export function useCatalogVenue(venueId) {
   return useStore(useCatalogContext().catalogStore, ({ activeVenues }) =>

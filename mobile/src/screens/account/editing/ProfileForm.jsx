@@ -1,7 +1,6 @@
 import { JOB_ROLE_LABELS, JOB_ROLES, profileFormSchema } from "@fyraften/domain";
 import { useNavigation } from "@react-navigation/native";
 import { toast } from "@tamagui/toast";
-import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
 import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { Divider } from "../../../components/base/Divider";
@@ -33,7 +32,7 @@ export function ProfileForm({ member, change }) {
       navigation.goBack();
     }
   });
-  const discardGuard = useDiscardGuard(useStore(form.api.store, (state) => !state.isDefaultValue));
+  const discardGuard = useDiscardGuard(form.hasChanges);
 
   return (
     <ScreenLayout
@@ -57,7 +56,6 @@ export function ProfileForm({ member, change }) {
         label="Workplace"
         autoCapitalize="words"
         autoComplete="organization"
-        returnKeyType="done"
       />
       <DiscardChangesSheet {...discardGuard.sheetProps} />
     </ScreenLayout>
@@ -78,7 +76,6 @@ function IdentityFields({ form }) {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        returnKeyType="done"
       />
     </>
   );

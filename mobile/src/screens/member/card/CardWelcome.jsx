@@ -1,13 +1,15 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import X from "lucide-react-native/icons/x";
+import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { IconButton } from "../../../components/base/IconButton";
+import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useCardWelcome } from "../../../state/useCardWelcome";
-import { CardText } from "./CardText";
 
 export function CardWelcome({ member }) {
   const { isVisible, dismissWelcome } = useCardWelcome(member);
+  const isNarrow = useIsNarrowLayout();
   if (!isVisible) return null;
 
   return (
@@ -19,14 +21,14 @@ export function CardWelcome({ member }) {
       borderRadius="panel"
       backgroundColor="highlight"
     >
-      <Icon icon={PartyPopper} size={24} color="onBright" />
+      {!isNarrow && <Icon icon={PartyPopper} size={24} color="onBright" />}
       <YStack flex={1} paddingVertical={12}>
-        <CardText variant="subhead" color="onBright">
+        <AppText variant="subhead" color="onBright">
           Welcome to the club
-        </CardText>
-        <CardText variant="caption" color="onBright">
+        </AppText>
+        <AppText variant="caption" color="onBright">
           Pick a live offer and hand your phone to the staff. It works without signal too.
-        </CardText>
+        </AppText>
       </YStack>
       <IconButton
         icon={X}

@@ -2,24 +2,26 @@ import { formatCalendarDate, JOB_ROLE_LABELS } from "@fyraften/domain";
 import { Theme } from "@tamagui/core";
 import { XStack, YStack } from "@tamagui/stacks";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { useWindowDimensions } from "react-native";
+import { AppText } from "../../../components/base/AppText";
 import { Divider } from "../../../components/base/Divider";
 import { StatusTag } from "../../../components/base/StatusTag";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { Wordmark } from "../../../components/brand/Wordmark";
+import { useIsShortLayout } from "../../../components/layout/useIsShortLayout";
 import { CardPhoto } from "./CardPhoto";
-import { CardText } from "./CardText";
 import { LiveRing, LiveTime } from "./LiveClock";
 
 const RING_GAP = 26;
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const MAX_TITLE_NAME_LENGTH = 28;
 const LAYOUTS = {
   regular: { ringSize: 204, padding: 20, gap: 12, timeStyle: { fontSize: 40, lineHeight: 48 } },
-  compact: { ringSize: 120, padding: 16, gap: 4, timeStyle: { fontSize: 28, lineHeight: 34 } }
+  compact: { ringSize: 116, padding: 16, gap: 4, timeStyle: { fontSize: 28, lineHeight: 34 } }
 };
 
-export function MemberCard({ member, isCheckOverdue }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+/** `children` form the card's last line. */
+export function MemberCard({ member, isCheckOverdue, children }) {
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useIsShortLayout() || isTextLarge;
   const { ringSize, padding, gap, timeStyle } = isCompact ? LAYOUTS.compact : LAYOUTS.regular;
   const isNameSmall = isCompact || member.fullName.length > MAX_TITLE_NAME_LENGTH;
 
@@ -39,12 +41,12 @@ export function MemberCard({ member, isCheckOverdue }) {
             <CardPhoto member={member} size={ringSize - RING_GAP} />
           </LiveRing>
           <YStack alignSelf="stretch">
-            <CardText variant={isNameSmall ? "heading" : "title"} align="center">
+            <AppText variant={isNameSmall ? "heading" : "title"} align="center">
               {member.fullName}
-            </CardText>
-            <CardText color="foregroundMuted" align="center">
+            </AppText>
+            <AppText color="foregroundMuted" align="center">
               {JOB_ROLE_LABELS[member.jobRole]}
-            </CardText>
+            </AppText>
             <LiveTime
               variant="subhead"
               color={isCheckOverdue ? "highlight" : "live"}
@@ -53,14 +55,24 @@ export function MemberCard({ member, isCheckOverdue }) {
           </YStack>
         </YStack>
         <Divider />
-        <XStack justifyContent="space-between" gap={12} flexWrap="wrap">
-          <CardField label="Member number" value={member.memberNumber} />
+        <XStack
+          flexDirection={isTextLarge ? "column" : "row"}
+          justifyContent="space-between"
+          columnGap={12}
+          rowGap={4}
+        >
+          <CardField
+            label="Member number"
+            value={member.memberNumber}
+            align={isTextLarge ? "center" : "left"}
+          />
           <CardField
             label="Member since"
             value={formatCalendarDate(member.memberSince)}
-            align="right"
+            align={isTextLarge ? "center" : "right"}
           />
         </XStack>
+        {children}
       </YStack>
     </Theme>
   );
@@ -69,12 +81,12 @@ export function MemberCard({ member, isCheckOverdue }) {
 function CardField({ label, value, align }) {
   return (
     <YStack accessible>
-      <CardText variant="caption" color="foregroundMuted" align={align}>
+      <AppText variant="caption" color="foregroundMuted" align={align}>
         {label}
-      </CardText>
-      <CardText variant="heading" isTabular align={align}>
+      </AppText>
+      <AppText variant="heading" isTabular align={align}>
         {value}
-      </CardText>
+      </AppText>
     </YStack>
   );
 }

@@ -6,16 +6,18 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { ListRow } from "../../../components/base/ListRow";
-import { ClosedEventBanner, EventFacts } from "../../../components/events/EventFacts";
+import { ClosedEventBanner } from "../../../components/events/ClosedEventBanner";
+import { EventFacts } from "../../../components/events/EventFacts";
 import { EventPhoto } from "../../../components/events/EventPhoto";
-import { useCatalogVenue } from "../../../state/catalog/useCatalog";
+import { useRefreshedVenue } from "../../../state/catalog/useCatalog";
 import { useShareCalendarFile } from "../../../state/events/useEventActions";
 
 const MAX_TITLE_LENGTH = 40;
 
 export function EventOverview({ event, now }) {
   const navigation = useNavigation();
-  const venue = useCatalogVenue(event.venueId);
+  // The host can have joined since the last catalog sync.
+  const { data: venue } = useRefreshedVenue(event.venueId);
   const calendarSharing = useShareCalendarFile(event.id);
 
   return (

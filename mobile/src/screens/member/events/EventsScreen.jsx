@@ -11,7 +11,7 @@ import { CompactEventCard } from "../../../components/events/CompactEventCard";
 import { EventCardsSkeleton } from "../../../components/events/EventCardsSkeleton";
 import { FeaturedEventCard } from "../../../components/events/FeaturedEventCard";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { useCatalog } from "../../../state/catalog/useCatalog";
+import { useCatalog, useInactiveVenueIds } from "../../../state/catalog/useCatalog";
 import { useAttendance } from "../../../state/events/useAttendance";
 import { useOwnEvents, useUpcomingEvents } from "../../../state/events/useEventLists";
 import { useBlockedUserIds } from "../../../state/friends/useBlocks";
@@ -26,7 +26,8 @@ export function EventsScreen({ navigation }) {
   const ownEvents = useOwnEvents();
   const { data: statusByEventId } = useAttendance();
   const { data: blockedUserIds } = useBlockedUserIds();
-  const { data: venues, error: catalogError } = useCatalog();
+  const { data: venues } = useCatalog();
+  const inactiveVenueIds = useInactiveVenueIds();
   const openEvent = useCallback(
     (eventId) => navigation.navigate("EventDetail", { eventId }),
     [navigation]
@@ -34,10 +35,9 @@ export function EventsScreen({ navigation }) {
 
   const query = isOwnOnly ? ownEvents : upcomingEvents;
   const findVenue = (event) => venues?.find((venue) => venue.id === event.venueId);
-  // A deactivated venue leaves the catalog. Its events stay only for those who can still leave them.
-  // A catalog whose sync failed may lack active venues too.
+  // A deactivated venue's events stay only for those who can still leave them.
   const isListed = (event) =>
-    !venues || catalogError || findVenue(event) || statusByEventId?.[event.id];
+    !inactiveVenueIds.includes(event.venueId) || statusByEventId?.[event.id];
 
   function renderRow({ item: { type, title, event } }) {
     if (type === "heading") return <ListHeading title={title} />;

@@ -17,6 +17,7 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useFriendships } from "../../../state/friends/useFriendships";
 import { useVisitFeed } from "../../../state/friends/useVisitFeed";
 import { getJobLabel } from "../../../utils/getJobLabel";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { formatRelativeDate, joinDetails } from "../../../utils/textFormats";
 import { ColleagueOptionsSheet } from "./ColleagueOptionsSheet";
 import { ColleagueRequestControls } from "./ColleagueRequestControls";
@@ -105,7 +106,7 @@ function ColleagueHeader({ member, relation }) {
         {member.fullName}
       </AppText>
       <AppText color="foregroundMuted" align="center" isTabular>
-        {joinDetails(getJobLabel(member), member.memberNumber)}
+        {joinDetails(getJobLabel(member), preventLineBreaks(member.memberNumber))}
       </AppText>
       {relation && <StatusTag {...RELATION_TAGS[relation]} alignSelf="center" marginTop={6} />}
     </YStack>

@@ -5,12 +5,10 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { PersonActionRow } from "../../../components/members/PersonActionRow";
 import { getJobLabel } from "../../../utils/getJobLabel";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { joinDetails } from "../../../utils/textFormats";
 import { useFriendRequestControls } from "./useFriendRequestControls";
 import { useOpenMember } from "./useOpenMember";
-
-// A hyphen and a word joiner, which keeps a member number on one line.
-const UNBREAKABLE_HYPHEN = "-\u2060";
 
 /** A member, and where things stand with them. `friendship` is undefined for a stranger. */
 export function MemberSearchResult({ member, friendship }) {
@@ -21,10 +19,7 @@ export function MemberSearchResult({ member, friendship }) {
     <YStack>
       <PersonActionRow
         person={member}
-        subtitle={joinDetails(
-          getJobLabel(member),
-          member.memberNumber.replace("-", UNBREAKABLE_HYPHEN)
-        )}
+        subtitle={joinDetails(getJobLabel(member), preventLineBreaks(member.memberNumber))}
         action={
           <RelationControl member={member} relation={friendship?.relation} controls={controls} />
         }

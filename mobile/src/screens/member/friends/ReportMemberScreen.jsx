@@ -1,6 +1,5 @@
 import { MAX_MEMBER_REPORT_LENGTH, reportMemberSchema } from "@fyraften/domain";
 import { toast } from "@tamagui/toast";
-import { useStore } from "@tanstack/react-form";
 import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
@@ -19,11 +18,11 @@ export function ReportMemberScreen({ navigation, route }) {
     async onSubmit(input) {
       await report.mutateAsync(input);
       toast("Thank you. The club will look into it.");
-      guard.allowLeaving();
+      discardGuard.allowLeaving();
       navigation.goBack();
     }
   });
-  const guard = useDiscardGuard(useStore(form.api.store, (state) => !state.isDefaultValue));
+  const discardGuard = useDiscardGuard(form.hasChanges);
 
   return (
     <ScreenLayout
@@ -42,7 +41,7 @@ export function ReportMemberScreen({ navigation, route }) {
         maxLength={MAX_MEMBER_REPORT_LENGTH}
         multiline
       />
-      <DiscardChangesSheet {...guard.sheetProps} />
+      <DiscardChangesSheet {...discardGuard.sheetProps} />
     </ScreenLayout>
   );
 }

@@ -10,6 +10,7 @@ import { useFriendships } from "../../../state/friends/useFriendships";
 import { useVisitFeed } from "../../../state/friends/useVisitFeed";
 import { formatCount, formatRelativeDate } from "../../../utils/textFormats";
 import { FriendRequestCard } from "./FriendRequestCard";
+import { VisitFeedSkeleton } from "./VisitFeedSkeleton";
 import { VisitRow } from "./VisitRow";
 
 const MAX_REQUEST_CARD_COUNT = 2;
@@ -57,6 +58,7 @@ export function VisitFeed({ onSearch }) {
           )}
         </>
       }
+      skeleton={<VisitFeedSkeleton />}
       emptyState={
         hasFriends ? (
           <EmptyState

@@ -11,6 +11,7 @@ import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useRedemptionHistory } from "../../../state/redemptions/useRedemptionHistory";
 import { SavingsSummary } from "../card/SavingsSummary";
 import { HistoryRow } from "./HistoryRow";
+import { HistorySkeleton } from "./HistorySkeleton";
 
 export function HistoryScreen({ navigation }) {
   const history = useRedemptionHistory();
@@ -41,6 +42,7 @@ export function HistoryScreen({ navigation }) {
         keyExtractor={getClientId}
         renderItem={renderItem}
         header={rows.length > 0 && <SavingsSummary isLink={false} />}
+        skeleton={<HistorySkeleton />}
         emptyState={
           <EmptyState
             icon={TicketPercent}

@@ -37,7 +37,7 @@ export function VenueMapScreen() {
   }
 
   return (
-    <ScreenLayout isScrollable={false} isFullBleed>
+    <ScreenLayout isScrollable={false} isFullBleed toastPosition="top">
       <CityMap controller={controller} onPress={clearSelection}>
         <MarkerLayer
           controller={controller}

@@ -7,6 +7,7 @@ import { Icon } from "../../../components/base/Icon";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { joinDetails } from "../../../utils/textFormats";
 import { getVenueStatusTag } from "./getVenueStatusTag";
 
@@ -16,7 +17,7 @@ const CLOSE_BUTTON_CLEARANCE = 28;
 /** A venue's photo, name, distance from `position` and hours. `isRow` makes it a list row. */
 export function VenueSummary({ venue, position, now, isRow = false }) {
   const photoSize = isRow ? 64 : 80;
-  const distance = position && formatDistance(getDistanceMeters(position, venue));
+  const distanceText = position && formatDistance(getDistanceMeters(position, venue));
   const { label, tone } = getVenueStatusTag(venue, now);
 
   return (
@@ -44,7 +45,7 @@ export function VenueSummary({ venue, position, now, isRow = false }) {
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         >
-          {joinDetails(venue.neighbourhood, venue.cuisines[0], distance)}
+          {preventLineBreaks(joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText))}
         </AppText>
         <StatusTag
           label={label}

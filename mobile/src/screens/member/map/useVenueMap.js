@@ -13,7 +13,7 @@ import { useMapVenues } from "./useMapVenues";
 
 const NO_SELECTION = [];
 
-/** Steers the Map tab: which of the catalog's `venues` are pinned, selected and in view. */
+/** The Map tab's state: which of the catalog's `venues` are pinned, selected and in view. */
 export function useVenueMap(venues, now) {
   const navigation = useNavigation();
   const linkedVenueId = useRoute().params?.venueId;

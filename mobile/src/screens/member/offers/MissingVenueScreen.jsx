@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import Store from "lucide-react-native/icons/store";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
+import { VenueDetailSkeleton } from "../../../components/offers/VenueDetailSkeleton";
 
 /**
  * Stands in for an offer or a venue that the phone does not hold. It shows `title` and `message`
@@ -15,26 +16,15 @@ export function MissingVenueScreen({ venueQuery, title, message }) {
     <ScreenLayout onBack={navigation.goBack}>
       {venueQuery.isRefreshed ? (
         <EmptyState
+          icon={Store}
           title={title}
           message={message}
           actionLabel="See other offers"
           onAction={() => navigation.popTo("MemberTabs", { screen: "Offers" })}
         />
       ) : (
-        <QueryFallback query={venueQuery} skeleton={<VenueSkeleton />} />
+        <QueryFallback query={venueQuery} skeleton={<VenueDetailSkeleton />} />
       )}
     </ScreenLayout>
-  );
-}
-
-function VenueSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={148} borderRadius="card" />
-      <SkeletonBlock height={30} width="60%" />
-      <SkeletonBlock width="75%" />
-      <SkeletonBlock height={76} borderRadius="panel" />
-      <SkeletonBlock height={180} borderRadius="panel" />
-    </Skeleton>
   );
 }

@@ -1,12 +1,17 @@
 import Heart from "lucide-react-native/icons/heart";
 import { EmptyState } from "../../../components/base/EmptyState";
+import { useIsShortLayout } from "../../../components/layout/useIsShortLayout";
 import { formatCount } from "../../../utils/textFormats";
 
 /** Why the list is empty. `offerCount` and `liveCount` count the whole city's offers. */
 export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefresh }) {
+  // Below the search field and the chips, a short phone has no room for a picture and a button.
+  const hasPicture = !useIsShortLayout();
+
   if (offerCount === 0) {
     return (
       <EmptyState
+        hasPicture={hasPicture}
         title="No offers yet"
         message="Venues are joining. Their offers show up here as soon as they publish them."
         actionLabel="Check again"
@@ -18,6 +23,7 @@ export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefre
   const hasNoFavourites = filters.favouriteVenueIds?.length === 0;
   return (
     <EmptyState
+      hasPicture={hasPicture}
       title="No offers match these filters"
       icon={hasNoFavourites ? Heart : undefined}
       message={

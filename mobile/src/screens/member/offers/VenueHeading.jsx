@@ -3,6 +3,7 @@ import { XStack, YStack } from "@tamagui/stacks";
 import { AppText } from "../../../components/base/AppText";
 import { useDevicePosition } from "../../../hooks/useDevicePosition";
 import { getStreetAddress } from "../../../utils/offerTexts";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { joinDetails } from "../../../utils/textFormats";
 
 const MAX_TITLE_LENGTH = 32;
@@ -10,7 +11,8 @@ const MAX_TITLE_LENGTH = 32;
 /** The venue's name with `badge` beside it, or below when the name is long, and where it is. */
 export function VenueHeading({ venue, badge }) {
   const { position } = useDevicePosition();
-  const distanceText = position && formatDistance(getDistanceMeters(position, venue));
+  const distanceText =
+    position && preventLineBreaks(formatDistance(getDistanceMeters(position, venue)));
 
   return (
     <YStack gap={6}>
@@ -23,7 +25,6 @@ export function VenueHeading({ venue, badge }) {
       >
         <AppText
           role="heading"
-
           variant={venue.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
           style={{ maxWidth: "100%" }}
         >

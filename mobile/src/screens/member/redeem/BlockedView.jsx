@@ -4,12 +4,13 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
-import { ConfirmLayout, useIsCompactLayout } from "./ConfirmLayout";
+import { ConfirmLayout } from "./ConfirmLayout";
+import { useConfirmMetrics } from "./useConfirmMetrics";
 
 /** The card with `notice` where the keypad would be. */
 export function BlockedView({ notice, ...layoutProps }) {
   const navigation = useNavigation();
-  const isCompact = useIsCompactLayout();
+  const { isCompact } = useConfirmMetrics();
   useAnnouncement(notice.title);
 
   return (

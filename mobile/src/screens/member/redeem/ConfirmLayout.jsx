@@ -1,27 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { Theme } from "@tamagui/core";
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { XStack, YStack } from "@tamagui/stacks";
+import X from "lucide-react-native/icons/x";
+import { IconButton } from "../../../components/base/IconButton";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { SIZES } from "../../../theme/designTokens";
-import { ConfirmTopBar, MemberIdentity, OfferPanel } from "./ConfirmHeader";
+import { LiveRing, LiveTime } from "../card/LiveClock";
+import { MemberIdentity } from "./MemberIdentity";
+import { OfferPanel } from "./OfferPanel";
+import { useConfirmMetrics } from "./useConfirmMetrics";
 
-const MIN_REGULAR_SAFE_HEIGHT = 700;
-const MIN_TERMS_SAFE_HEIGHT = 600;
+const TIME_STYLE = { fontSize: 20, lineHeight: 26 };
 
-/** Whether the screen is too short for the full-size card above the keypad. */
-export function useIsCompactLayout() {
-  return useSafeHeight() < MIN_REGULAR_SAFE_HEIGHT;
-}
-
-/** The full-screen card: the clock, and the member and the offer where they are known. */
+/**
+ * The full-screen card: the clock, and the member and the offer where they are known. Long terms or
+ * large text scroll, and `footer` stays in view.
+ */
 export function ConfirmLayout({ member, venue, offer, isCloseDisabled, footer, children }) {
   const navigation = useNavigation();
-  const isCompact = useIsCompactLayout();
-  const hasRoomForTerms = useSafeHeight() >= MIN_TERMS_SAFE_HEIGHT;
+  const { isCompact } = useConfirmMetrics();
   const contentContainerStyle = {
     flexGrow: 1,
-    gap: hasRoomForTerms ? 12 : 4,
+    gap: isCompact ? 8 : 12,
     paddingHorizontal: SIZES.gutter,
     paddingTop: isCompact ? 0 : 8
   };
@@ -31,25 +31,30 @@ export function ConfirmLayout({ member, venue, offer, isCloseDisabled, footer, c
       <ScreenLayout
         backgroundColor="memberCard"
         footer={footer}
-        scrollViewProps={{ contentContainerStyle, alwaysBounceVertical: false }}
+        scrollViewProps={{
+          contentContainerStyle,
+          alwaysBounceVertical: false,
+          indicatorStyle: "white",
+          persistentScrollbar: true
+        }}
       >
-        <ConfirmTopBar isCloseDisabled={isCloseDisabled} onClose={() => navigation.goBack()} />
-        {member && <MemberIdentity member={member} isCompact={isCompact} />}
-        {offer && (
-          <OfferPanel
-            venue={venue}
-            offer={offer}
-            isCompact={isCompact}
-            hasTerms={hasRoomForTerms}
+        <XStack alignItems="center">
+          <IconButton
+            icon={X}
+            label="Close"
+            variant="filled"
+            isDisabled={isCloseDisabled}
+            onPress={() => navigation.goBack()}
           />
-        )}
+          <LiveTime variant="subhead" flex={1} style={TIME_STYLE} />
+          <YStack width={SIZES.touchTarget}>
+            {isCompact && <LiveRing size={SIZES.touchTarget} strokeWidth={4} />}
+          </YStack>
+        </XStack>
+        {member && <MemberIdentity member={member} isCompact={isCompact} />}
+        {offer && <OfferPanel venue={venue} offer={offer} isCompact={isCompact} />}
         {children}
       </ScreenLayout>
     </Theme>
   );
-}
-
-function useSafeHeight() {
-  const { top, bottom } = useSafeAreaInsets();
-  return useWindowDimensions().height - top - bottom;
 }

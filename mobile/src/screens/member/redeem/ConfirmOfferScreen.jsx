@@ -1,7 +1,6 @@
 import { isOfferLive } from "@fyraften/domain";
 import { useEffect, useState } from "react";
 import { QueryFallback } from "../../../components/base/QueryFallback";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useCatalogVenue } from "../../../state/catalog/useCatalog";
 import { useConfirmOffer } from "../../../state/redemptions/useConfirmOffer";
@@ -13,6 +12,7 @@ import { useOwnMember } from "../../../state/useOwnMember";
 import { ALREADY_USED_NOTICE, CHECK_OVERDUE_NOTICE, NOT_LIVE_NOTICE } from "./blockedNotices";
 import { BlockedView } from "./BlockedView";
 import { ConfirmLayout } from "./ConfirmLayout";
+import { ConfirmSkeleton } from "./ConfirmSkeleton";
 import { OutcomeView } from "./OutcomeView";
 import { PinEntryView } from "./PinEntryView";
 
@@ -51,7 +51,7 @@ export function ConfirmOfferScreen({ route }) {
   if (!member) {
     return (
       <ConfirmLayout>
-        <QueryFallback query={memberQuery} skeleton={<CardsSkeleton />} />
+        <QueryFallback query={memberQuery} skeleton={<ConfirmSkeleton />} />
       </ConfirmLayout>
     );
   }

@@ -15,16 +15,14 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { AppText } from "../../../components/base/AppText";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
-import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useQueueEntries, useRedemptionQueue } from "../../../state/redemptions/useRedemptionQueue";
 import { useServices } from "../../../state/ServicesContext";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { SIZES } from "../../../theme/designTokens";
-import { CardText } from "../card/CardText";
-import { useIsCompactLayout } from "./ConfirmLayout";
 import { getRefusalExplanation } from "./getRefusalExplanation";
 import { OutcomeBadge } from "./OutcomeBadge";
 import { ReceiptCard } from "./ReceiptCard";
+import { useConfirmMetrics } from "./useConfirmMetrics";
 
 const OUTCOMES = {
   recorded: { title: "Confirmed", color: "live", haptic: "playSuccess" },
@@ -37,8 +35,7 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const queue = useRedemptionQueue();
-  const isShort = useIsCompactLayout();
-  const isCompact = useIsNarrowLayout() || isShort;
+  const { isCompact } = useConfirmMetrics();
   const entry =
     useQueueEntries().find(({ clientId }) => clientId === confirmedEntry.clientId) ??
     confirmedEntry;
@@ -71,12 +68,12 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
           <AppText role="heading" variant={isCompact ? "title" : "display"} align="center">
             {title}
           </AppText>
-          <CardText align="center">{formatCopenhagenDateTime(new Date(entry.redeemedAt))}</CardText>
+          <AppText align="center">{formatCopenhagenDateTime(new Date(entry.redeemedAt))}</AppText>
         </YStack>
         <ReceiptCard member={member} entry={entry} isCompact={isCompact} />
-        <CardText variant={entry.status === "refused" ? "bodyStrong" : "caption"} align="center">
+        <AppText variant={entry.status === "refused" ? "bodyStrong" : "caption"} align="center">
           {footnote}
-        </CardText>
+        </AppText>
       </ScreenLayout>
     </Theme>
   );

@@ -4,15 +4,19 @@ import { YStack } from "@tamagui/stacks";
 import { useEffect, useReducer, useState } from "react";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { useServices } from "../../../state/ServicesContext";
-import { ConfirmLayout, useIsCompactLayout } from "./ConfirmLayout";
+import { RADII } from "../../../theme/designTokens";
+import { ConfirmLayout } from "./ConfirmLayout";
 import { PIN_LENGTH } from "./PinDots";
 import { PinKeypad } from "./PinKeypad";
 import { PinPrompt } from "./PinPrompt";
+import { useConfirmMetrics } from "./useConfirmMetrics";
+
+const SUBMIT_KEY_STYLE = { paddingHorizontal: 0, paddingVertical: 0, borderRadius: RADII.panel };
 
 /** `confirmation` is the mutation of useConfirmOffer, and `onSubmit` gets the typed PIN. */
 export function PinEntryView({ confirmation, pinLock, onSubmit, ...layoutProps }) {
   const { haptics } = useServices();
-  const isCompact = useIsCompactLayout();
+  const { isCompact } = useConfirmMetrics();
   const [pin, setPin] = useState("");
   const lockRemainingMs = useCountdownMs(pinLock.getRemainingMs);
   const { isPending: isSending, error } = confirmation;
@@ -31,34 +35,45 @@ export function PinEntryView({ confirmation, pinLock, onSubmit, ...layoutProps }
     setPin("");
   }
 
+  const submitProps = {
+    isLoading: isSending,
+    isDisabled: !isSending && (isDisabled || pin.length < PIN_LENGTH),
+    onPress: submitPin
+  };
+  // A compact layout makes Confirm a key, which leaves its row to the offer's terms.
+  const submitKey = isCompact ? (
+    <ActionButton
+      label={isSending ? "" : "Confirm"}
+      aria-label="Confirm"
+      isCompact
+      flex={1}
+      style={SUBMIT_KEY_STYLE}
+      {...submitProps}
+    />
+  ) : null;
+
   return (
     <ConfirmLayout
       {...layoutProps}
       isCloseDisabled={isSending}
       footer={
-        <ActionButton
-          label="Confirm"
-          isLoading={isSending}
-          isDisabled={!isSending && (isDisabled || pin.length < PIN_LENGTH)}
-          onPress={submitPin}
-        />
+        <YStack gap={isCompact ? 8 : 16}>
+          <PinPrompt
+            digitCount={isSending ? PIN_LENGTH : pin.length}
+            error={error}
+            lockRemainingMs={lockRemainingMs}
+            gap={isCompact ? 0 : 8}
+          />
+          <PinKeypad
+            isDisabled={isDisabled || isSending}
+            submitKey={submitKey}
+            onDigit={(digit) => changePin((typedPin) => typedPin + digit)}
+            onDelete={() => changePin((typedPin) => typedPin.slice(0, -1))}
+          />
+          {!isCompact && <ActionButton label="Confirm" {...submitProps} />}
+        </YStack>
       }
-    >
-      <YStack flexGrow={1} gap={isCompact ? 4 : 16} paddingTop={isCompact ? 0 : 4}>
-        <PinPrompt
-          digitCount={isSending ? PIN_LENGTH : pin.length}
-          error={error}
-          lockRemainingMs={lockRemainingMs}
-          gap={isCompact ? 0 : 8}
-        />
-        <PinKeypad
-          gap={isCompact ? 4 : 8}
-          isDisabled={isDisabled || isSending}
-          onDigit={(digit) => changePin((typedPin) => typedPin + digit)}
-          onDelete={() => changePin((typedPin) => typedPin.slice(0, -1))}
-        />
-      </YStack>
-    </ConfirmLayout>
+    />
   );
 }
 

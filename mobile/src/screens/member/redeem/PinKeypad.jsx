@@ -3,19 +3,24 @@ import Delete from "lucide-react-native/icons/delete";
 import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { PressableArea } from "../../../components/base/PressableArea";
-import { MAX_DISPLAY_FONT_SCALE, SIZES } from "../../../theme/designTokens";
+import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
+import { useConfirmMetrics } from "./useConfirmMetrics";
 
 const DIGIT_ROWS = [
   ["1", "2", "3"],
   ["4", "5", "6"],
   ["7", "8", "9"]
 ];
-const MAX_KEY_HEIGHT = 64;
 const KEY_STYLE = { flex: 1 };
 const DIGIT_STYLE = { fontSize: 26, lineHeight: 32 };
 
-/** An in-app keypad: the system keyboard would enlarge each typed digit and could remember it. */
-export function PinKeypad({ gap, isDisabled, onDigit, onDelete }) {
+/**
+ * An in-app keypad: the system keyboard would enlarge each typed digit and could remember it.
+ * `submitKey`, if given, takes the last cell.
+ */
+export function PinKeypad({ isDisabled, submitKey, onDigit, onDelete }) {
+  const { isCompact, keyHeight } = useConfirmMetrics();
+  const gap = isCompact ? 4 : 8;
   const renderDigit = (digit) => (
     <Key
       key={digit}
@@ -34,28 +39,27 @@ export function PinKeypad({ gap, isDisabled, onDigit, onDelete }) {
       </AppText>
     </Key>
   );
-
-  return (
-    <YStack flexGrow={1} gap={gap} opacity={isDisabled ? 0.4 : 1}>
-      {DIGIT_ROWS.map((digits) => (
-        <KeyRow key={digits[0]} gap={gap}>
-          {digits.map(renderDigit)}
-        </KeyRow>
-      ))}
-      <KeyRow gap={gap}>
-        <YStack flexGrow={1} flexBasis={0} />
-        {renderDigit("0")}
-        <Key label="Delete the last digit" isDisabled={isDisabled} onPress={onDelete}>
-          <Icon icon={Delete} size={24} />
-        </Key>
-      </KeyRow>
-    </YStack>
+  const deleteKey = (
+    <Key label="Delete the last digit" isDisabled={isDisabled} onPress={onDelete}>
+      <Icon icon={Delete} size={24} />
+    </Key>
   );
-}
 
-function KeyRow(stackProps) {
   return (
-    <XStack flexGrow={1} minHeight={SIZES.touchTarget} maxHeight={MAX_KEY_HEIGHT} {...stackProps} />
+    <YStack gap={gap}>
+      {DIGIT_ROWS.map((digits) => (
+        <XStack key={digits[0]} height={keyHeight} gap={gap}>
+          {digits.map(renderDigit)}
+        </XStack>
+      ))}
+      <XStack height={keyHeight} gap={gap}>
+        {submitKey ? deleteKey : <YStack flexGrow={1} flexBasis={0} />}
+        {renderDigit("0")}
+        <YStack flexGrow={1} flexBasis={0}>
+          {submitKey ?? deleteKey}
+        </YStack>
+      </XStack>
+    </YStack>
   );
 }
 
@@ -67,6 +71,7 @@ function Key({ label, isDisabled, onPress, ...stackProps }) {
         alignItems="center"
         justifyContent="center"
         borderRadius="panel"
+        opacity={isDisabled ? 0.4 : 1}
         {...stackProps}
       />
     </PressableArea>

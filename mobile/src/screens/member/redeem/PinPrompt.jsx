@@ -1,14 +1,17 @@
 import { SECOND_MS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import Lock from "lucide-react-native/icons/lock";
+import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { useAnnouncement } from "../../../components/base/useAnnouncement";
 import { getFailureMessage } from "../../../utils/getFailureMessage";
 import { formatCount } from "../../../utils/textFormats";
-import { CardText } from "../card/CardText";
 import { PinDots } from "./PinDots";
 
-/** Two lines above the keypad, of one height in every state so that no key moves under a finger. */
+// The prompt does not scroll, so above this scale it would leave no room for the card.
+const MAX_PROMPT_FONT_SCALE = 2;
+
+/** The instruction or the last refusal, above the typed digits or the lockout's countdown. */
 export function PinPrompt({ digitCount, error, lockRemainingMs, gap }) {
   const isLocked = lockRemainingMs > 0;
   const problem = getProblem(error, isLocked);
@@ -23,26 +26,26 @@ export function PinPrompt({ digitCount, error, lockRemainingMs, gap }) {
         flexWrap="wrap"
         justifyContent="center"
       >
-        <CardText
+        <PromptText
           variant={problem ? "bodyStrong" : "body"}
           color={problem ? "onDanger" : "foreground"}
           align="center"
         >
           {problem ?? "Staff: enter your venue PIN"}
-        </CardText>
+        </PromptText>
         {remainingAttemptCount > 0 && (
-          <CardText color="foregroundMuted">
+          <PromptText color="foregroundMuted">
             {formatCount(remainingAttemptCount, "try", "tries")} left
-          </CardText>
+          </PromptText>
         )}
       </XStack>
       <XStack minHeight={22} alignItems="center" gap={6}>
         {isLocked ? (
           <>
             <Icon icon={Lock} size={16} />
-            <CardText role="timer" variant="bodyStrong" isTabular>
+            <PromptText role="timer" variant="bodyStrong" isTabular>
               {`Try again in ${formatCountdown(lockRemainingMs)}`}
-            </CardText>
+            </PromptText>
           </>
         ) : (
           <PinDots digitCount={digitCount} error={problem && error} />
@@ -50,6 +53,10 @@ export function PinPrompt({ digitCount, error, lockRemainingMs, gap }) {
       </XStack>
     </YStack>
   );
+}
+
+function PromptText(textProps) {
+  return <AppText maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE} {...textProps} />;
 }
 
 function getProblem(error, isLocked) {

@@ -1,9 +1,10 @@
 import { formatDkk, getRedemptionReference } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
+import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { Divider } from "../../../components/base/Divider";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { CardPhoto } from "../card/CardPhoto";
-import { CardText } from "../card/CardText";
 import { LiveRing } from "../card/LiveClock";
 
 export function ReceiptCard({ member, entry, isCompact }) {
@@ -17,12 +18,12 @@ export function ReceiptCard({ member, entry, isCompact }) {
       <XStack alignItems="center" gap={12} paddingBottom={2}>
         <CardPhoto member={member} size={isCompact ? 44 : 56} borderRadius="input" />
         <YStack flex={1}>
-          <CardText variant={isCompact ? "subhead" : "heading"} numberOfLines={2}>
+          <AppText variant={isCompact ? "subhead" : "heading"} numberOfLines={2}>
             {member.fullName}
-          </CardText>
-          <CardText color="foregroundMuted" isTabular>
+          </AppText>
+          <AppText color="foregroundMuted" isTabular>
             {member.memberNumber}
-          </CardText>
+          </AppText>
         </YStack>
         <LiveRing size={isCompact ? 44 : 48} color="foreground" />
       </XStack>
@@ -39,14 +40,22 @@ export function ReceiptCard({ member, entry, isCompact }) {
 }
 
 function ReceiptRow({ label, value }) {
+  // With large text a value that does not fit beside its label moves below it.
+  const canWrap = useIsTextLarge();
+
   return (
-    <XStack accessible gap={16}>
-      <CardText color="foregroundMuted" style={{ flexShrink: 0 }}>
+    <XStack
+      accessible
+      flexWrap={canWrap ? "wrap" : "nowrap"}
+      justifyContent="space-between"
+      columnGap={16}
+    >
+      <AppText color="foregroundMuted" style={{ flexShrink: 0 }}>
         {label}
-      </CardText>
-      <CardText variant="bodyStrong" align="right" flex={1} numberOfLines={2}>
+      </AppText>
+      <AppText variant="bodyStrong" align={canWrap ? "left" : "right"}>
         {value}
-      </CardText>
+      </AppText>
     </XStack>
   );
 }
