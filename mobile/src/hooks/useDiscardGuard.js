@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 /**
  * Holds back any way of leaving the screen while `hasUnsavedChanges`. Spread `sheetProps` on a
@@ -11,8 +12,9 @@ export function useDiscardGuard(hasUnsavedChanges) {
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isLeavingAllowed.current) return navigation.dispatch(data.action);
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
   });
 
   return {

@@ -1,18 +1,26 @@
-import { revalidateLogic, useForm } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import * as v from "valibot";
 import { useServices } from "../state/ServicesContext";
 
 /**
  * A TanStack form that `schema` validates on submit and, after that, on each change. `onSubmit`
  * gets the schema's output; what it throws becomes `failure`, and the values are kept.
+ * `refusalCount` counts the attempts that failed on a field, here or on the server.
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
   const { haptics } = useServices();
+  const [refusalCount, setRefusalCount] = useState(0);
+  const countRefusal = () => setRefusalCount((count) => count + 1);
   const submission = useMutation({
     mutationFn: (values) => onSubmit(values),
     onError: () => void haptics.playError()
   });
+  useEffect(() => {
+    if (submission.error?.details?.field) countRefusal();
+  }, [submission.error]);
 
   const api = useForm({
     defaultValues,
@@ -25,15 +33,29 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
         onChange?.(formApi.state.values);
       }
     },
-    onSubmitInvalid: () => void haptics.playWarning(),
-    onSubmit: ({ value }) => submission.mutate(v.parse(schema, value))
+    onSubmitInvalid() {
+      haptics.playWarning();
+      countRefusal();
+    },
+    onSubmit({ value }) {
+      // KeyboardAvoidingView on the next screen would miss a keyboard that is already open.
+      Keyboard.dismiss();
+      submission.mutate(v.parse(schema, value));
+    }
   });
+  const hasChanges = useStore(api.store, (state) => !state.isDefaultValue);
 
   return {
     api,
+    hasChanges,
+    refusalCount,
     failure: submission.error,
     isSubmitting: submission.isPending,
     isSubmitted: submission.isSuccess,
+    reset() {
+      api.reset();
+      submission.reset();
+    },
     submit() {
       if (!submission.isPending) api.handleSubmit();
     }

@@ -2,8 +2,9 @@ import { BricolageGrotesque_700Bold } from "@expo-google-fonts/bricolage-grotesq
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 import { useFonts } from "expo-font";
-import { useColorScheme } from "react-native";
+import { useColorScheme, View } from "react-native";
 import { TamaguiProvider } from "tamagui/provider";
+import { PALETTES } from "./designTokens";
 import { tamaguiConfig } from "./tamaguiConfig";
 
 export function ThemeProvider({ children }) {
@@ -17,7 +18,8 @@ export function ThemeProvider({ children }) {
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-      {children}
+      {/* The native root view is white, and shows while one navigator replaces another. */}
+      <View style={{ flex: 1, backgroundColor: PALETTES[themeName].background }}>{children}</View>
     </TamaguiProvider>
   );
 }

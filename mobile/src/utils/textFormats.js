@@ -1,17 +1,13 @@
 import {
+  formatCalendarDate,
   formatCopenhagenDate,
   formatCopenhagenTime,
+  formatInteger,
   getCalendarDayDifference,
-  getCopenhagenDate,
-  formatCalendarDate
+  getCopenhagenDate
 } from "@fyraften/domain";
 
 const RELATIVE_DAY_LABELS = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
-
-/** Returns "1,204". */
-export function formatInteger(value) {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
-}
 
 /** Returns "1 visit" or "1,204 visits". */
 export function formatCount(count, singular, plural = `${singular}s`) {

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { DateTimePrompt } from "../../src/components/forms/DateTimeField";
+import { DateTimePrompt } from "../../src/components/forms/DateTimePrompt";
 import { DateTimePicker } from "../../src/services/DateTimePicker";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderComponent } from "../support/renderComponent";

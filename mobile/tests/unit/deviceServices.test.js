@@ -3,22 +3,31 @@ import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import nativeHaptics from "expo-haptics/src/ExpoHaptics";
 import { Image } from "expo-image";
-import { getLinkingURL } from "expo-linking";
+import nativeKeepAwake from "expo-keep-awake/src/ExpoKeepAwake";
+import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from "expo-secure-store";
 import nativeSecureStore from "expo-secure-store/build/ExpoSecureStore";
 import nativeSharing from "expo-sharing/build/SharingNativeModule";
-import { AppState, Linking } from "react-native";
+import * as SplashScreen from "expo-splash-screen";
+import { AppState, Linking, Platform } from "react-native";
 import { createDeviceServices } from "../../src/services/createDeviceServices";
 import { createTestDevice } from "../support/createTestDevice";
 
-// Each Expo package's JavaScript runs for real; only calls into native code are replaced.
+// Only the functions that call into native code are replaced.
 jest.mock("expo-haptics/src/ExpoHaptics", () => ({
   selectionAsync: jest.fn(),
   impactAsync: jest.fn(),
-  notificationAsync: jest.fn()
+  notificationAsync: jest.fn(),
+  performHapticsAsync: jest.fn()
 }));
+jest.mock("expo-keep-awake/src/ExpoKeepAwake", () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn()
+}));
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn()
 }));
 jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
@@ -58,6 +67,8 @@ async function shareCsvFile() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  jest.spyOn(Image, "clearMemoryCache").mockResolvedValue(true);
   services = createDeviceServices();
 });
 
@@ -114,8 +125,16 @@ test("the reachability probe is turned off", () => {
 });
 
 test.each([
-  ["playSelection", "selectionAsync", []],
-  ["playTap", "impactAsync", ["light"]],
+  ...Platform.select({
+    ios: [
+      ["playSelection", "selectionAsync", []],
+      ["playTap", "impactAsync", ["light"]]
+    ],
+    android: [
+      ["playSelection", "performHapticsAsync", ["clock-tick"]],
+      ["playTap", "performHapticsAsync", ["virtual-key"]]
+    ]
+  }),
   ["playSuccess", "notificationAsync", ["success"]],
   ["playWarning", "notificationAsync", ["warning"]],
   ["playError", "notificationAsync", ["error"]]
@@ -133,6 +152,36 @@ test("a URL listener gets the launch URL and then each opened one", () => {
   Linking.addEventListener.mock.lastCall[1]({ url: "fyraften://venue/second" });
 
   expect(listener.mock.calls).toEqual([["fyraften://venue/first"], ["fyraften://venue/second"]]);
+});
+
+test("a delivered URL is cleared, so that a later listener does not get it", () => {
+  getLinkingURL.mockReturnValueOnce("fyraften://venue/first");
+
+  services.linking.subscribeToUrls(jest.fn());
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
+
+test("the splash screen is held from the start", () => {
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+});
+
+test("the splash screen hides on request", () => {
+  services.splashScreen.hide();
+
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test.each(["activate", "deactivate"])("keepAwake.%s passes its tag on", async (methodName) => {
+  await services.keepAwake[methodName]("card");
+
+  expect(nativeKeepAwake[methodName]).toHaveBeenCalledWith("card");
+});
+
+test("the app's settings open through the system", async () => {
+  await services.linking.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test("a URL opens through the system", async () => {
@@ -156,24 +205,32 @@ test("a shared file has a type for both platforms", async () => {
   });
 });
 
-test("clearing the cache removes shared files and cached images", async () => {
-  jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
-  jest.spyOn(Image, "clearMemoryCache").mockResolvedValue(true);
+test("clearing the cache removes shared files", async () => {
   const file = await shareCsvFile();
 
   await services.imageCache.clear();
 
   expect(file.exists).toBe(false);
+});
+
+test("clearing the cache removes cached images", async () => {
+  await services.imageCache.clear();
+
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(Image.clearMemoryCache).toHaveBeenCalled();
 });
 
-test("a secure value is stored for this device only, and not in ordinary storage", async () => {
+test("a secure value is stored for this device only", async () => {
   await services.secureStorage.setItem("pin", "2719");
 
   expect(nativeSecureStore.setValueWithKeyAsync).toHaveBeenLastCalledWith("2719", "pin", {
     keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
   });
+});
+
+test("a secure value is not written to ordinary storage", async () => {
+  await services.secureStorage.setItem("pin", "2719");
+
   expect(await AsyncStorage.getItem("pin")).toBeNull();
 });
 

@@ -6,6 +6,7 @@ import {
   TEXT_STYLES
 } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
+import { addEmailLineBreaks } from "../../utils/addEmailLineBreaks";
 
 const MAX_FONT_SCALES = {
   display: MAX_DISPLAY_FONT_SCALE,
@@ -21,6 +22,7 @@ export function AppText({
   flex,
   isTabular = false,
   style,
+  children,
   ...textProps
 }) {
   const { font, fontSize, lineHeight } = TEXT_STYLES[variant];
@@ -34,12 +36,16 @@ export function AppText({
     flexShrink: 1,
     fontVariant: isTabular ? ["tabular-nums"] : undefined
   };
+  // Selectable text would be copied with the invisible characters.
+  const canAddBreaks = typeof children === "string" && !textProps.selectable;
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[baseStyle, style]}
       {...textProps}
-    />
+    >
+      {canAddBreaks ? addEmailLineBreaks(children) : children}
+    </Text>
   );
 }

@@ -1,25 +1,51 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { useState } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "./AppText";
+import { DiscardQuestion } from "./DiscardQuestion";
+import { getFooterPadding } from "./getFooterPadding";
 import { IconButton } from "./IconButton";
 import { InputScrollView } from "./InputScrollView";
+import { SheetHandle } from "./SheetHandle";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 import { useSheetMotion } from "./useSheetMotion";
 
 /**
- * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. Its
- * content is mounted only while open. iOS runs one modal transition at a time: a sheet opened from
- * another must be rendered inside it and close before it. For steps, change one sheet's content.
+ * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. With
+ * `hasUnsavedChanges` each of them asks first, and calls `onDiscard` before closing.
+ *
+ * Its content is mounted only while open. iOS runs one modal transition at a time: a sheet opened
+ * from another must be rendered inside it and close before it. For steps, change its content.
  */
-export function BottomSheet({ isOpen, onClose, ...panelProps }) {
+export function BottomSheet({
+  isOpen,
+  hasUnsavedChanges = false,
+  footer,
+  onClose,
+  onDiscard,
+  ...panelProps
+}) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const [isAsking, setIsAsking] = useState(false);
+  if (isAsking && !(isOpen && hasUnsavedChanges)) setIsAsking(false);
+
+  function dismissSheet() {
+    if (!hasUnsavedChanges) return onClose();
+    Keyboard.dismiss();
+    setIsAsking(true);
+  }
+
+  function discardChanges() {
+    onDiscard?.();
+    onClose();
+  }
 
   return (
     <Modal
@@ -28,51 +54,60 @@ export function BottomSheet({ isOpen, onClose, ...panelProps }) {
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={dismissSheet}
     >
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.scrim }}>
         <Pressable
+          testID="sheet-scrim"
           accessible={false}
           aria-hidden
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={dismissSheet}
         />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + 16 }]}
         >
-          <SheetPanel onClose={onClose} {...panelProps} />
+          <SheetPanel
+            footer={
+              isAsking ? (
+                <DiscardQuestion
+                  onDiscard={discardChanges}
+                  onKeepEditing={() => setIsAsking(false)}
+                />
+              ) : (
+                footer
+              )
+            }
+            staysOpen={hasUnsavedChanges}
+            onDismiss={dismissSheet}
+            {...panelProps}
+          />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-function SheetPanel({ title, footer, onClose, children }) {
+function SheetPanel({ title, footer, staysOpen, onDismiss, children }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useIsKeyboardVisible() ? 12 : Math.max(insets.bottom, 16);
-  const { slideStyle, dragGesture } = useSheetMotion(onClose);
+  const paddingBottom = getFooterPadding(useIsKeyboardVisible() ? 0 : insets.bottom);
+  const { slideStyle, dragGesture } = useSheetMotion(onDismiss, { staysOpen });
 
   return (
     <Animated.View
       style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }, slideStyle]}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={onDismiss}
     >
       <GestureDetector gesture={dragGesture}>
         <Animated.View style={styles.header}>
-          <YStack
-            alignSelf="center"
-            width={40}
-            height={4}
-            borderRadius="round"
-            backgroundColor="borderSubtle"
-          />
+          <SheetHandle />
           <XStack alignItems="center" gap={8}>
             <AppText role="heading" variant="heading" flex={1} style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon={X} label="Close" variant="bare" onPress={onClose} />
+            <IconButton icon={X} label="Close" variant="bare" onPress={onDismiss} />
           </XStack>
         </Animated.View>
       </GestureDetector>

@@ -4,13 +4,24 @@ import { BottomSheet } from "./BottomSheet";
 import { FailureBanner } from "./FailureBanner";
 
 /** Asks before an action. `message` says what will happen. See ConfirmActions for the rest. */
-export function ConfirmSheet({ isOpen, title, message, onClose, children, ...actionProps }) {
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  hasUnsavedChanges,
+  onClose,
+  onDiscard,
+  children,
+  ...actionProps
+}) {
   return (
     <BottomSheet
       isOpen={isOpen}
       title={title}
       footer={<ConfirmActions onCancel={onClose} {...actionProps} />}
+      hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
+      onDiscard={onDiscard}
     >
       <AppText color="foregroundMuted">{message}</AppText>
       {children}

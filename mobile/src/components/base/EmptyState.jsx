@@ -1,11 +1,10 @@
 import { YStack } from "@tamagui/stacks";
-import { useWindowDimensions } from "react-native";
 import { VenueIllustration } from "../brand/VenueIllustration";
+import { useIsShortLayout } from "../layout/useIsShortLayout";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const REGULAR_SIZES = { picture: 168, badgeIcon: 24, padding: 24 };
 const COMPACT_SIZES = { picture: 96, badgeIcon: 16, padding: 8 };
 
@@ -15,12 +14,12 @@ export function EmptyState({
   message,
   icon,
   venueKind = "restaurant",
+  hasPicture = true,
   actionLabel,
   onAction,
   children
 }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
-  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = useIsShortLayout() ? COMPACT_SIZES : REGULAR_SIZES;
 
   return (
     <YStack
@@ -30,25 +29,7 @@ export function EmptyState({
       gap={8}
       paddingVertical={sizes.padding}
     >
-      <YStack marginBottom={sizes.padding / 2}>
-        <YStack width={sizes.picture} height={sizes.picture} borderRadius="round" overflow="hidden">
-          <VenueIllustration seed={title} kind={venueKind} />
-        </YStack>
-        {icon && (
-          <YStack
-            position="absolute"
-            right={-4}
-            bottom={-4}
-            padding={sizes.badgeIcon / 2}
-            borderRadius="round"
-            borderWidth={4}
-            borderColor="background"
-            backgroundColor="highlight"
-          >
-            <Icon icon={icon} size={sizes.badgeIcon} color="onBright" />
-          </YStack>
-        )}
-      </YStack>
+      {hasPicture && <BadgedPicture seed={title} venueKind={venueKind} icon={icon} sizes={sizes} />}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -63,6 +44,30 @@ export function EmptyState({
         </YStack>
       )}
       {children}
+    </YStack>
+  );
+}
+
+function BadgedPicture({ seed, venueKind, icon, sizes }) {
+  return (
+    <YStack marginBottom={sizes.padding / 2}>
+      <YStack width={sizes.picture} height={sizes.picture} borderRadius="round" overflow="hidden">
+        <VenueIllustration seed={seed} kind={venueKind} />
+      </YStack>
+      {icon && (
+        <YStack
+          position="absolute"
+          right={-4}
+          bottom={-4}
+          padding={sizes.badgeIcon / 2}
+          borderRadius="round"
+          borderWidth={4}
+          borderColor="background"
+          backgroundColor="highlight"
+        >
+          <Icon icon={icon} size={sizes.badgeIcon} color="onBright" />
+        </YStack>
+      )}
     </YStack>
   );
 }

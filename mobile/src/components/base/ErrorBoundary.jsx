@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/designTokens";
 import { ActionButton } from "./ActionButton";
 import { EmptyState } from "./EmptyState";
+import { getFooterPadding } from "./getFooterPadding";
 
 const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: SIZES.gutter };
 
@@ -37,7 +38,7 @@ function ErrorScreen({ onRetry }) {
       flex={1}
       backgroundColor="background"
       paddingTop={insets.top}
-      paddingBottom={Math.max(insets.bottom, 12)}
+      paddingBottom={getFooterPadding(insets.bottom)}
     >
       <StatusBar style={useThemeName() === "light" ? "dark" : "light"} />
       <ScrollView contentContainerStyle={CONTENT_STYLE}>

@@ -1,36 +1,49 @@
-import { createContext, useCallback, useRef } from "react";
+import { useCallback, useRef } from "react";
 import { ScrollView } from "react-native";
+import { FieldRegistryContext, useFieldRegistry } from "./useFieldRegistry";
 
-// Room for the error or hint below a field.
-const FIELD_MARGIN = 40;
-
-/** Holds the function to which a text input passes itself when it gains focus. */
-export const InputFocusContext = createContext(null);
+// Room for the error or hint below an input.
+const INPUT_BOTTOM_MARGIN = 40;
+const FIELD_TOP_MARGIN = 12;
 
 /**
- * A ScrollView that scrolls its focused input into view when the keyboard shortens it. iOS does not
- * do so by itself, and Android only as far as the input's own edge.
+ * A ScrollView for forms: it holds their field registry, and keeps the focused input above the
+ * keyboard. iOS does not do so by itself, and Android only as far as the input's own edge.
  */
 export function InputScrollView({ onScroll, children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
-  const inputRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
-  const reportFocus = useCallback((input) => void (inputRef.current = input), []);
+  const viewportRef = useRef({ offset: 0, height: Infinity });
+
+  const measureView = useCallback(
+    (viewRef) => measureInScrollView(viewRef.current, scrollViewRef.current),
+    []
+  );
+
+  async function scrollToView(viewRef) {
+    const { y } = await measureView(viewRef);
+    scrollViewRef.current?.scrollTo({ y: Math.max(y - FIELD_TOP_MARGIN, 0) });
+  }
+
+  const revealInput = useCallback(
+    async (inputRef) => {
+      const { y, height } = await measureView(inputRef);
+      const offset = y + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
+      if (offset > viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y: offset });
+    },
+    [measureView]
+  );
+
+  const registry = useFieldRegistry({ measureView, scrollToView, revealInput });
 
   function handleScroll(event) {
-    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    viewportRef.current.offset = event.nativeEvent.contentOffset.y;
     onScroll?.(event);
   }
 
-  function revealFocusedInput({ nativeEvent }) {
-    if (!inputRef.current?.isFocused()) return;
-
-    const viewportHeight = nativeEvent.layout.height;
-    const scrollView = scrollViewRef.current;
-    inputRef.current.measureLayout(scrollView.getInnerViewRef(), (_x, y, _width, height) => {
-      const offset = y + height + FIELD_MARGIN - viewportHeight;
-      if (offset > scrollOffsetRef.current) scrollView.scrollTo({ y: offset });
-    });
+  function handleLayout({ nativeEvent }) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    const focusedInputRef = registry.inputRefs.find((inputRef) => inputRef.current?.isFocused());
+    if (focusedInputRef) revealInput(focusedInputRef);
   }
 
   return (
@@ -39,10 +52,19 @@ export function InputScrollView({ onScroll, children, ...scrollViewProps }) {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={handleScroll}
-      onLayout={revealFocusedInput}
+      onLayout={handleLayout}
       {...scrollViewProps}
     >
-      <InputFocusContext value={reportFocus}>{children}</InputFocusContext>
+      <FieldRegistryContext value={registry}>{children}</FieldRegistryContext>
     </ScrollView>
   );
+}
+
+// Resolves to `{ y, height }` within the content. It stays pending if `view` has been unmounted.
+function measureInScrollView(view, scrollView) {
+  return new Promise((resolve) => {
+    view?.measureLayout(scrollView.getInnerViewRef(), (_x, y, _width, height) =>
+      resolve({ y, height })
+    );
+  });
 }

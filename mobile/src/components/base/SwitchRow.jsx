@@ -15,6 +15,7 @@ export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...rowPro
     <ListRow
       role="switch"
       aria-label={title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
       disabled={isDisabled}
       title={title}

@@ -1,4 +1,5 @@
 import { XStack, YStack } from "@tamagui/stacks";
+import { Platform } from "react-native";
 import { SIZES } from "../../theme/designTokens";
 import { AppText } from "./AppText";
 import { useDevice } from "./DeviceContext";
@@ -6,6 +7,8 @@ import { Icon } from "./Icon";
 import { PressableArea } from "./PressableArea";
 
 const MAX_LABEL_FONT_SCALE = 1.15;
+// The home indicator leaves the top of its inset free; Android's navigation bar fills all of it.
+const INSET_OVERLAP = Platform.OS === "android" ? 0 : 8;
 
 /** React Navigation's tab bar. A tab's options are `title`, `icon` and an optional `badgeCount`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -22,7 +25,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     <XStack
       role="tablist"
       paddingHorizontal={6}
-      paddingBottom={Math.max(insets.bottom - 8, 4)}
+      paddingBottom={Math.max(insets.bottom - INSET_OVERLAP, 4)}
       borderTopWidth={SIZES.divider}
       borderColor="borderSubtle"
       backgroundColor="background"

@@ -3,18 +3,27 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/designTokens";
 import { AppText } from "./AppText";
+import { useToastArea } from "./ToastArea";
 import { useAnnouncement } from "./useAnnouncement";
 
-/** Shows each message passed to `toast` of @tamagui/toast. */
+const EDGE_MARGIN = 12;
+
+/** Shows each message passed to `toast` of @tamagui/toast, in the focused screen's ToastArea. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const { bottomY } = useToastArea();
+  const isAtTop = bottomY === null;
+
+  // The viewport has no height: a toast extends down from it at the top, and up at the bottom.
   return (
-    <Toast position="top-center" visibleToasts={2}>
+    <Toast position={isAtTop ? "top-center" : "bottom-center"} visibleToasts={2}>
       <Toast.Viewport
         portalToRoot={false}
         maxWidth={width - 2 * SIZES.gutter}
-        offset={{ top: insets.top + 8, left: SIZES.gutter, right: SIZES.gutter }}
+        top={isAtTop ? insets.top + EDGE_MARGIN : bottomY - EDGE_MARGIN}
+        bottom="auto"
+        offset={{ top: 0, bottom: 0, left: SIZES.gutter, right: SIZES.gutter }}
       >
         <Toast.List
           renderItem={({ toast, index }) => <ToastMessage toast={toast} index={index} />}

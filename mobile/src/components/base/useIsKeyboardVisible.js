@@ -5,7 +5,7 @@ import { Keyboard, Platform } from "react-native";
 const EVENT_PHASE = Platform.OS === "ios" ? "Will" : "Did";
 
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(`keyboard${EVENT_PHASE}Show`, () => setIsVisible(true)),

@@ -5,10 +5,14 @@ import { scheduleOnRN } from "react-native-worklets";
 
 const ENTRY_OFFSET = 240;
 const DISMISS_OFFSET = 70;
+const DISMISS_POINTS_PER_SECOND = 800;
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
-/** Returns the style that slides a sheet in on mount, and the downward drag that calls `onClose`. */
-export function useSheetMotion(onClose) {
+/**
+ * Returns the style that slides a sheet in on mount, and the downward drag or fling that calls
+ * `onDismiss`. With `staysOpen`, the sheet slides back after that call.
+ */
+export function useSheetMotion(onDismiss, { staysOpen = false } = {}) {
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => {
@@ -16,11 +20,14 @@ export function useSheetMotion(onClose) {
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId("sheet-drag")
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_OFFSET) scheduleOnRN(onClose);
-      else offset.set(withTiming(0, SLIDE_TIMING));
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const isDismissed =
+        isCompleted && (translationY > DISMISS_OFFSET || velocityY > DISMISS_POINTS_PER_SECOND);
+      if (isDismissed) scheduleOnRN(onDismiss);
+      if (!isDismissed || staysOpen) offset.set(withTiming(0, SLIDE_TIMING));
     });
 
   return { slideStyle, dragGesture };

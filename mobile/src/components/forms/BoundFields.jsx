@@ -1,8 +1,11 @@
 import { useStore } from "@tanstack/react-form";
+import { useContext, useEffect, useRef } from "react";
 import { getFailureMessage } from "../../utils/getFailureMessage";
 import { ActionButton } from "../base/ActionButton";
 import { AlertBanner } from "../base/AlertBanner";
 import { FailureBanner } from "../base/FailureBanner";
+import { FieldRegistryContext } from "../base/useFieldRegistry";
+import { useIsKeyboardVisible } from "../base/useIsKeyboardVisible";
 import { ChipGroup } from "./ChipGroup";
 import { FormField } from "./FormField";
 import { TextField } from "./TextField";
@@ -11,12 +14,16 @@ import { TextField } from "./TextField";
 
 /** Binds any control to the field `name`. `children` gets `{ value, onChange, isInvalid }`. */
 export function BoundField({ form, name, children, ...fieldProps }) {
+  const { setRefusalCount } = useContext(FieldRegistryContext);
+  useEffect(() => setRefusalCount(form.refusalCount), [form.refusalCount, setRefusalCount]);
+
+  // The registry announces the first error of a refused form, instead of every field its own.
   return (
     <form.api.Field name={name}>
       {(field) => {
         const errorMessage = field.state.meta.errors[0]?.message ?? getRefusalMessage(form, name);
         return (
-          <FormField errorMessage={errorMessage} {...fieldProps}>
+          <FormField errorMessage={errorMessage} isErrorAnnounced={false} {...fieldProps}>
             {children({
               value: field.state.value,
               onChange: field.handleChange,
@@ -30,10 +37,18 @@ export function BoundField({ form, name, children, ...fieldProps }) {
 }
 
 export function BoundTextField({ form, name, label, hint, isLabelHidden = false, ...inputProps }) {
+  const inputRef = useRef(null);
   return (
-    <BoundField form={form} name={name} label={isLabelHidden ? null : label} hint={hint}>
+    <BoundField
+      form={form}
+      name={name}
+      label={isLabelHidden ? null : label}
+      hint={hint}
+      inputRef={inputRef}
+    >
       {({ value, onChange, isInvalid }) => (
         <TextField
+          ref={inputRef}
           label={label}
           value={value}
           isInvalid={isInvalid}
@@ -57,19 +72,22 @@ export function BoundChipGroup({ options, labels, ...fieldProps }) {
 
 /**
  * The form's main action, below why the last attempt failed. A long form sets `hasErrorSummary`,
- * because the field at fault can be scrolled out of view.
+ * because its other errors can be out of view; the summary gives way to the keyboard.
  */
-export function SubmitButton({ form, hasErrorSummary = false, ...buttonProps }) {
+export function SubmitButton({ form, hasErrorSummary = false, hasRetry = true, ...buttonProps }) {
   const isValid = useStore(form.api.store, (state) => state.isValid);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const fieldName = form.failure?.details?.field;
   const isShownBesideField = Boolean(fieldName && form.api.getFieldMeta(fieldName));
 
   return (
     <>
-      {hasErrorSummary && (!isValid || isShownBesideField) && (
+      {hasErrorSummary && !isKeyboardVisible && (!isValid || isShownBesideField) && (
         <AlertBanner tone="danger" message="Check the fields marked in red." />
       )}
-      {!isShownBesideField && <FailureBanner error={form.failure} onRetry={form.submit} />}
+      {!isShownBesideField && (
+        <FailureBanner error={form.failure} onRetry={hasRetry ? form.submit : undefined} />
+      )}
       <ActionButton isLoading={form.isSubmitting} onPress={form.submit} {...buttonProps} />
     </>
   );

@@ -1,15 +1,35 @@
-import { XStack, YStack } from "@tamagui/stacks";
+import { XStack } from "@tamagui/stacks";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useContext, useEffect, useRef } from "react";
+import { View } from "react-native";
 import { AppText } from "../base/AppText";
 import { Icon } from "../base/Icon";
 import { useAnnouncement } from "../base/useAnnouncement";
+import { FieldRegistryContext } from "../base/useFieldRegistry";
 
-/** A label above any control, with its `errorMessage` or `hint` below. */
-export function FormField({ label, hint, errorMessage, children, ...stackProps }) {
-  useAnnouncement(errorMessage);
+/**
+ * A label above any control, with its `errorMessage` or `hint` below. When a form is refused and
+ * this is its first error, the field is scrolled into view and the input in `inputRef` is focused.
+ */
+export function FormField({
+  label,
+  hint,
+  errorMessage,
+  inputRef,
+  isErrorAnnounced = true,
+  children
+}) {
+  const viewRef = useRef(null);
+  const { addError } = useContext(FieldRegistryContext);
+  useAnnouncement(isErrorAnnounced ? errorMessage : null);
+  useEffect(() => {
+    if (!errorMessage) return;
+    const announcement = label ? `${label}: ${errorMessage}` : errorMessage;
+    return addError({ viewRef, inputRef, announcement });
+  }, [addError, errorMessage, inputRef, label]);
 
   return (
-    <YStack gap={6} {...stackProps}>
+    <View ref={viewRef} style={{ gap: 6 }}>
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       {Boolean(errorMessage) && (
@@ -25,6 +45,6 @@ export function FormField({ label, hint, errorMessage, children, ...stackProps }
           {hint}
         </AppText>
       )}
-    </YStack>
+    </View>
   );
 }

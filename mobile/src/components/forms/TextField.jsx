@@ -1,13 +1,17 @@
-import { useContext, useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { useRef, useState } from "react";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { FONT_FAMILIES } from "../../theme/designTokens";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "../base/Icon";
-import { InputFocusContext } from "../base/InputScrollView";
 import { InputFrame } from "./InputFrame";
+import { useRegisteredInput } from "./useRegisteredInput";
 
-/** A text input in its outline. `label` names it for screen readers; other props go to TextInput. */
+/**
+ * A text input in its outline. `label` names it for screen readers; other props go to TextInput.
+ * Return moves to the input below, so a given return key and `onSubmitEditing` apply to the last.
+ */
 export function TextField({
+  ref,
   label,
   icon,
   trailing,
@@ -20,11 +24,19 @@ export function TextField({
 }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const reportFocus = useContext(InputFocusContext);
+  const ownRef = useRef(null);
+  const inputRef = ref ?? ownRef;
+  const { nextInputRef, revealInput } = useRegisteredInput(inputRef);
+  const nextKeyProps = nextInputRef &&
+    !inputProps.multiline && {
+      enterKeyHint: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => nextInputRef.current?.focus()
+    };
 
   function handleFocus(event) {
     setIsFocused(true);
-    reportFocus?.(event.target);
+    revealInput();
     onFocus?.(event);
   }
 
@@ -37,9 +49,13 @@ export function TextField({
     <InputFrame isFocused={isFocused} isInvalid={isInvalid} {...frameProps}>
       {icon && <Icon icon={icon} color="foregroundMuted" />}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        returnKeyType={inputProps.multiline ? undefined : "done"}
         placeholderTextColor={palette.foregroundMuted}
         cursorColor={palette.primary}
+        // iOS tints its cursor by this prop; Android would paint an opaque selection with it.
+        selectionColor={Platform.OS === "ios" ? palette.primary : undefined}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
@@ -49,6 +65,7 @@ export function TextField({
         onFocus={handleFocus}
         onBlur={handleBlur}
         {...inputProps}
+        {...nextKeyProps}
       />
       {trailing}
     </InputFrame>

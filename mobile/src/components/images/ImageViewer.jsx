@@ -38,7 +38,10 @@ function ViewerContent({ imageUrl, label, onClose }) {
   const { gesture, imageStyle, zoomBy } = useZoomGesture(frame);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+    <GestureHandlerRootView
+      style={{ flex: 1, backgroundColor: palette.background }}
+      onAccessibilityEscape={onClose}
+    >
       <XStack
         alignItems="center"
         gap={8}

@@ -5,7 +5,7 @@ import { RemoteImage } from "../base/RemoteImage";
 export function RedactedImage({ uri, size, boxes }) {
   return (
     <YStack {...size} pointerEvents="none">
-      <RemoteImage imageUrl={uri} cachePolicy="none" contentFit="fill" />
+      <RemoteImage imageUrl={uri} cachePolicy="none" contentFit="fill" allowDownscaling={false} />
       {boxes.map((box, index) => (
         <YStack key={index} {...getBoxFrame(box, size)} backgroundColor="redaction" />
       ))}
