@@ -47,6 +47,6 @@ function getSpan(from, to, minLength) {
   return [clampValue((start + end - length) / 2, 0, 1 - length), length];
 }
 
-function clampValue(value, min, max) {
+export function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }

@@ -13,25 +13,56 @@ import { IconButton } from "../../../components/base/IconButton";
 import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { moveBox, resizeBox } from "../../../utils/redactionGeometry";
 import { describeBox } from "./describeBox";
+import { MIN_SCALE } from "./viewportGeometry";
 
-const STEP = 0.02;
+const BOX_STEP_FRACTION = 0.02;
+const PAN_STEP_DISTANCE = 80;
 const ARROWS = [
-  { icon: ArrowLeft, offset: { x: -STEP, y: 0 }, moveLabel: "Move left", resizeLabel: "Narrower" },
-  { icon: ArrowUp, offset: { x: 0, y: -STEP }, moveLabel: "Move up", resizeLabel: "Shorter" },
-  { icon: ArrowDown, offset: { x: 0, y: STEP }, moveLabel: "Move down", resizeLabel: "Taller" },
-  { icon: ArrowRight, offset: { x: STEP, y: 0 }, moveLabel: "Move right", resizeLabel: "Wider" }
+  {
+    icon: ArrowLeft,
+    x: -1,
+    y: 0,
+    labels: { move: "Move left", resize: "Narrower", pan: "Scroll left" }
+  },
+  { icon: ArrowUp, x: 0, y: -1, labels: { move: "Move up", resize: "Shorter", pan: "Scroll up" } },
+  {
+    icon: ArrowDown,
+    x: 0,
+    y: 1,
+    labels: { move: "Move down", resize: "Taller", pan: "Scroll down" }
+  },
+  {
+    icon: ArrowRight,
+    x: 1,
+    y: 0,
+    labels: { move: "Move right", resize: "Wider", pan: "Scroll right" }
+  }
 ];
 
-/** Moves, resizes and removes the selected box without dragging. */
-export function BoxToolbar({ editor }) {
+/** Moves, resizes and removes the selected box without dragging. With none, the arrows scroll. */
+export function BoxToolbar({ editor, viewport }) {
   const [isResizing, setIsResizing] = useState(false);
-  const { boxes, selectedIndex } = editor;
-  const isDisabled = selectedIndex < 0;
+  const { selectedBox, selectedIndex } = editor;
+  const isZoomed = viewport.scale > MIN_SCALE;
+  const boxAction = isResizing ? "resize" : "move";
 
-  function applyStep(offset) {
-    const box = (isResizing ? resizeBox : moveBox)(boxes[selectedIndex], offset);
+  function stepBox({ x, y }) {
+    const offset = { x: x * BOX_STEP_FRACTION, y: y * BOX_STEP_FRACTION };
+    const box = (isResizing ? resizeBox : moveBox)(selectedBox, offset);
     editor.setBox(selectedIndex, box);
+    viewport.centerOnBox(box);
     AccessibilityInfo.announceForAccessibility(describeBox(box, selectedIndex));
+  }
+
+  function stepViewport({ x, y }) {
+    viewport.panBy({ x: -x * PAN_STEP_DISTANCE, y: -y * PAN_STEP_DISTANCE });
+  }
+
+  function getHint() {
+    if (selectedBox) return `The arrows ${boxAction} box ${selectedIndex + 1}.`;
+    return isZoomed
+      ? "Scroll with two fingers or the arrows."
+      : "Keep name, employer, date visible.";
   }
 
   return (
@@ -44,25 +75,23 @@ export function BoxToolbar({ editor }) {
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
       >
-        {isDisabled
-          ? "Keep name, employer, date visible."
-          : `The arrows ${isResizing ? "resize" : "move"} box ${selectedIndex + 1}.`}
+        {getHint()}
       </AppText>
       <XStack justifyContent="space-between">
         <IconButton
           icon={isResizing ? Move : Scaling}
           label={isResizing ? "Use the arrows to move" : "Use the arrows to resize"}
-          isDisabled={isDisabled}
+          isDisabled={!selectedBox}
           onPress={() => setIsResizing(!isResizing)}
         />
         <XStack gap={2}>
-          {ARROWS.map(({ icon, offset, moveLabel, resizeLabel }) => (
+          {ARROWS.map(({ icon, labels, ...direction }) => (
             <IconButton
-              key={moveLabel}
+              key={labels.move}
               icon={icon}
-              label={isResizing ? resizeLabel : moveLabel}
-              isDisabled={isDisabled}
-              onPress={() => applyStep(offset)}
+              label={selectedBox ? labels[boxAction] : labels.pan}
+              isDisabled={!selectedBox && !isZoomed}
+              onPress={() => (selectedBox ? stepBox(direction) : stepViewport(direction))}
             />
           ))}
         </XStack>
@@ -70,7 +99,7 @@ export function BoxToolbar({ editor }) {
           icon={Trash}
           label="Remove box"
           color="onDanger"
-          isDisabled={isDisabled}
+          isDisabled={!selectedBox}
           onPress={editor.removeSelectedBox}
         />
       </XStack>

@@ -1,38 +1,39 @@
 import { YStack } from "@tamagui/stacks";
-import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { getBoxFrame, RedactedImage } from "../../../components/images/RedactedImage";
 import { SIZES } from "../../../theme/designTokens";
-import { getContainedSize } from "../../../utils/redactionGeometry";
 import { describeBox } from "./describeBox";
-import { useBoxGesture } from "./useBoxGesture";
+import { ProofZoomButtons } from "./ProofZoomButtons";
+import { useCanvasGesture } from "./useCanvasGesture";
 
 const FRAME_PADDING = 10;
 const HANDLE_SIZE = 18;
 const SELECTION_MARGIN = 3;
 const ACTIVATE_ACTIONS = [{ name: "activate" }];
 
-/** The proof, as large as fits, with the boxes that `editor` holds. */
-export function RedactionCanvas({ proof, editor }) {
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const size = getContainedSize(proof, frame);
-  const gesture = useBoxGesture({ editor, size });
-  const selectedBox = editor.boxes[editor.selectedIndex];
+/** The part of the proof that `viewport` shows, with the boxes that `editor` holds. */
+export function RedactionCanvas({ proof, editor, viewport }) {
+  const gesture = useCanvasGesture({ editor, viewport });
+  const { left, top, ...size } = viewport.imageBounds;
+  const { selectedBox } = editor;
 
   return (
-    <YStack flex={1} padding={FRAME_PADDING} borderRadius="panel" backgroundColor="neutral">
-      <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        <GestureDetector gesture={gesture}>
-          <View
-            collapsable={false}
-            testID="redaction-canvas"
-            style={{
-              position: "absolute",
-              left: (frame.width - size.width) / 2,
-              top: (frame.height - size.height) / 2
-            }}
-          >
+    <YStack
+      flex={1}
+      padding={FRAME_PADDING}
+      borderRadius="panel"
+      backgroundColor="neutral"
+      overflow="hidden"
+    >
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          testID="redaction-frame"
+          style={{ flex: 1 }}
+          onLayout={({ nativeEvent }) => viewport.setFrame(nativeEvent.layout)}
+        >
+          <View testID="redaction-canvas" style={{ position: "absolute", left, top }}>
             <RedactedImage uri={proof.uri} size={size} boxes={editor.boxes} />
             {selectedBox && <SelectionOutline box={selectedBox} size={size} />}
             {editor.boxes.map((box, index) => (
@@ -48,8 +49,9 @@ export function RedactionCanvas({ proof, editor }) {
               />
             ))}
           </View>
-        </GestureDetector>
-      </View>
+        </View>
+      </GestureDetector>
+      <ProofZoomButtons viewport={viewport} selectedBox={selectedBox} />
     </YStack>
   );
 }

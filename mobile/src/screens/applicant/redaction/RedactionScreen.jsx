@@ -11,6 +11,7 @@ import { BoxToolbar } from "./BoxToolbar";
 import { describeBox } from "./describeBox";
 import { RedactionCanvas } from "./RedactionCanvas";
 import { useBoxEditor } from "./useBoxEditor";
+import { useViewport } from "./useViewport";
 
 const ADDED_BOX_SPACING = 0.08;
 
@@ -18,12 +19,14 @@ const ADDED_BOX_SPACING = 0.08;
 export function RedactionScreen({ navigation, route }) {
   const { proof, formRouteName } = route.params;
   const editor = useBoxEditor(proof.redactions);
+  const viewport = useViewport(proof);
   const discardGuard = useDiscardGuard(editor.isChanged);
   const boxCount = editor.boxes.length;
 
   function addBox() {
     const box = moveBox(DEFAULT_BOX, { x: 0, y: boxCount * ADDED_BOX_SPACING });
     editor.setBox(boxCount, box);
+    viewport.centerOnBox(box);
     AccessibilityInfo.announceForAccessibility(describeBox(box, boxCount));
   }
 
@@ -53,8 +56,8 @@ export function RedactionScreen({ navigation, route }) {
       }
     >
       <YStack flex={1} gap={8} paddingHorizontal="gutter" paddingBottom={12}>
-        <RedactionCanvas proof={proof} editor={editor} />
-        <BoxToolbar editor={editor} />
+        <RedactionCanvas proof={proof} editor={editor} viewport={viewport} />
+        <BoxToolbar editor={editor} viewport={viewport} />
       </YStack>
       <DiscardChangesSheet {...discardGuard.sheetProps} />
     </ScreenLayout>

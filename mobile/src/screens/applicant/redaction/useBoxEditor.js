@@ -8,6 +8,7 @@ export function useBoxEditor(initialBoxes) {
   return {
     boxes,
     selectedIndex,
+    selectedBox: boxes[selectedIndex],
     selectBox,
     isChanged: boxes !== initialBoxes,
 
@@ -15,6 +16,11 @@ export function useBoxEditor(initialBoxes) {
     setBox(index, box) {
       setBoxes((current) => [...current.slice(0, index), box, ...current.slice(index + 1)]);
       selectBox(index);
+    },
+
+    restoreState(state) {
+      setBoxes(state.boxes);
+      selectBox(state.selectedIndex);
     },
 
     removeSelectedBox() {
