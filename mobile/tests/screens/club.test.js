@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { addEmailLineBreaks } from "../../src/utils/addEmailLineBreaks";
 import { renderApp } from "../support/renderApp";
 import { fillField, openTab, pressControl, pressText } from "../support/userActions";
 
@@ -54,15 +55,25 @@ test("a report about a member is closed from their screen", async () => {
   expect(await screen.findByText("Closed")).toBeOnTheScreen();
 });
 
-test("an added reviewer is listed and can be removed", async () => {
+test("an added reviewer is listed", async () => {
   const email = backend.createUniqueEmail();
   await openReviewerTab("Club");
   await pressControl("Add a reviewer");
   await fillField("Their e-mail address", email);
+
   await pressControl("Add reviewer");
+
+  expect(await screen.findByRole("button", { name: `Remove ${email}` })).toBeOnTheScreen();
+});
+
+test("a reviewer removes another reviewer", async () => {
+  const { email } = await backend.createReviewer();
+  await openReviewerTab("Club");
 
   await pressControl(`Remove ${email}`);
   await pressControl("Remove reviewer");
 
-  expect(await screen.findByText(`${email} is no longer a reviewer`)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(addEmailLineBreaks(`${email} is no longer a reviewer`))
+  ).toBeOnTheScreen();
 });

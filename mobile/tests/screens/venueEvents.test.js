@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { pickDateTime } from "../support/pickDateTime";
 import { renderApp } from "../support/renderApp";
 import { fillField, openTab, pressControl } from "../support/userActions";
 
@@ -20,20 +21,15 @@ async function openEventWithGuests(guestNames) {
   return guests;
 }
 
-async function pickValue(label, value) {
-  await pressControl(new RegExp(`^${label},`));
-  await fillField(`${label} picker`, value);
-}
-
 test("staff publish an event that runs past midnight", async () => {
   await openVenueEvents(await backend.createVenue());
   await pressControl("New event");
   await fillField("Title", "Spring staff party");
   await pressControl("Party", "radio");
-  await pickValue("Start date", "2027-05-02");
-  await pickValue("Start time", "23:00");
-  await pickValue("End date", "2027-05-03");
-  await pickValue("End time", "04:00");
+  await pickDateTime("Start date", "2027-05-02");
+  await pickDateTime("Start time", "23:00");
+  await pickDateTime("End date", "2027-05-03");
+  await pickDateTime("End time", "04:00");
   await fillField("Capacity", "40");
 
   await pressControl("Publish event");
@@ -47,7 +43,7 @@ test("an end before the start and a capacity of 0 get messages beside their fiel
   await openVenueEvents(await backend.createVenue());
   await pressControl("New event");
   await fillField("Title", "Too short");
-  await pickValue("End time", "09:00");
+  await pickDateTime("End time", "09:00");
   await fillField("Capacity", "0");
 
   await pressControl("Publish event");
@@ -60,7 +56,7 @@ test("a start in the past gets a message beside its field", async () => {
   await openVenueEvents(await backend.createVenue());
   await pressControl("New event");
   await fillField("Title", "Last year's party");
-  await pickValue("Start date", "2026-12-01");
+  await pickDateTime("Start date", "2026-12-01");
 
   await pressControl("Publish event");
 

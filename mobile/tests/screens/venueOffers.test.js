@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { pickDateTime } from "../support/pickDateTime";
 import { renderApp } from "../support/renderApp";
 import { fillField, pressControl } from "../support/userActions";
 
@@ -13,11 +14,6 @@ async function openDashboard({ offerFields, venueFields } = {}) {
   return { ...app, listOffers };
 }
 
-async function pickValue(label, value) {
-  await pressControl(new RegExp(`^${label}, `));
-  await fillField(`${label} picker`, value);
-}
-
 test("a new overnight offer is published on the days that it was copied to", async () => {
   const { listOffers } = await openDashboard();
   await pressControl("New offer");
@@ -25,11 +21,11 @@ test("a new overnight offer is published on the days that it was copied to", asy
   await pressControl("Amount", "radio");
   await fillField("Amount off", "49,50");
   await pressControl("Add hours on Friday");
-  await pickValue("Friday until", "02:00");
+  await pickDateTime("Friday until", "02:00");
   await pressControl("Copy Friday to other days");
   await pressControl("Saturday", "checkbox");
   await pressControl("Copy to 1 day");
-  await pickValue("Last day", "2027-06-30");
+  await pickDateTime("Last day", "2027-06-30");
 
   await pressControl("Publish");
 
@@ -83,7 +79,7 @@ test("overlapping hours are marked on both windows before saving", async () => {
   await pressControl("Edit Dinner");
   await pressControl("Add hours on Friday");
 
-  await pickValue("Friday 2 from", "17:00");
+  await pickDateTime("Friday 2 from", "17:00");
 
   expect(await screen.findAllByText(/^Friday .* overlaps Friday/)).toHaveLength(2);
 });
@@ -96,13 +92,19 @@ test("publishing without a PIN says what to do first", async () => {
   expect(await screen.findByText(/^Set a PIN before you publish/)).toBeOnTheScreen();
 });
 
-test("a paused offer moves to Paused, where it can be resumed", async () => {
+test("a paused offer moves to Paused", async () => {
   await openDashboard({ offerFields: {} });
 
   await pressControl("Pause Dinner");
 
-  await screen.findByText("Paused · 1");
+  expect(await screen.findByText("Paused · 1")).toBeOnTheScreen();
+});
+
+test("a resumed offer moves to Published", async () => {
+  await openDashboard({ offerFields: { status: "paused" } });
+
   await pressControl("Resume Dinner");
+
   expect(await screen.findByText("Published · 1")).toBeOnTheScreen();
 });
 

@@ -1,7 +1,8 @@
 import { formatCopenhagenTime, getRedemptionReference, MINUTE_MS } from "@fyraften/domain";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pickDateTime } from "../support/pickDateTime";
 import { renderApp } from "../support/renderApp";
-import { fillField, openTab, pressControl } from "../support/userActions";
+import { openTab, pressControl } from "../support/userActions";
 
 const FRIDAY_NIGHT = "2027-01-15T22:45+01:00";
 const THURSDAY_EVENING = "2027-01-14T19:30+01:00";
@@ -93,8 +94,7 @@ test("Today leaves out yesterday's rows", async () => {
 test("a custom range of more than a year is refused beside the date", async () => {
   await openRedemptions(await backend.createVenue());
   await pressControl("Dates", "radio");
-  await pressControl(/^First day, /);
-  await fillField("First day picker", "2025-12-01");
+  await pickDateTime("First day", "2025-12-01");
 
   await pressControl("Show these dates");
 

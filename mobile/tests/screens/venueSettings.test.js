@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { pickDateTime } from "../support/pickDateTime";
 import { renderApp } from "../support/renderApp";
 import { fillField, openTab, pressControl } from "../support/userActions";
 
@@ -38,10 +39,8 @@ test("a range of closed dates is listed as one row", async () => {
   await openVenueTab(await backend.createVenue());
   await pressControl(/^Closed dates/);
   await pressControl("Add closed dates");
-  await pressControl("First day, Choose");
-  await fillField("First day picker", "2027-12-24");
-  await pressControl(/^Last day, /);
-  await fillField("Last day picker", "2027-12-26");
+  await pickDateTime("First day", "2027-12-24");
+  await pickDateTime("Last day", "2027-12-26");
 
   await pressControl("Save");
 

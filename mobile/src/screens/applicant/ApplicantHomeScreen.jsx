@@ -1,10 +1,10 @@
 import { QueryFallback } from "../../components/base/QueryFallback";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../components/base/Skeleton";
 import { useOwnApplication } from "../../state/applications/useOwnApplication";
 import { ProfileButton } from "../account/ProfileButton";
 import { ApplicationForm } from "./form/ApplicationForm";
 import { PendingScreen } from "./PendingScreen";
+import { PendingSkeleton } from "./PendingSkeleton";
 
 export function ApplicantHomeScreen() {
   const query = useOwnApplication();
@@ -12,7 +12,7 @@ export function ApplicantHomeScreen() {
   if (query.data === undefined) {
     return (
       <ScreenLayout title="Application" headerTrailing={<ProfileButton />}>
-        <QueryFallback query={query} skeleton={<CardsSkeleton cardHeight={160} />} />
+        <QueryFallback query={query} skeleton={<PendingSkeleton />} />
       </ScreenLayout>
     );
   }

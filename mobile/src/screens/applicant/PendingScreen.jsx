@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { XStack, YStack } from "@tamagui/stacks";
 import { useEffect } from "react";
-import { useWindowDimensions } from "react-native";
 import { ActionButton } from "../../components/base/ActionButton";
 import { AlertBanner } from "../../components/base/AlertBanner";
 import { AppText } from "../../components/base/AppText";
@@ -18,8 +17,8 @@ import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { formatJob } from "../../utils/formatJob";
 import { ProfileButton } from "../account/ProfileButton";
 import { ApplicationSteps } from "./ApplicationSteps";
+import { useIllustrationHeight } from "./useIllustrationHeight";
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.2;
 const VENUE_KIND_BY_ROLE = { bartender: "bar", barista: "cafe" };
 const STATUS_TEXTS = {
   pending: {
@@ -40,7 +39,7 @@ const STATUS_TEXTS = {
 /** The status of the application that `query` holds. */
 export function PendingScreen({ query }) {
   const navigation = useNavigation();
-  const { height: windowHeight } = useWindowDimensions();
+  const illustrationHeight = useIllustrationHeight();
   const application = query.data;
   const { title, subtitle, label, tone } = STATUS_TEXTS[application.status];
   const isRejected = application.status === "rejected";
@@ -72,7 +71,7 @@ export function PendingScreen({ query }) {
         />
       )}
       <ContentCard padding={0} gap={0} borderRadius="card">
-        <YStack height={windowHeight * ILLUSTRATION_HEIGHT_RATIO}>
+        <YStack height={illustrationHeight}>
           <VenueIllustration
             seed={application.workplace}
             kind={VENUE_KIND_BY_ROLE[application.jobRole] ?? "restaurant"}

@@ -11,7 +11,7 @@ const DEFAULT_VALUES = { note: "" };
 
 /**
  * Asks for the note that goes with a decision. `presets` maps a chip's label to a sentence, which
- * the chip adds to the note or removes from it. Closing the sheet keeps what was typed.
+ * the chip adds to the note or removes from it.
  */
 export function NoteSheet({
   message,
@@ -34,6 +34,8 @@ export function NoteSheet({
   return (
     <BottomSheet
       {...sheetProps}
+      hasUnsavedChanges={form.hasChanges}
+      onDiscard={form.reset}
       footer={
         <SubmitButton
           form={form}

@@ -31,7 +31,6 @@ export function CoordinatesField({ value, onChange, isInvalid }) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
         onChangeText={handleChangeText}
       />
     </FormField>

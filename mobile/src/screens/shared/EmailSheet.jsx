@@ -27,6 +27,8 @@ export function EmailSheet({
   return (
     <BottomSheet
       {...sheetProps}
+      hasUnsavedChanges={form.hasChanges}
+      onDiscard={form.reset}
       footer={
         <SubmitButton
           form={form}
@@ -46,7 +48,6 @@ export function EmailSheet({
         autoComplete="off"
         autoCorrect={false}
         autoFocus={!isDestructive}
-        enterKeyHint="done"
         onSubmitEditing={isDestructive ? undefined : form.submit}
       />
     </BottomSheet>

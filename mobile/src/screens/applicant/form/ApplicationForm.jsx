@@ -2,7 +2,6 @@ import { applicationFormSchema, JOB_ROLE_LABELS, JOB_ROLES } from "@fyraften/dom
 import { YStack } from "@tamagui/stacks";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import {
   BoundChipGroup,
   BoundField,
@@ -13,6 +12,7 @@ import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useApplicationDraft } from "../../../state/applications/useApplicationDraft";
 import { useApplicationSubmission } from "../../../state/applications/useApplicationSubmission";
 import { ProfileButton } from "../../account/ProfileButton";
+import { FormSkeleton } from "../../shared/FormSkeleton";
 import { LegalLinks } from "../../shared/LegalLinks";
 import { PhotoField } from "../../shared/PhotoField";
 import { PartnerLink } from "./PartnerLink";
@@ -27,7 +27,7 @@ export function ApplicationForm({ rejectedAttempt = null, ...headerProps }) {
   if (!initialValues) {
     return (
       <ScreenLayout {...layoutProps}>
-        <CardsSkeleton />
+        <FormSkeleton />
       </ScreenLayout>
     );
   }
@@ -73,7 +73,6 @@ function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange 
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="done"
       />
       <BoundChipGroup
         form={form}
@@ -90,7 +89,6 @@ function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange 
         textContentType="organizationName"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="done"
       />
       <BoundField form={form} name="proof" label="Proof of work">
         {(controlProps) => <ProofField {...controlProps} />}

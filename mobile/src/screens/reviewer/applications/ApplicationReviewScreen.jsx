@@ -3,9 +3,10 @@ import { useState } from "react";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { RowsSkeleton, Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
+import { Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
 import { useApplication } from "../../../state/applications/useApplicationReview";
 import { useCloseScreen } from "../../shared/useCloseScreen";
+import { PersonSummaryPlaceholder } from "../PersonSummaryPlaceholder";
 import { ApplicationReview } from "./ApplicationReview";
 
 /** Opens on `applicationId`, and moves through the queue in place. */
@@ -39,11 +40,9 @@ export function ApplicationReviewScreen({ navigation, route }) {
 
 function ReviewSkeleton() {
   return (
-    <>
-      <RowsSkeleton rowCount={1} />
-      <Skeleton>
-        <SkeletonBlock height={380} borderRadius="panel" />
-      </Skeleton>
-    </>
+    <Skeleton gap={12}>
+      <PersonSummaryPlaceholder />
+      <SkeletonBlock height={380} borderRadius="panel" />
+    </Skeleton>
   );
 }

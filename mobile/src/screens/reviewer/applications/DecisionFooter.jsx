@@ -1,20 +1,28 @@
-import { formatCopenhagenDateTime } from "@fyraften/domain";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { useAccount } from "../../../state/session/SessionProvider";
+import { AlreadyDecidedBanner } from "../AlreadyDecidedBanner";
 import { DecisionButtons } from "../DecisionButtons";
 
 /** Reject and Approve, or why this reviewer cannot decide `application`. */
 export function DecisionFooter({ application, decision, hasNext, onReject, onNext }) {
-  const notice = getBlockingNotice(application, useAccount().userId);
+  const isOwnApplication = useAccount().userId === application.userId;
+  const isDecided = application.status !== "pending";
   const approveApplication = () => decision.mutate({ application });
   const isApproval = !decision.variables?.note;
 
-  if (notice) {
+  if (isDecided || isOwnApplication) {
     return (
       <>
-        <AlertBanner {...notice} />
+        {isDecided ? (
+          <AlreadyDecidedBanner submission={application} />
+        ) : (
+          <AlertBanner
+            title="This is your own application"
+            message="Another reviewer has to decide it."
+          />
+        )}
         <ActionButton label={hasNext ? "Next application" : "Back to the queue"} onPress={onNext} />
       </>
     );
@@ -30,17 +38,4 @@ export function DecisionFooter({ application, decision, hasNext, onReject, onNex
       />
     </>
   );
-}
-
-function getBlockingNotice({ status, decidedAt, userId }, reviewerUserId) {
-  if (status !== "pending") {
-    return {
-      title: "Already decided",
-      message: `It was ${status} on ${formatCopenhagenDateTime(new Date(decidedAt))}.`
-    };
-  }
-  if (userId === reviewerUserId) {
-    return { title: "This is your own application", message: "Another reviewer has to decide it." };
-  }
-  return null;
 }

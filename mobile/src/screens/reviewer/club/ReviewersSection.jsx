@@ -7,9 +7,9 @@ import { ContentSection } from "../../../components/base/ContentSection";
 import { FailureBanner } from "../../../components/base/FailureBanner";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { RowGroup } from "../../../components/base/RowGroup";
-import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { useReviewerAddition, useReviewers } from "../../../state/club/useReviewers";
 import { EmailSheet } from "../../shared/EmailSheet";
+import { PeopleSkeleton } from "../../shared/PeopleSkeleton";
 import { ReviewerRow } from "./ReviewerRow";
 
 export function ReviewersSection() {
@@ -38,7 +38,7 @@ export function ReviewersSection() {
       }
     >
       <OfflineBanner query={query} />
-      {query.isPending && <RowsSkeleton rowCount={2} />}
+      {query.isPending && <PeopleSkeleton />}
       {!reviewers && <FailureBanner error={query.error} onRetry={() => query.refetch()} />}
       {reviewers && (
         <RowGroup>

@@ -2,9 +2,9 @@ import Flag from "lucide-react-native/icons/flag";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useOpenReports } from "../../../state/members/useMemberReports";
 import { ReportCard } from "./ReportCard";
+import { ReportsSkeleton } from "./ReportsSkeleton";
 
 export function MemberReportsScreen({ navigation }) {
   const query = useOpenReports();
@@ -18,7 +18,7 @@ export function MemberReportsScreen({ navigation }) {
     >
       <QueryList
         query={query}
-        skeleton={<CardsSkeleton cardHeight={160} />}
+        skeleton={<ReportsSkeleton />}
         ItemSeparatorComponent={CardSeparator}
         // The key stops a recycled cell from carrying one report's call state to another.
         renderItem={({ item }) => (

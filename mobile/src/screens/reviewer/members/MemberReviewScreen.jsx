@@ -11,14 +11,15 @@ import { FailureBanner } from "../../../components/base/FailureBanner";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useMember } from "../../../state/members/useMemberDirectory";
 import { useReportsAbout } from "../../../state/members/useMemberReports";
 import { useAccount } from "../../../state/session/SessionProvider";
 import { PersonSummary } from "../PersonSummary";
+import { MemberSkeleton } from "./MemberSkeleton";
 import { ReinstateAction, SuspendAction } from "./MemberStatusActions";
 import { MemberStatusTag } from "./MemberStatusTag";
 import { ReportCard } from "./ReportCard";
+import { ReportsSkeleton } from "./ReportsSkeleton";
 
 const STATUS_ACTIONS = { active: SuspendAction, suspended: ReinstateAction };
 
@@ -36,7 +37,7 @@ export function MemberReviewScreen({ navigation, route }) {
       footer={StatusAction && <StatusAction member={member} />}
     >
       <OfflineBanner query={query} />
-      {member === undefined && <QueryFallback query={query} skeleton={<CardsSkeleton />} />}
+      {member === undefined && <QueryFallback query={query} skeleton={<MemberSkeleton />} />}
       {member === null && (
         <EmptyState
           icon={UserRoundX}
@@ -84,7 +85,7 @@ function MemberReports({ memberUserId }) {
   return (
     <ContentSection title="Reports about this member">
       <FailureBanner error={error} onRetry={() => refetch()} />
-      {!reports && !error && <CardsSkeleton cardCount={1} cardHeight={60} />}
+      {!reports && !error && <ReportsSkeleton cardCount={1} />}
       {reports?.length === 0 && (
         <AppText color="foregroundMuted">Nobody has reported them.</AppText>
       )}

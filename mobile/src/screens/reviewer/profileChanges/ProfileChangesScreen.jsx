@@ -2,11 +2,11 @@ import Check from "lucide-react-native/icons/check";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useRowSheet } from "../../../hooks/useRowSheet";
 import { usePendingProfileChanges } from "../../../state/profiles/usePendingProfileChanges";
 import { DeclineChangeSheet } from "./DeclineChangeSheet";
 import { ProfileChangeCard } from "./ProfileChangeCard";
+import { ProfileChangesSkeleton } from "./ProfileChangesSkeleton";
 
 export function ProfileChangesScreen({ navigation }) {
   const query = usePendingProfileChanges();
@@ -21,7 +21,7 @@ export function ProfileChangesScreen({ navigation }) {
           <ProfileChangeCard key={item.changeId} change={item} onDecline={openSheet} />
         )}
         ItemSeparatorComponent={CardSeparator}
-        skeleton={<CardsSkeleton cardCount={2} cardHeight={280} />}
+        skeleton={<ProfileChangesSkeleton />}
         emptyState={
           <EmptyState
             icon={Check}

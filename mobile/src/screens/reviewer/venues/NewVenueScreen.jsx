@@ -5,8 +5,8 @@ import { BoundTextField } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useServices } from "../../../state/ServicesContext";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
 import { VenueDetailFields } from "../../shared/venues/VenueDetailFields";
-import { VenueFormLayout } from "../../shared/venues/VenueFormLayout";
 import { getVenueFormValues } from "../../shared/venues/venueFormValues";
 
 export function NewVenueScreen() {
@@ -26,7 +26,7 @@ export function NewVenueScreen() {
   });
 
   return (
-    <VenueFormLayout form={form} title="Add a venue" submitLabel="Add and invite" hasErrorSummary>
+    <FormScreenLayout form={form} title="Add a venue" submitLabel="Add and invite" hasErrorSummary>
       <VenueDetailFields form={form} />
       <BoundTextField
         form={form}
@@ -37,8 +37,7 @@ export function NewVenueScreen() {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="done"
       />
-    </VenueFormLayout>
+    </FormScreenLayout>
   );
 }

@@ -4,16 +4,19 @@ import { useState } from "react";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useVenue } from "../../../state/venues/useVenue";
+import { FormScreenLayout } from "../FormScreenLayout";
+import { FormSkeleton } from "../FormSkeleton";
 import { VenueDetailFields } from "./VenueDetailFields";
 import { VenueFallbackScreen } from "./VenueFallbackScreen";
-import { VenueFormLayout } from "./VenueFormLayout";
 import { getVenueFormValues } from "./venueFormValues";
 
 const TITLE = "Edit details";
 
 export function EditVenueScreen({ route }) {
   const query = useVenue(route.params.venueId);
-  if (!query.data) return <VenueFallbackScreen title={TITLE} query={query} />;
+  if (!query.data) {
+    return <VenueFallbackScreen title={TITLE} query={query} skeleton={<FormSkeleton />} />;
+  }
   return <EditVenueForm venue={query.data} />;
 }
 
@@ -27,7 +30,7 @@ function EditVenueForm({ venue }) {
   });
 
   return (
-    <VenueFormLayout
+    <FormScreenLayout
       form={form}
       title={TITLE}
       subtitle={venue.name}
@@ -35,6 +38,6 @@ function EditVenueForm({ venue }) {
       hasErrorSummary
     >
       <VenueDetailFields form={form} />
-    </VenueFormLayout>
+    </FormScreenLayout>
   );
 }

@@ -12,7 +12,6 @@ export function MenuUrlField({ form, hint }) {
       autoCapitalize="none"
       autoComplete="url"
       autoCorrect={false}
-      enterKeyHint="done"
     />
   );
 }

@@ -21,7 +21,6 @@ export function VenueDetailFields({ form }) {
         autoCapitalize="words"
         autoCorrect={false}
         textContentType="organizationName"
-        enterKeyHint="done"
       />
       <BoundChipGroup
         form={form}
@@ -46,7 +45,6 @@ export function VenueDetailFields({ form }) {
         autoCapitalize="words"
         autoComplete="street-address"
         autoCorrect={false}
-        enterKeyHint="done"
       />
       <BoundChoiceField
         form={form}

@@ -4,11 +4,11 @@ import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { VenueSkeleton } from "./VenueSkeleton";
 
 /** What a pushed venue screen shows until `query` has data. */
-export function VenueFallbackScreen({ title, query }) {
+export function VenueFallbackScreen({ title, query, skeleton = <VenueSkeleton /> }) {
   const navigation = useNavigation();
   return (
     <ScreenLayout title={title} onBack={navigation.goBack}>
-      <QueryFallback query={query} skeleton={<VenueSkeleton />} />
+      <QueryFallback query={query} skeleton={skeleton} />
     </ScreenLayout>
   );
 }

@@ -9,9 +9,10 @@ import { useImageUpload } from "../../../state/images/useImageUpload";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useServices } from "../../../state/ServicesContext";
 import { useVenue } from "../../../state/venues/useVenue";
+import { FormScreenLayout } from "../FormScreenLayout";
+import { FormSkeleton } from "../FormSkeleton";
 import { PhotoField } from "../PhotoField";
 import { VenueFallbackScreen } from "./VenueFallbackScreen";
-import { VenueFormLayout } from "./VenueFormLayout";
 
 const TITLE = "Photo";
 const PURPOSE = "venue_photo";
@@ -19,7 +20,9 @@ const photoFormSchema = v.object({ photo: v.nullable(v.looseObject({})) });
 
 export function VenuePhotoScreen({ route }) {
   const query = useVenue(route.params.venueId);
-  if (!query.data) return <VenueFallbackScreen title={TITLE} query={query} />;
+  if (!query.data) {
+    return <VenueFallbackScreen title={TITLE} query={query} skeleton={<FormSkeleton />} />;
+  }
   return <VenuePhotoForm venue={query.data} />;
 }
 
@@ -39,7 +42,7 @@ function VenuePhotoForm({ venue }) {
   }
 
   return (
-    <VenueFormLayout form={form} title={TITLE} subtitle={venue.name} submitLabel="Save">
+    <FormScreenLayout form={form} title={TITLE} subtitle={venue.name} submitLabel="Save">
       <AppText color="foregroundMuted">Members see this on every offer.</AppText>
       <BoundField form={form} name="photo">
         {(controlProps) => (
@@ -55,6 +58,6 @@ function VenuePhotoForm({ venue }) {
           </>
         )}
       </BoundField>
-    </VenueFormLayout>
+    </FormScreenLayout>
   );
 }

@@ -1,11 +1,12 @@
-import { Skeleton, SkeletonBlock } from "../../../components/base/Skeleton";
+import { Skeleton } from "../../../components/base/Skeleton";
+import { RowGroupPlaceholder } from "../placeholders/RowGroupPlaceholder";
+import { VenueSummaryPlaceholder } from "../placeholders/VenueSummaryPlaceholder";
 
 export function VenueSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={230} borderRadius="panel" />
-      <SkeletonBlock height={72} borderRadius="panel" />
-      <SkeletonBlock height={190} borderRadius="panel" />
+      <VenueSummaryPlaceholder />
+      <RowGroupPlaceholder rowCount={3} />
     </Skeleton>
   );
 }

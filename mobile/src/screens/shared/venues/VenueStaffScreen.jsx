@@ -10,15 +10,16 @@ import { IconButton } from "../../../components/base/IconButton";
 import { ListRow } from "../../../components/base/ListRow";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { QueryFallback } from "../../../components/base/QueryFallback";
+import { RowGroup } from "../../../components/base/RowGroup";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout";
 import { useAccount, useActiveView } from "../../../state/session/SessionProvider";
 import { useVenue, useVenueStaff } from "../../../state/venues/useVenue";
 import { joinDetails } from "../../../utils/textFormats";
+import { PeopleSkeleton } from "../PeopleSkeleton";
 import { InviteStaffSheet } from "./InviteStaffSheet";
 import { PinResetSuggestion } from "./PinResetSuggestion";
 import { RemoveStaffSheet } from "./RemoveStaffSheet";
-import { RowGroup } from "../../../components/base/RowGroup";
 
 export function VenueStaffScreen({ navigation, route }) {
   const { venueId } = route.params;
@@ -48,7 +49,7 @@ export function VenueStaffScreen({ navigation, route }) {
       {staffQuery.data ? (
         <StaffList staff={staffQuery.data} onRemove={setStaffToRemove} />
       ) : (
-        <QueryFallback query={staffQuery} />
+        <QueryFallback query={staffQuery} skeleton={<PeopleSkeleton />} />
       )}
       <InviteStaffSheet
         isOpen={isInviting}

@@ -10,12 +10,14 @@ import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
 import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
 
+export const SUMMARY_PHOTO_HEIGHT = 132;
+
 /** `venue` is a venue or a partner request. */
 export function VenueSummaryCard({ venue, statusTag }) {
   const { name, kind, cuisines, address, neighbourhood, menuUrl } = venue;
   return (
     <ContentCard padding={0} gap={0}>
-      <VenuePhoto venue={venue} height={132} />
+      <VenuePhoto venue={venue} height={SUMMARY_PHOTO_HEIGHT} />
       <YStack padding={16} gap={6}>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
           <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>

@@ -35,7 +35,9 @@ export function CancelEventSheet({ event, isOpen, onClose }) {
       cancelLabel="Keep the event"
       isLoading={cancellation.isPending}
       error={cancellation.error}
+      hasUnsavedChanges={note !== ""}
       onConfirm={cancellation.mutate}
+      onDiscard={() => setNote("")}
       onClose={onClose}
     >
       <FormField label={NOTE_LABEL}>

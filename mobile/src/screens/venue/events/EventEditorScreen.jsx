@@ -7,58 +7,40 @@ import {
   MAX_EVENT_TITLE_LENGTH
 } from "@fyraften/domain";
 import { toast } from "@tamagui/toast";
-import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
-import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import {
-  BoundChipGroup,
-  BoundTextField,
-  SubmitButton
-} from "../../../components/forms/BoundFields";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { BoundChipGroup, BoundTextField } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useVenueEventActions } from "../../../state/events/useEventActions";
 import { useServices } from "../../../state/ServicesContext";
 import { useActiveVenueId } from "../../../state/useActiveVenue";
 import { formatCount } from "../../../utils/textFormats";
-import { useCloseScreen } from "../../shared/useCloseScreen";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
 import { getEventFormValues } from "./eventFormValues";
 import { EventTimeFields } from "./EventTimeFields";
 
 /** Edits `route.params.event`, or creates an event without it. */
-export function EventEditorScreen({ navigation, route }) {
+export function EventEditorScreen({ route }) {
   const event = route.params?.event;
-  const { clock, createUuid, haptics } = useServices();
-  const closeScreen = useCloseScreen();
+  const { clock, createUuid } = useServices();
   const { saveEvent } = useVenueEventActions(useActiveVenueId());
-  const [identity] = useState(() => (event ? { eventId: event.id } : { clientId: createUuid() }));
+  const [idFields] = useState(() => (event ? { eventId: event.id } : { clientId: createUuid() }));
   const [defaultValues] = useState(() => getEventFormValues(event, clock.getNow()));
 
   const form = useSchemaForm({
     schema: eventFormSchema,
     defaultValues,
     async onSubmit(fields) {
-      await saveEvent({ ...identity, ...fields });
-      haptics.playSuccess();
+      await saveEvent({ ...idFields, ...fields });
       toast(event ? "Event saved" : "Event published");
-      guard.allowLeaving();
-      closeScreen();
     }
   });
-  const guard = useDiscardGuard(useStore(form.api.store, (state) => !state.isDefaultValue));
 
   return (
-    <ScreenLayout
+    <FormScreenLayout
+      form={form}
       title={event ? "Edit event" : "New event"}
-      onBack={navigation.goBack}
-      footer={
-        <SubmitButton
-          form={form}
-          hasErrorSummary
-          label={event ? "Save changes" : "Publish event"}
-        />
-      }
+      submitLabel={event ? "Save changes" : "Publish event"}
+      hasErrorSummary
     >
       <BoundTextField
         form={form}
@@ -67,7 +49,6 @@ export function EventEditorScreen({ navigation, route }) {
         placeholder="For example Growers of the Jura"
         maxLength={MAX_EVENT_TITLE_LENGTH}
         autoCapitalize="sentences"
-        enterKeyHint="done"
       />
       <BoundChipGroup
         form={form}
@@ -93,7 +74,6 @@ export function EventEditorScreen({ navigation, route }) {
         hint="When it's full, members can join a waiting list."
         inputMode="numeric"
         maxLength={4}
-        enterKeyHint="done"
       />
       <BoundTextField
         form={form}
@@ -103,7 +83,6 @@ export function EventEditorScreen({ navigation, route }) {
         maxLength={MAX_EVENT_DESCRIPTION_LENGTH}
         multiline
       />
-      <DiscardChangesSheet {...guard.sheetProps} />
-    </ScreenLayout>
+    </FormScreenLayout>
   );
 }

@@ -8,13 +8,13 @@ import { FilterChip } from "../../../components/base/FilterChip";
 import { ListHeading } from "../../../components/base/ListHeading";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { CompactEventCard } from "../../../components/events/CompactEventCard";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useVenueEvents } from "../../../state/events/useEventLists";
 import { useActiveVenue, useActiveVenueId } from "../../../state/useActiveVenue";
 import { buildEventRows } from "../../../utils/eventListRows";
 import { ProfileButton } from "../../account/ProfileButton";
+import { VenueEventsSkeleton } from "./VenueEventsSkeleton";
 
 const PERIODS = {
   upcoming: {
@@ -85,7 +85,7 @@ function VenueEventList({ navigation, period, onPeriodChange }) {
           ))}
         </ChipRow>
       }
-      skeleton={<CardsSkeleton />}
+      skeleton={<VenueEventsSkeleton />}
       emptyState={
         <EmptyState
           icon={CalendarDays}

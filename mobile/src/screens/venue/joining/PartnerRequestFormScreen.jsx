@@ -6,8 +6,8 @@ import { BoundTextField } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useOwnMember } from "../../../state/useOwnMember";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
 import { VenueDetailFields } from "../../shared/venues/VenueDetailFields";
-import { VenueFormLayout } from "../../shared/venues/VenueFormLayout";
 import { getVenueFormValues } from "../../shared/venues/venueFormValues";
 
 export function PartnerRequestFormScreen({ route }) {
@@ -26,7 +26,7 @@ export function PartnerRequestFormScreen({ route }) {
   });
 
   return (
-    <VenueFormLayout form={form} title="Your venue" submitLabel="Send request" hasErrorSummary>
+    <FormScreenLayout form={form} title="Your venue" submitLabel="Send request" hasErrorSummary>
       {declinedRequest && (
         <AlertBanner
           tone="warning"
@@ -43,7 +43,6 @@ export function PartnerRequestFormScreen({ route }) {
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}
-          enterKeyHint="done"
         />
         <BoundTextField
           form={form}
@@ -53,6 +52,6 @@ export function PartnerRequestFormScreen({ route }) {
           multiline
         />
       </ContentSection>
-    </VenueFormLayout>
+    </FormScreenLayout>
   );
 }

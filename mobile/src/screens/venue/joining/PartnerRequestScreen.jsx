@@ -5,8 +5,8 @@ import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useOwnPartnerRequest } from "../../../state/venues/usePartnerRequests";
 import { ProfileButton } from "../../account/ProfileButton";
-import { VenueSkeleton } from "../../shared/venues/VenueSkeleton";
 import { PartnerIntroduction } from "./PartnerIntroduction";
+import { PartnerRequestSkeleton } from "./PartnerRequestSkeleton";
 import { PartnerRequestStatus } from "./PartnerRequestStatus";
 import { usePartnerRequestView } from "./usePartnerRequestView";
 
@@ -25,7 +25,7 @@ export function PartnerRequestScreen({ navigation }) {
   if (request === undefined) {
     return (
       <ScreenLayout {...layoutProps}>
-        <QueryFallback query={query} skeleton={<VenueSkeleton />} />
+        <QueryFallback query={query} skeleton={<PartnerRequestSkeleton />} />
       </ScreenLayout>
     );
   }

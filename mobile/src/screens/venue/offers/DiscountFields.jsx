@@ -44,7 +44,6 @@ function DecimalField({ unit, ...fieldProps }) {
   return (
     <BoundTextField
       inputMode="decimal"
-      enterKeyHint="done"
       trailing={
         <AppText variant="bodyStrong" color="foregroundMuted">
           {unit}

@@ -1,8 +1,8 @@
 import { QueryFallback } from "../../../components/base/QueryFallback";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
 import { useVenueOffers } from "../../../state/dashboard/useVenueOffers";
 import { useActiveVenue } from "../../../state/useActiveVenue";
+import { FormSkeleton } from "../../shared/FormSkeleton";
 import { OfferForm } from "./OfferForm";
 import { getCopyValues, getFormValues } from "./offerFormValues";
 
@@ -16,7 +16,7 @@ export function OfferEditorScreen({ navigation, route }) {
   if (pendingQuery) {
     return (
       <ScreenLayout title={offerId ? "Edit offer" : "New offer"} onBack={navigation.goBack}>
-        <QueryFallback query={pendingQuery} skeleton={<CardsSkeleton cardHeight={200} />} />
+        <QueryFallback query={pendingQuery} skeleton={<FormSkeleton />} />
       </ScreenLayout>
     );
   }

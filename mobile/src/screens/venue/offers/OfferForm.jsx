@@ -66,7 +66,6 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
         label="Title"
         placeholder="For example Late shift cocktails"
         maxLength={MAX_OFFER_TITLE_LENGTH}
-        enterKeyHint="done"
       />
       <DiscountFields form={form} />
 

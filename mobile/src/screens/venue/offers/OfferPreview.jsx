@@ -6,13 +6,20 @@ import { buildPreviewOffer } from "./offerFormValues";
 
 export function OfferPreview({ form, venue, now }) {
   const values = useStore(form.api.store, (state) => state.values);
+  const offer = buildPreviewOffer(values);
+  const isAmountMissing = offer.discountType !== "item" && offer.discountValue === 0;
 
   return (
     <YStack gap={6}>
       <AppText variant="label" color="foregroundMuted">
         What members see
       </AppText>
-      <OfferCard offer={buildPreviewOffer(values)} venue={venue} now={now} />
+      <OfferCard
+        offer={offer}
+        venue={venue}
+        now={now}
+        discountText={isAmountMissing ? "Your discount" : undefined}
+      />
     </YStack>
   );
 }

@@ -6,7 +6,7 @@ import { QueryList } from "../../../components/base/QueryList";
 import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { formatDateRange, formatDayHeading } from "./rangeFormats";
 import { RedemptionRow } from "./RedemptionRow";
-import { TotalsSkeleton } from "./TotalsCard";
+import { TotalsSkeleton } from "./TotalsSkeleton";
 
 /** The redemptions of `query`, newest first, under a heading for each day. */
 export function RedemptionList({ query, range, today, venueKind, header }) {

@@ -1,6 +1,7 @@
 import {
   countByPeriod,
   formatDkk,
+  formatInteger,
   getDayCount,
   getPeriodUnit,
   sumDailyTotals
@@ -9,10 +10,10 @@ import { XStack, YStack } from "@tamagui/stacks";
 import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { FailureBanner } from "../../../components/base/FailureBanner";
-import { CardsSkeleton } from "../../../components/base/Skeleton";
-import { formatInteger, joinDetails } from "../../../utils/textFormats";
+import { joinDetails } from "../../../utils/textFormats";
 import { formatDateRange } from "./rangeFormats";
 import { RedemptionChart } from "./RedemptionChart";
+import { TotalsSkeleton } from "./TotalsSkeleton";
 
 /** The totals and chart of the whole `range`, from the `query` of its daily totals. */
 export function TotalsCard({ query, range, today, hasRangeCaption }) {
@@ -52,10 +53,6 @@ export function TotalsCard({ query, range, today, hasRangeCaption }) {
       )}
     </ContentCard>
   );
-}
-
-export function TotalsSkeleton() {
-  return <CardsSkeleton cardCount={1} cardHeight={200} />;
 }
 
 function TotalFigure({ value, label }) {

@@ -33,6 +33,7 @@ export function AddClosedDatesSheet({ venueId, firstDate, onClose }) {
     <BottomSheet
       isOpen
       title="Add closed dates"
+      hasUnsavedChanges={form.hasChanges}
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save" />}
     >

@@ -19,7 +19,6 @@ export function BoundPinField({ form, ...fieldProps }) {
       maxLength={PIN_LENGTH}
       autoComplete="off"
       autoFocus
-      enterKeyHint="done"
       style={PIN_STYLE}
       onSubmitEditing={form.submit}
       {...fieldProps}

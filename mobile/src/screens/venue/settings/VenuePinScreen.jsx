@@ -9,13 +9,16 @@ import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useActiveVenue } from "../../../state/useActiveVenue";
 import { RowGroup } from "../../../components/base/RowGroup";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
+import { FormSkeleton } from "../../shared/FormSkeleton";
 import { VenueFallbackScreen } from "../../shared/venues/VenueFallbackScreen";
-import { VenueFormLayout } from "../../shared/venues/VenueFormLayout";
 import { BoundPinField } from "./BoundPinField";
 
 export function VenuePinScreen() {
   const query = useActiveVenue();
-  if (!query.data) return <VenueFallbackScreen title="PIN" query={query} />;
+  if (!query.data) {
+    return <VenueFallbackScreen title="PIN" query={query} skeleton={<FormSkeleton />} />;
+  }
   return <VenuePinForm venue={query.data} />;
 }
 
@@ -31,7 +34,7 @@ function VenuePinForm({ venue }) {
   });
 
   return (
-    <VenueFormLayout
+    <FormScreenLayout
       form={form}
       title={isReset ? "Reset the PIN" : "Choose a PIN"}
       subtitle={venue.name}
@@ -61,6 +64,6 @@ function VenuePinForm({ venue }) {
           subtitle="Forgotten or overheard? Just reset it."
         />
       </RowGroup>
-    </VenueFormLayout>
+    </FormScreenLayout>
   );
 }

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useStore } from "@tanstack/react-form";
 import { useEffect, useEffectEvent } from "react";
-import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { SubmitButton } from "../../../components/forms/BoundFields";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
-import { useServices } from "../../../state/ServicesContext";
+import { DiscardChangesSheet } from "../../components/base/ConfirmSheet";
+import { ScreenLayout } from "../../components/base/ScreenLayout";
+import { SubmitButton } from "../../components/forms/BoundFields";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useServices } from "../../state/ServicesContext";
 
 /** A pushed screen around `form`. It asks before discarding changes, and closes after a save. */
-export function VenueFormLayout({ form, submitLabel, hasErrorSummary, children, ...layoutProps }) {
+export function FormScreenLayout({ form, submitLabel, hasErrorSummary, children, ...layoutProps }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const hasChanges = useStore(form.api.store, (state) => !state.isDefaultValue);
-  const discardGuard = useDiscardGuard(hasChanges);
+  const discardGuard = useDiscardGuard(form.hasChanges);
 
   const closeScreen = useEffectEvent(() => {
     haptics.playSuccess();
