@@ -5,7 +5,7 @@ import { useMapGestures } from "./useMapGestures";
 import { useMapPalette } from "./useMapPalette";
 
 /**
- * Fills its parent with the map that `controller` (from useMapController) steers. `children` are
+ * Fills its parent with the map that `controller` (from useMapController) controls. `children` are
  * its MapAnchors, and `onPress` gets the `{ lat, lng }` of a tap beside them. The parent must also
  * show MapAttribution.
  */

@@ -5,6 +5,7 @@ import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "../base/ActionButton";
+import { getFooterPadding } from "../base/getFooterPadding";
 import { ScreenHeader } from "../base/ScreenHeader";
 import { CityMap } from "./CityMap";
 import { DroppedPin } from "./DroppedPin";
@@ -58,7 +59,7 @@ function PickerContent({ initialPosition, onConfirm, onClose }) {
       <YStack
         paddingHorizontal="gutter"
         paddingTop={12}
-        paddingBottom={Math.max(insets.bottom, 12)}
+        paddingBottom={getFooterPadding(insets.bottom)}
       >
         <ActionButton label="Use this spot" onPress={() => onConfirm(controller.getCenter())} />
       </YStack>

@@ -74,7 +74,7 @@ export function VenueHeroLayout({ venue, onBack, trailing, footer, children }) {
           backgroundColor="memberCard"
         >
           <VenuePhoto venue={venue} flex={1}>
-            <StatusBarScrim color={palette.memberCard} opacity={0.6} />
+            <StatusBarScrim color={palette.memberCard} opacity={0.75} />
           </VenuePhoto>
         </YStack>
         <YStack

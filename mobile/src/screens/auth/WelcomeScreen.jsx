@@ -7,6 +7,7 @@ import { ScreenLayout } from "../../components/base/ScreenLayout";
 import { useIsKeyboardVisible } from "../../components/base/useIsKeyboardVisible";
 import { Wordmark } from "../../components/brand/Wordmark";
 import { SubmitButton } from "../../components/forms/BoundFields";
+import { useIsNarrowLayout } from "../../components/layout/useIsNarrowLayout";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useSignIn } from "../../state/auth/useSignIn";
 import { useSession } from "../../state/session/SessionProvider";
@@ -37,6 +38,7 @@ const PARTNER_INTRO = {
 export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowLayout();
   const selectView = useSession((session) => session.selectView);
   const isPartner = useSession((session) =>
     isSameView(PARTNER_REQUEST_VIEW, session.preferredView)
@@ -51,6 +53,9 @@ export function WelcomeScreen({ navigation }) {
       navigation.navigate("SignInCode");
     }
   });
+
+  // In a narrow layout a failure replaces the message, so that the button stays in view.
+  const message = isNarrow && form.failure ? null : intro.message;
 
   // With the keyboard open only the form stays, so that its button is in view on a small phone.
   return (
@@ -75,7 +80,7 @@ export function WelcomeScreen({ navigation }) {
           backgroundColor="background"
         >
           <Wordmark size={26} />
-          {!isKeyboardVisible && <Intro {...intro} />}
+          {!isKeyboardVisible && <Intro title={intro.title} message={message} />}
           <EmailField form={form} label="Your e-mail" placeholder="Your e-mail" isLabelHidden />
           <SubmitButton form={form} label="Send me a code" hasRetry={false} />
           {!isKeyboardVisible && (
@@ -99,7 +104,7 @@ function Intro({ title, message }) {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color="foregroundMuted">{message}</AppText>
+      {message && <AppText color="foregroundMuted">{message}</AppText>}
     </YStack>
   );
 }

@@ -1,35 +1,26 @@
-import { YStack } from "@tamagui/stacks";
-import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Lock from "lucide-react-native/icons/lock";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
 import { AppText } from "../../../components/base/AppText";
-import { Avatar } from "../../../components/base/Avatar";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { Divider } from "../../../components/base/Divider";
+import { Icon } from "../../../components/base/Icon";
 import { IconButton } from "../../../components/base/IconButton";
 import { ListHeading } from "../../../components/base/ListHeading";
 import { ListRow } from "../../../components/base/ListRow";
 import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { StatusTag } from "../../../components/base/StatusTag";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useFriendships } from "../../../state/friends/useFriendships";
 import { useVisitFeed } from "../../../state/friends/useVisitFeed";
-import { getJobLabel } from "../../../utils/getJobLabel";
-import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { formatRelativeDate, joinDetails } from "../../../utils/textFormats";
+import { ColleagueHeader } from "./ColleagueHeader";
 import { ColleagueOptionsSheet } from "./ColleagueOptionsSheet";
 import { ColleagueRequestControls } from "./ColleagueRequestControls";
 
-const MAX_TITLE_NAME_LENGTH = 28;
-const RELATION_TAGS = {
-  friend: { tone: "success", label: "Friends" },
-  outgoing: { icon: Clock, label: "Requested" },
-  incoming: { tone: "highlight", label: "Wants to add you" }
-};
-
-/** Another member's page: where things stand, and a friend's visits. */
+/** Another member's page: the friendship's status, and a friend's visits. */
 export function ColleagueScreen({ navigation, route }) {
   const { member } = route.params;
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -72,13 +63,7 @@ export function ColleagueScreen({ navigation, route }) {
             {isFriend && <ListHeading title="Recent visits" />}
           </>
         }
-        emptyState={
-          <ContentCard variant="muted">
-            <AppText align="center">
-              {isFriend ? "No visits to show." : "Become friends to see where they've been."}
-            </AppText>
-          </ContentCard>
-        }
+        emptyState={<NoVisitsCard isFriend={isFriend} />}
         renderItem={renderVisit}
         ItemSeparatorComponent={Divider}
       />
@@ -93,22 +78,15 @@ export function ColleagueScreen({ navigation, route }) {
   );
 }
 
-function ColleagueHeader({ member, relation }) {
+function NoVisitsCard({ isFriend }) {
   return (
-    <YStack alignItems="center" gap={4} paddingBottom={8}>
-      <Avatar fullName={member.fullName} photoUrl={member.photoUrl} size={108} marginBottom={8} />
-      <AppText
-        role="heading"
-        variant={member.fullName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}
-        align="center"
-        style={{ alignSelf: "stretch" }}
-      >
-        {member.fullName}
+    <ContentCard variant="muted" alignItems="center" gap={8} padding={20}>
+      <Icon icon={isFriend ? MapPin : Lock} size={24} />
+      <AppText align="center">
+        {isFriend
+          ? "No visits to show. They appear here while your friend shares them."
+          : "Become friends to see where they've been."}
       </AppText>
-      <AppText color="foregroundMuted" align="center" isTabular>
-        {joinDetails(getJobLabel(member), preventLineBreaks(member.memberNumber))}
-      </AppText>
-      {relation && <StatusTag {...RELATION_TAGS[relation]} alignSelf="center" marginTop={6} />}
-    </YStack>
+    </ContentCard>
   );
 }

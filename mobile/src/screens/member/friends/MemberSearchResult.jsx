@@ -10,7 +10,7 @@ import { joinDetails } from "../../../utils/textFormats";
 import { useFriendRequestControls } from "./useFriendRequestControls";
 import { useOpenMember } from "./useOpenMember";
 
-/** A member, and where things stand with them. `friendship` is undefined for a stranger. */
+/** A member and the friendship's status. `friendship` is undefined when there is none. */
 export function MemberSearchResult({ member, friendship }) {
   const openMember = useOpenMember();
   const controls = useFriendRequestControls(member, friendship);

@@ -2,6 +2,8 @@ import { CITY_CENTER, MAX_MAP_ZOOM } from "@fyraften/domain";
 
 // In points: the filter chips above, the controls or the sheet below.
 const CONTROLS_PADDING = { top: 130, bottom: 110, horizontal: 24 };
+// Also clear of the zoom buttons, for a few pins that must all be seen.
+const MATCHES_PADDING = { ...CONTROLS_PADDING, horizontal: 84 };
 const SHEET_PADDING = { top: 100, bottom: 240 };
 const OVERVIEW_ZOOM = 12;
 // As far out as the tiles of OVERVIEW_ZOOM reach: a phone then spans Vanløse to Amager Strand.
@@ -11,11 +13,11 @@ const STREET_ZOOM = 15;
 /** How the map opens: on every venue, unless they are too far apart for the overview. */
 export function getOverviewFraming(venues) {
   if (!venues?.length) return { positions: [CITY_CENTER], maxZoom: OVERVIEW_ZOOM };
-  return { ...getMatchesFraming(venues), minZoom: MIN_OVERVIEW_ZOOM };
+  return { ...getMatchesFraming(venues), minZoom: MIN_OVERVIEW_ZOOM, padding: CONTROLS_PADDING };
 }
 
 export function getMatchesFraming(venues) {
-  return { positions: venues, maxZoom: STREET_ZOOM, padding: CONTROLS_PADDING };
+  return { positions: venues, maxZoom: STREET_ZOOM, padding: MATCHES_PADDING };
 }
 
 export function getClusterFraming(venues, zoom) {
