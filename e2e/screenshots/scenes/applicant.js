@@ -1,6 +1,7 @@
 import { createAccount } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createApplicant, deleteApplications } from "@fyraften/dev/fixtures/applicationFixtures.js";
 import { CPR_NUMBER_AREA, dragOverProof, fillApplication } from "../../support/applicationSteps.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
 
 const PAY_AREA = { from: { x: 0.7, y: 0.48 }, to: { x: 0.94, y: 0.87 } };
 
@@ -23,6 +24,8 @@ export async function captureApplicationForm({ backend, openPhone }) {
   await dragOverProof(phone, PAY_AREA);
   await dragOverProof(phone, CPR_NUMBER_AREA);
   await phone.capture("application-cover-boxes");
+  await phone.press("Zoom in");
+  await phone.capture("application-cover-zoomed");
 
   await phone.press("Done");
   await phone.getText("Become a partner").scrollIntoViewIfNeeded();
@@ -32,36 +35,47 @@ export async function captureApplicationForm({ backend, openPhone }) {
   await phone.press("Submit application");
   await phone.getButton("Try again").waitFor();
   await phone.capture("application-upload-failed");
+  await phone.page.unroute("**/uploadImage");
+  await captureRefusals(phone, {
+    functionName: "uploadImage",
+    buttonName: "Submit application",
+    reasons: ["upload_limit_reached"]
+  });
+  await captureRefusals(phone, {
+    functionName: "submitApplication",
+    buttonName: "Submit application",
+    reasons: ["application_pending", "already_member"]
+  });
 }
 
-export async function capturePending({ openPhone }) {
+export async function captureStatus({ backend, openPhone }) {
   const phone = await openPhone({ login: "pending" });
   await phone.getText("Pending").waitFor();
   await phone.capture("pending");
 
-  await phone.setAirplaneMode(true);
-  await phone.capture("pending-offline");
-}
+  const rejectedPhone = await openPhone({ login: "rejected" });
+  await rejectedPhone.getText("Rejected").waitFor();
+  await rejectedPhone.capture("rejected");
+  await rejectedPhone.press("Resubmit");
+  await rejectedPhone.getButton("Submit application").waitFor();
+  await rejectedPhone.capture("application-prefilled");
 
-export async function captureLongPending({ backend, openPhone }) {
   const account = await createApplicant(backend, {
     fullName: "Anne-Marie Wilhelmina Østergaard-Kristoffersen de la Cruz y Fernández O'Neill",
     workplace: "Restaurant and wine bar at the top of the old harbour master's house in Nordhavn"
   });
-  const phone = await openPhone({ account });
-  await phone.getText("Pending").waitFor();
-  await phone.capture("pending-long");
+  const longNamePhone = await openPhone({ account });
+  await longNamePhone.getText("Pending").waitFor();
+  await longNamePhone.capture("pending-long");
+
+  // A real approval replaces this screen with the card as soon as the claims arrive.
+  await backend.database.update(`applications/${account.applicationId}`, {
+    status: "approved",
+    decidedAt: backend.clock.getNow()
+  });
+  await longNamePhone.getText("Approved").waitFor();
+  await longNamePhone.capture("approved");
   await deleteApplications(backend, [account.applicationId]);
-}
-
-export async function captureRejected({ openPhone }) {
-  const phone = await openPhone({ login: "rejected" });
-  await phone.getText("Rejected").waitFor();
-  await phone.capture("pending-rejected");
-
-  await phone.press("Resubmit");
-  await phone.getButton("Submit application").waitFor();
-  await phone.capture("application-prefilled");
 }
 
 export async function captureSuspended({ openPhone }) {

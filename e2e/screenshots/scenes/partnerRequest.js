@@ -1,4 +1,5 @@
 import { createAccount, createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
 import { fillVenueDetails } from "../../support/fillVenueDetails.js";
 import { pressRow } from "../../support/pressRow.js";
 
@@ -21,18 +22,23 @@ export async function captureJoining({ backend, openPhone }) {
   await phone.press("Food and drink, Cocktails");
   await phone.capture("form-cuisines");
   await phone.press("Done");
+  await captureRefusals(phone, {
+    functionName: "submitPartnerRequest",
+    buttonName: "Send request",
+    reasons: ["partner_request_pending", "partner_request_limit_reached"]
+  });
   await phone.press("Send request");
   await phone.getText("Pending").waitFor();
   await phone.capture("pending");
 
-  const decide = async (functionName, input) => {
+  const decideRequest = async (functionName, input) => {
     const requests = backend.database
       .collection("partnerRequests")
       .where("userId", "==", requester.userId);
     const [request] = await backend.database.list(requests.where("status", "==", "pending"));
     await backend.call(functionName, reviewer, { requestId: request.id, ...input });
   };
-  await decide("declinePartnerRequest", {
+  await decideRequest("declinePartnerRequest", {
     note: "We couldn't find a bar at that address. Is the house number right?"
   });
   await phone.getText("Declined").waitFor();
@@ -41,7 +47,7 @@ export async function captureJoining({ backend, openPhone }) {
   await phone.press("Change and resend");
   await phone.press("Send request");
   await phone.getText("Pending").waitFor();
-  await decide("approvePartnerRequest");
+  await decideRequest("approvePartnerRequest");
   await phone.getText("Get set up").waitFor();
   await phone.capture("checklist");
 
@@ -53,4 +59,9 @@ export async function captureJoining({ backend, openPhone }) {
   await phone.press("Save PIN");
   await phone.getText("1 of 3 done").waitFor();
   await phone.capture("checklist-progress");
+
+  await phone.press("Profile");
+  await pressRow(phone, "Become a partner");
+  await phone.getText("You're a partner").waitFor();
+  await phone.capture("approved");
 }

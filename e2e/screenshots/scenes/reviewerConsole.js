@@ -1,9 +1,14 @@
-import { createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
-import { createApplicant } from "@fyraften/dev/fixtures/applicationFixtures.js";
+import {
+  changeAccess,
+  createAccount,
+  createReviewer
+} from "@fyraften/dev/fixtures/accountFixtures.js";
+import { createApplicant, deleteApplications } from "@fyraften/dev/fixtures/applicationFixtures.js";
+import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
+import { createPartnerRequest } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { openApplication } from "../../support/applicationSteps.js";
-
-const pressButtonContaining = ({ page }, name) =>
-  page.getByRole("button", { name }).first().click();
+import { captureRefusals } from "../../support/captureRefusals.js";
+import { pressRow } from "../../support/pressRow.js";
 
 export async function captureQueue({ openPhone }) {
   const phone = await openPhone({ login: "reviewer" });
@@ -31,7 +36,13 @@ export async function captureQueue({ openPhone }) {
   await phone.press("Too old", "checkbox");
   await phone.capture("review-reject");
   await phone.press("Close");
+  await phone.press("Discard");
 
+  await captureRefusals(phone, {
+    functionName: "approveApplication",
+    buttonName: "Approve",
+    reasons: ["already_decided", "applicant_deleted"]
+  });
   await phone.setAirplaneMode(true);
   await phone.press("Approve");
   await phone.getButton("Try again").waitFor();
@@ -53,39 +64,51 @@ export async function captureAlreadyDecided({ backend, openPhone }) {
   await backend.call("removeReviewer", reviewer, { reviewerUserId: reviewer.userId });
   await phone.getText("Already decided").waitFor();
   await phone.capture("review-already-decided");
+
+  await deleteApplications(backend, [applicationId]);
+  await phone.getText("This application is gone").waitFor();
+  await phone.capture("review-application-gone");
 }
 
-export async function captureMembers({ openPhone }) {
-  const phone = await openPhone({ login: "reviewer" });
-  await phone.openTab("Members");
-  await phone.page
-    .getByText(/^M-\d+/)
-    .first()
-    .waitFor();
-  await phone.capture("review-members");
-
-  await pressButtonContaining(phone, "Reports");
-  await phone.getButton("View member").waitFor();
-  await phone.capture("review-reports");
-
-  await phone.press("View member");
-  await phone.getButton("Suspend").waitFor();
-  await phone.capture("review-member");
-
-  await phone.press("Suspend");
-  await phone.press("Suspend and send note");
-  await phone.capture("review-suspend-without-note");
-  await phone.press("Close");
-  await phone.press("Back");
+export async function captureOwnSubmissions({ backend, openPhone }) {
+  const account = await createAccount(backend);
+  const { applicationId, fullName } = await createApplicant(backend, {
+    account,
+    fullName: "Signe Dahlgaard"
+  });
+  const { requestId, name } = await createPartnerRequest(backend, {
+    requester: account,
+    name: "Restaurant Gammel Kongevejs Frokostkælder og Vinstue ved Sankt Jørgens Sø"
+  });
+  await changeAccess(backend, account, { isReviewer: true });
+  const phone = await openPhone({ account });
+  await phone.fill("Name or workplace", fullName);
+  await pressRow(phone, fullName);
+  await phone.getText("This is your own application").waitFor();
+  await phone.capture("review-own-application");
   await phone.press("Back");
 
-  await phone.press("Suspended", "radio");
-  await pressButtonContaining(phone, "Kasper Brandt");
-  await phone.getButton("Reinstate").waitFor();
-  await phone.capture("review-member-suspended");
+  await phone.openTab("Venues");
+  await pressRow(phone, "Partner requests");
+  await pressRow(phone, name);
+  await phone.page.getByText("This one is about you").waitFor();
+  await phone.capture("review-own-request-long");
+
+  const reviewer = await findLoginAccount(backend, "reviewer");
+  await backend.call("declinePartnerRequest", reviewer, { requestId, note: "Already a partner." });
+  await phone.getText("Already decided").waitFor();
+  await phone.capture("review-request-already-decided");
+
+  await backend.database.delete(`partnerRequests/${requestId}`);
+  await phone.getText("This request is gone").waitFor();
+  await phone.capture("review-request-gone");
+
+  await deleteApplications(backend, [applicationId]);
+  await changeAccess(backend, account, { isReviewer: false });
 }
 
-export async function captureClub({ openPhone }) {
+export async function captureClub({ backend, openPhone }) {
+  const colleague = await createReviewer(backend);
   const phone = await openPhone({ login: "reviewer" });
   await phone.openTab("Club");
   await phone.getText("You").waitFor();
@@ -97,16 +120,24 @@ export async function captureClub({ openPhone }) {
   await phone.getText("That person is already a reviewer.").waitFor();
   await phone.capture("review-add-reviewer-refused");
   await phone.press("Close");
+  await phone.press("Discard");
 
-  await pressButtonContaining(phone, "Audit log");
+  await phone.press(`Remove ${colleague.email}`);
+  await captureRefusals(phone, {
+    functionName: "removeReviewer",
+    buttonName: "Remove reviewer",
+    reasons: ["last_reviewer"]
+  });
+  await phone.press("Cancel");
+  await changeAccess(backend, colleague, { isReviewer: false });
+
+  await pressRow(phone, "Audit log");
   await phone.getText("Newest first").waitFor();
   await phone.capture("review-audit-log");
   await phone.press("Back");
 
-  await pressButtonContaining(phone, "Deletion requests");
+  await pressRow(phone, "Deletion requests");
   await phone.getText("They run by themselves").waitFor();
-  await phone.capture("review-deletions");
-
   await phone.press("Delete an account by address");
   await phone.capture("review-delete-by-address");
 }

@@ -19,6 +19,10 @@ export async function captureEmptyConsole(scene) {
     applications: [],
     memberReports: [],
     members: [],
+    profileChanges: [],
+    venues: [],
+    partnerRequests: [],
+    auditEntries: [],
     deletionRequests: DELETION_REQUESTS
   });
   await phone.getText("All caught up").waitFor();
@@ -33,6 +37,20 @@ export async function captureEmptyConsole(scene) {
   await phone.capture("review-reports-empty");
   await phone.press("Back");
 
+  await pressRow(phone, "New names and photos");
+  await phone.getText("Nothing is waiting").waitFor();
+  await phone.capture("review-profile-changes-empty");
+  await phone.press("Back");
+
+  await phone.openTab("Venues");
+  await phone.getText("No partners yet").waitFor();
+  await phone.capture("review-venues-empty");
+
+  await pressRow(phone, "Partner requests");
+  await phone.getText("No requests waiting").waitFor();
+  await phone.capture("review-requests-empty");
+  await phone.press("Back");
+
   await phone.openTab("Club");
   await pressRow(phone, "Deletion requests");
   await phone.getText("Overdue").waitFor();
@@ -40,13 +58,6 @@ export async function captureEmptyConsole(scene) {
   await phone.press("Back");
 
   await pressRow(phone, "Audit log");
-  await phone.capture("review-audit-log-loading");
-}
-
-export async function captureFailedConsole(scene) {
-  const phone = await openStubbedPhone(scene, "reviewer", { "*": "failure" });
-  for (const title of ["Applications", "Members", "Venues"]) {
-    await phone.openTab(title);
-    await phone.capture(`review-${title.toLowerCase()}-failed`);
-  }
+  await phone.getText("Nothing logged yet").waitFor();
+  await phone.capture("review-audit-log-empty");
 }

@@ -1,4 +1,8 @@
+import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
+import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
 import { pressRow } from "../../support/pressRow.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
 
 const SEARCH_LABEL = "Name, street or area";
 
@@ -34,6 +38,7 @@ export async function captureDirectory({ openPhone }) {
   await phone.press("Unsuitable", "checkbox");
   await phone.capture("take-down-event");
   await phone.press("Close");
+  await phone.press("Discard");
   await pressRow(phone, "Deactivate venue");
   await phone.capture("deactivate");
   await phone.press("Close");
@@ -41,12 +46,27 @@ export async function captureDirectory({ openPhone }) {
 
   await phone.press("Add a venue");
   await phone.capture("new-venue");
-  await phone.press("Back");
+}
 
-  await phone.page.route("**/Listen/**", () => {});
-  await phone.fill(SEARCH_LABEL, "vesterbro");
-  await phone.page.getByRole("progressbar").waitFor();
-  await phone.capture("loading");
-  await phone.getText("This didn't load").waitFor();
-  await phone.capture("failure");
+export async function captureDeactivatedVenue({ backend, openPhone }) {
+  const { venueId, name } = await createVenue(backend, { name: "Den Lukkede Luge" });
+  await backend.call("deactivateVenue", await findLoginAccount(backend, "reviewer"), {
+    venueId,
+    note: "Members found the door locked three nights running."
+  });
+  const phone = await openPhone({ login: "reviewer" });
+  await phone.openTab("Venues");
+  await phone.fill(SEARCH_LABEL, name);
+  await phone.getText("Deactivated").waitFor();
+  await phone.capture("directory-deactivated");
+
+  await pressRow(phone, name);
+  await phone.getButton("Reactivate").waitFor();
+  await phone.capture("deactivated");
+  await scrollToTop(phone.getText("Published offers"));
+  await captureRefusals(phone, {
+    functionName: "reactivateVenue",
+    buttonName: "Reactivate",
+    reasons: ["venue_has_no_staff"]
+  });
 }

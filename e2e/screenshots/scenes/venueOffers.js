@@ -1,6 +1,8 @@
 import { createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
 
 const LONG_TITLE = "Smørrebrød, snaps and a second round for the closing brigade";
 
@@ -10,6 +12,12 @@ export async function captureOfferList({ openPhone }) {
   await phone.capture("offers");
   await scrollToTop(phone.getText("Paused · 1"));
   await phone.capture("offers-paused-and-drafts");
+
+  await captureRefusals(phone, {
+    functionName: "setOfferStatus",
+    buttonName: "Resume Oysters at the bar",
+    reasons: ["offer_limit_reached", "offer_taken_down"]
+  });
 
   await phone.setAirplaneMode(true);
   await phone.press("Resume Oysters at the bar");
@@ -46,7 +54,6 @@ export async function captureFirstOffer({ backend, openPhone }) {
   await phone.press("New offer");
   await phone.capture("editor-new");
   await phone.press("Publish");
-  await scrollToTop(phone.getText("Title"));
   await phone.capture("editor-errors");
 
   await phone.fill("Title", "Flat white before the shift");
@@ -78,30 +85,6 @@ export async function captureTakenDownOffer({ backend, openPhone }) {
   const phone = await openPhone({ account: venue.staff });
   await phone.getText(LONG_TITLE).waitFor();
   await phone.capture("offers-taken-down");
-}
-
-export async function captureUnloadedOffers({ backend, openPhone }) {
-  const venue = await createVenue(backend, { name: "Kaffe & Kul", kind: "cafe" });
-  const phone = await openPhone();
-  await phone.page.evaluate(() => {
-    const { database } = window.previewServices;
-    const { subscribe } = database;
-    database.subscribe = (descriptor, onData, onError) => {
-      if (!descriptor.collection?.endsWith("/offers"))
-        return subscribe(descriptor, onData, onError);
-      window.addEventListener("failOffers", () => onError({ reason: "unavailable" }));
-      return () => {};
-    };
-  });
-  await phone.signIn(venue.staff);
-  await phone.getText("Kaffe & Kul").waitFor();
-  await phone.capture("offers-loading");
-
-  await phone.page.evaluate(() => window.dispatchEvent(new Event("failOffers")));
-  await phone.getText("This didn't load").waitFor();
-  await phone.capture("offers-failed");
-}
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: "start" }));
+  await phone.press(`Edit ${LONG_TITLE}`);
+  await phone.capture("editor-taken-down");
 }

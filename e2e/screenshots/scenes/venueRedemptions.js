@@ -2,6 +2,8 @@ import { createRedeemableOffer } from "@fyraften/dev/fixtures/redemptionFixtures
 import { addPastRedemptions } from "@fyraften/dev/fixtures/reportFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { addCalendarDays } from "@fyraften/domain";
+import { captureRefusals } from "../../support/captureRefusals.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
 
 export async function captureBusyWeek({ openPhone }) {
   const phone = await openPhone({ login: "venueStaff" });
@@ -14,6 +16,11 @@ export async function captureBusyWeek({ openPhone }) {
   await phone.press("Close");
   await phone.press("Month", "radio");
   await phone.capture("month");
+  await captureRefusals(phone, {
+    functionName: "exportRedemptionsCsv",
+    buttonName: "Export CSV",
+    reasons: ["export_too_large"]
+  });
 
   await phone.press("Today", "radio");
   await phone.setAirplaneMode(true);
@@ -43,7 +50,7 @@ export async function captureYear({ backend, openPhone }) {
   await phone.press("Last year", "radio");
   await phone.getText("discounts used").waitFor();
   await phone.capture("year");
-  await phone.getText("Sunday 27 December 2026").evaluate((heading) => heading.scrollIntoView());
+  await scrollToTop(phone.getText("Sunday 27 December 2026"));
   await phone.capture("long-rows");
 
   await phone.press("Dates", "radio");
@@ -58,11 +65,4 @@ export async function captureNoRedemptions({ backend, openPhone }) {
   await phone.openTab("Redemptions");
   await phone.getText("No discounts used").waitFor();
   await phone.capture("empty");
-
-  await phone.page.route("**/Listen/**", () => {});
-  await phone.press("Dates", "radio");
-  await phone.press("Last month", "radio");
-  await phone.capture("loading");
-  await phone.getText("This didn't load").waitFor();
-  await phone.capture("failure");
 }

@@ -1,6 +1,7 @@
 import { createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
 import { addColleague, createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
 import { pressRow } from "../../support/pressRow.js";
 
 export async function captureSettings({ backend, openPhone }) {
@@ -34,6 +35,10 @@ export async function captureSettings({ backend, openPhone }) {
   await phone.press("Test");
   await phone.getText("That's the right PIN.").waitFor();
   await phone.capture("test-pin");
+  await phone.fill("PIN", "8305");
+  await phone.press("Test");
+  await phone.getText("PIN not recognised").waitFor();
+  await phone.capture("test-pin-wrong");
   await phone.press("Close");
 
   await pressRow(phone, "Edit details");
@@ -41,6 +46,20 @@ export async function captureSettings({ backend, openPhone }) {
   await phone.press("Back");
   await pressRow(phone, "Add a photo");
   await phone.capture("photo");
+}
+
+export async function capturePhotograph({ openPhone }) {
+  const phone = await openPhone({ login: "venueStaff" });
+  await phone.openTab("Venue");
+  await phone.getText("Closed tonight").waitFor();
+  await phone.capture("tab");
+
+  await pressRow(phone, "Shown on every offer");
+  await phone.capture("photo");
+  await phone.press("Back");
+
+  await pressRow(phone, "Reset the PIN");
+  await phone.capture("reset-pin");
 }
 
 export async function captureLongContent({ backend, openPhone }) {
@@ -61,6 +80,11 @@ export async function captureLongContent({ backend, openPhone }) {
   await pressRow(phone, "Who can open the dashboard");
   await phone.press(`Remove ${colleague.email}`);
   await phone.capture("remove-colleague");
+  await captureRefusals(phone, {
+    functionName: "removeStaff",
+    buttonName: "Remove",
+    reasons: ["last_staff_member"]
+  });
   await phone.press("Remove");
   await phone.getButton("Reset PIN").waitFor();
   await phone.capture("staff");
@@ -69,7 +93,13 @@ export async function captureLongContent({ backend, openPhone }) {
   await phone.press("Send invitation");
   await phone.getText("That person is already on the staff list.").waitFor();
   await phone.capture("invitation-refused");
+  await captureRefusals(phone, {
+    functionName: "inviteStaff",
+    buttonName: "Send invitation",
+    reasons: ["staff_limit_reached", "invitation_limit_reached", "venue_limit_reached"]
+  });
   await phone.press("Close");
+  await phone.press("Discard");
   await phone.press("Back");
 
   const note = "Members found the door locked three nights running.";

@@ -14,7 +14,7 @@ async function openApplication({ fullName }, account) {
 
 async function createConsecutiveApplicants() {
   const applicants = [await backend.createApplicant(), await backend.createApplicant()];
-  await backend.makeConsecutive(applicants.map(({ applicationId }) => applicationId));
+  await backend.setConsecutiveSubmissionTimes(applicants.map(({ applicationId }) => applicationId));
   return applicants;
 }
 

@@ -48,7 +48,7 @@ export function PartnerRequestFormScreen({ route }) {
           form={form}
           name="message"
           label="Message to the club (optional)"
-          hint="Your role at the venue, and how we can reach you there."
+          placeholder="Your role at the venue, and how we can reach you there."
           multiline
         />
       </ContentSection>

@@ -22,6 +22,8 @@ const STATUS_ACTIONS = {
   paused: { label: "Resume", icon: Play, nextStatus: "published" },
   draft: { label: "Publish", icon: Play, nextStatus: "published" }
 };
+// Two aligned columns, where a text that is too long for one takes the whole line.
+const SUMMARY_COLUMN_WIDTH = "47%";
 const STATUS_TOASTS = { published: "Offer published", paused: "Offer paused" };
 
 export function VenueOfferCard({ offer, venue, now }) {
@@ -91,7 +93,12 @@ function ScheduleSummary({ offer: { schedules, endDate } }) {
   return (
     <XStack accessible flexWrap="wrap" columnGap={14}>
       {texts.map((text) => (
-        <AppText key={text} variant="caption" color="foregroundMuted">
+        <AppText
+          key={text}
+          variant="caption"
+          color="foregroundMuted"
+          style={{ minWidth: SUMMARY_COLUMN_WIDTH }}
+        >
           {text}
         </AppText>
       ))}

@@ -1,0 +1,69 @@
+import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
+import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { captureRefusals } from "../../support/captureRefusals.js";
+import { pressRow } from "../../support/pressRow.js";
+
+const LONG_TITLE = "Natural wine, fermentation and the future of Nordic kitchens";
+
+export async function captureEvents({ openPhone }) {
+  const phone = await openPhone({ login: "venueStaff" });
+  await phone.openTab("Events");
+  await phone.getText("Staff party").waitFor();
+  await phone.capture("events");
+
+  await pressRow(phone, "Staff party");
+  await phone.getText("M-000025").waitFor();
+  await phone.capture("guests");
+  await phone.press("Cancel event");
+  await phone.capture("cancel");
+  await captureRefusals(phone, {
+    functionName: "cancelEvent",
+    buttonName: "Yes, cancel it",
+    reasons: ["event_ended"]
+  });
+  await phone.press("Keep the event");
+
+  await phone.press("Edit");
+  await phone.capture("editor");
+  await phone.fill("Capacity", "5");
+  await phone.press("Save changes");
+  await phone.getText("20 are already going, so enter at least 20.").waitFor();
+  await phone.capture("editor-capacity-refused");
+  await captureRefusals(phone, {
+    functionName: "saveEvent",
+    buttonName: "Save changes",
+    reasons: ["event_cancelled", "event_venue_inactive"]
+  });
+  await phone.press("Back");
+  await phone.press("Discard");
+  await phone.press("Back");
+
+  await pressRow(phone, "Clarified cocktails workshop");
+  await phone.getText("This event is cancelled").waitFor();
+  await phone.capture("cancelled");
+}
+
+export async function captureFirstEvent({ backend, openPhone }) {
+  const venue = await createVenue(backend, { name: "Vinbaren på Hjørnet" });
+  const phone = await openPhone({ account: venue.staff });
+  await phone.openTab("Events");
+  await phone.getText("No events coming up").waitFor();
+  await phone.capture("events-empty");
+  await phone.press("Past", "radio");
+  await phone.getText("No past events").waitFor();
+  await phone.capture("past-empty");
+  await phone.press("Upcoming", "radio");
+
+  await createEvent(backend, venue, { title: LONG_TITLE });
+  await phone.getText(LONG_TITLE).waitFor();
+  await phone.capture("events-long");
+  await pressRow(phone, LONG_TITLE);
+  await phone.page.getByText("No RSVPs yet").waitFor();
+  await phone.capture("guests-empty-long");
+  await phone.press("Back");
+
+  await phone.press("New event");
+  await phone.fill("Capacity", "0");
+  await phone.press("Publish event");
+  await phone.capture("editor-invalid");
+}
