@@ -62,8 +62,7 @@ service cloud.firestore {
     }
 
     match /profileChanges/{userId} {
-      allow get: if hasAccount(userId);
-      allow read: if isReviewer();
+      allow read: if hasAccount(userId) || isReviewer();
     }
 
     match /venues/{venueId} {
@@ -106,7 +105,7 @@ service cloud.firestore {
 
     // One document a member: the events that she attends or waits for.
     match /eventAttendances/{userId} {
-      allow get: if isUser(userId) && isActiveMember();
+      allow read: if isUser(userId) && isActiveMember();
     }
 
     match /friendships/{friendshipId} {
