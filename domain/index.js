@@ -1,6 +1,6 @@
 export * from "./common/DomainError.js";
 export * from "./common/commonSchemas.js";
-export * from "./common/formatDkk.js";
+export * from "./common/numberFormats.js";
 export * from "./common/reasons.js";
 export * from "./common/roles.js";
 export * from "./time/copenhagenTime.js";

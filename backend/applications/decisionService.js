@@ -1,10 +1,9 @@
 import { DAY_MS, DomainError, formatMemberNumber } from "@fyraften/domain";
 import { syncClaims } from "../auth/accountService.js";
+import { recordDecision } from "../club/recordDecision.js";
 import { requireOtherUser } from "../club/requireOtherUser.js";
 import { createApplicationRepository } from "../database/repositories/applicationRepository.js";
-import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createCounterRepository } from "../database/repositories/counterRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
 import { deleteImages, discardImages } from "../images/imageReferences.js";
@@ -79,12 +78,13 @@ async function writeDecision(transaction, { application, user, caller, now, fiel
     ...fields,
     decidedAt: now
   });
-  await createMailQueueRepository(transaction).enqueueMail({ recipient: user, message, now });
-  await createAuditRepository(transaction).addEntry({
+  await recordDecision(transaction, {
+    user,
+    message,
     action: `application_${fields.status}`,
     caller,
     targetName: application.fullName,
-    targetUserId: user.id,
+
     note: fields.reviewerNote,
     now
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { getClaims, hasCurrentClaims } from "@fyraften/domain";
+import { DomainError, getClaims, hasCurrentClaims } from "@fyraften/domain";
 import { createAccountEmailRepository } from "../database/repositories/accountEmailRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
 
@@ -15,6 +15,12 @@ export function findOrCreateAccount({ database, email, now }) {
     await createUserRepository(transaction).createUser({ userId, email, now });
     return userId;
   });
+}
+
+export async function getExistingUser(store, userId) {
+  const user = await createUserRepository(store).getUser(userId);
+  if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
+  return user;
 }
 
 /** Copies the user document's access into custom claims, then tells the app to refresh its token. */

@@ -1,12 +1,7 @@
-import {
-  createInvalidInputError,
-  DomainError,
-  getEffectiveAccess,
-  REASONS
-} from "@fyraften/domain";
+import { createInvalidInputError, DomainError, REASONS } from "@fyraften/domain";
 import { HttpsError, onCall } from "firebase-functions/https";
 import * as v from "valibot";
-import { createUserRepository } from "../database/repositories/userRepository.js";
+import { getCaller } from "./getCaller.js";
 
 /**
  * Builds one callable from `{ schema, authorize, handler, isPublic?, options? }`. The handler gets
@@ -27,16 +22,6 @@ export function createCallable(name, definition, dependencies) {
       throw await convertError(error, name, dependencies.errorReporter);
     }
   });
-}
-
-/** Returns `{ userId, email, role, isReviewer, memberStatus, venueIds }` for a verified token. */
-export async function getCaller(database, requestAuth) {
-  // No reason is attached: a failed token refresh arrives like this, and the phone retries it.
-  if (!requestAuth) throw new HttpsError("unauthenticated", "request.auth is missing");
-
-  const user = await createUserRepository(database).getUser(requestAuth.uid);
-  if (!user) throw new DomainError("permission_denied", "the caller has no user document");
-  return { userId: user.id, email: user.email, ...getEffectiveAccess(user, requestAuth.token) };
 }
 
 // Google's front end appends the real address; the client can write the entries before it.

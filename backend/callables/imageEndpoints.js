@@ -1,7 +1,7 @@
 import { DomainError, getImageUrl } from "@fyraften/domain";
 import { HttpsError, onRequest } from "firebase-functions/https";
 import { readImage } from "../images/imageAccessService.js";
-import { getCaller } from "./createCallable.js";
+import { getCaller } from "./getCaller.js";
 
 // An id never gets new content. A private image varies by token, so no cache outlives a sign-out.
 const CACHE_HEADERS = {

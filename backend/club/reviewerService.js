@@ -1,9 +1,8 @@
 import { DomainError } from "@fyraften/domain";
-import { findOrCreateAccount, syncClaims } from "../auth/accountService.js";
-import { createAuditRepository } from "../database/repositories/auditRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
+import { findOrCreateAccount, getExistingUser, syncClaims } from "../auth/accountService.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
+import { recordDecision } from "./recordDecision.js";
 import { REVIEWER_ADDED_MESSAGE, REVIEWER_REMOVED_MESSAGE } from "./reviewerMessages.js";
 
 export async function listReviewers({ database }) {
@@ -22,7 +21,7 @@ export async function addReviewer({ database, auth, caller, input, now }) {
   const userId = await findOrCreateAccount({ database, email: input.email, now });
 
   await database.runTransaction(async (transaction) => {
-    const user = await getUser(transaction, userId);
+    const user = await getExistingUser(transaction, userId);
     if (user.role === "reviewer") {
       throw new DomainError("already_reviewer", "role is already reviewer", { field: "email" });
     }
@@ -58,30 +57,22 @@ export async function createFirstReviewer({ database, auth, email, now }) {
 
   const userId = await findOrCreateAccount({ database, email, now });
   await database.runTransaction(async (transaction) => {
-    const user = await getUser(transaction, userId);
+    const user = await getExistingUser(transaction, userId);
     await createUserRepository(transaction).updateAccess(user, { isReviewer: true });
   });
   await syncClaims({ database, auth, userId });
 }
 
-async function getUser(transaction, userId) {
-  const user = await createUserRepository(transaction).getUser(userId);
-  if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
-  return user;
-}
-
 async function writeReviewerChange(transaction, { user, isReviewer, caller, now }) {
   await createUserRepository(transaction).updateAccess(user, { isReviewer });
-  await createMailQueueRepository(transaction).enqueueMail({
-    recipient: user,
+  await recordDecision(transaction, {
+    user,
     message: isReviewer ? REVIEWER_ADDED_MESSAGE : REVIEWER_REMOVED_MESSAGE,
-    now
-  });
-  await createAuditRepository(transaction).addEntry({
+
     action: isReviewer ? "reviewer_added" : "reviewer_removed",
     caller,
     targetName: user.email,
-    targetUserId: user.id,
+
     now
   });
 }

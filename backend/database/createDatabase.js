@@ -1,9 +1,5 @@
 import { Timestamp } from "firebase-admin/firestore";
-import { retryOnFailedPrecondition } from "./retryOnFailedPrecondition.js";
-
-// Firestore aborts a transaction under contention; the default of 5 attempts is too few when
-// many calls write one document.
-const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
+import { runTransaction } from "./runTransaction.js";
 
 /**
  * Returns a store over `firestore`, plus runTransaction and runBulkWrite, whose callbacks get a
@@ -24,15 +20,11 @@ export function createDatabase(firestore) {
      * Every read must precede the first write. `callback` runs again after contention, and when
      * the precondition of one of its writes is stale.
      */
-    runTransaction(callback) {
-      function runCallback(transaction) {
-        const write = (method, ...args) => void transaction[method](...args);
-        return callback(createStore(firestore, transaction, write));
-      }
-      return retryOnFailedPrecondition(() =>
-        firestore.runTransaction(runCallback, { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT })
-      );
-    },
+    runTransaction: (callback) =>
+      runTransaction(firestore, (transaction) => {
+        const queueWrite = (method, ...args) => void transaction[method](...args);
+        return callback(createStore(firestore, transaction, queueWrite));
+      }),
 
     /** Sends any number of writes in parallel, not atomically, after `callback` has queued them. */
     async runBulkWrite(callback) {
@@ -54,7 +46,7 @@ export function convertSnapshot(snapshot) {
   return snapshot.exists ? { ...convertTimestamps(snapshot.data()), id: snapshot.id } : null;
 }
 
-function createStore(firestore, reader, write) {
+function createStore(firestore, reader, applyWrite) {
   async function getAll(paths) {
     if (paths.length === 0) return [];
     const snapshots = await reader.getAll(...paths.map((path) => firestore.doc(path)));
@@ -69,11 +61,11 @@ function createStore(firestore, reader, write) {
     getAll,
     list: async (query) => (await reader.get(query)).docs.map(convertSnapshot),
     count: async (query) => (await reader.get(query.count())).data().count,
-    create: (path, fields) => write("create", firestore.doc(path), fields),
-    set: (path, fields) => write("set", firestore.doc(path), fields),
-    merge: (path, fields) => write("set", firestore.doc(path), fields, { merge: true }),
-    update: (path, ...args) => write("update", firestore.doc(path), ...args),
-    delete: (path) => write("delete", firestore.doc(path))
+    create: (path, fields) => applyWrite("create", firestore.doc(path), fields),
+    set: (path, fields) => applyWrite("set", firestore.doc(path), fields),
+    merge: (path, fields) => applyWrite("set", firestore.doc(path), fields, { merge: true }),
+    update: (path, ...args) => applyWrite("update", firestore.doc(path), ...args),
+    delete: (path) => applyWrite("delete", firestore.doc(path))
   };
 }
 

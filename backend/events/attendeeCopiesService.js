@@ -5,7 +5,10 @@ import { findActiveMember, getPublicProfile } from "../members/memberProfiles.js
 import { buildGuestPreview } from "./guestPreview.js";
 import { leaveEvent } from "./rsvpService.js";
 
-/** Copies the profile to each of the member's RSVPs. A suspended member leaves every event. */
+/**
+ * Copies the profile to each of the member's RSVPs. A suspended member leaves every event. Past
+ * events are included, because members can still read their guest lists.
+ */
 export async function syncAttendeeCopies({ database, userId, now }) {
   const member = await findActiveMember(database, userId);
   if (!member) return leaveAllEvents({ database, userId, now });
@@ -15,7 +18,14 @@ export async function syncAttendeeCopies({ database, userId, now }) {
     (attendee) => !isDeepStrictEqual(getPublicProfile(attendee), getPublicProfile(member))
   );
   for (const { eventId } of outdatedAttendees) {
-    await database.runTransaction((transaction) => copyProfile({ transaction, eventId, userId }));
+    await copyProfile({ database, eventId, userId });
+  }
+}
+
+/** Copies the profile to the RSVPs in the member's attendance mirror, which drops ended events. */
+export async function syncCurrentAttendeeCopies({ database, userId }) {
+  for (const eventId of await createAttendeeRepository(database).listMirroredEventIds(userId)) {
+    await copyProfile({ database, eventId, userId });
   }
 }
 
@@ -25,15 +35,17 @@ export async function leaveAllEvents({ database, userId, now }) {
   }
 }
 
-async function copyProfile({ transaction, eventId, userId }) {
-  const attendees = createAttendeeRepository(transaction);
-  const events = createEventRepository(transaction);
-  const member = await findActiveMember(transaction, userId);
-  const status = await attendees.getStatus(eventId, userId);
-  const event = await events.getEvent(eventId);
-  if (!member || !status) return;
+function copyProfile({ database, eventId, userId }) {
+  return database.runTransaction(async (transaction) => {
+    const attendees = createAttendeeRepository(transaction);
+    const events = createEventRepository(transaction);
+    const member = await findActiveMember(transaction, userId);
+    const status = await attendees.getStatus(eventId, userId);
+    const event = await events.getEvent(eventId);
+    if (!member || !status) return;
 
-  await attendees.updateAttendee({ eventId, status, userId }, getPublicProfile(member));
-  const previewGuests = event.guestPreview.map((guest) => (guest.id === userId ? member : guest));
-  await events.updateEvent(event, { guestPreview: buildGuestPreview(previewGuests) });
+    await attendees.updateAttendee({ eventId, status, userId }, getPublicProfile(member));
+    const previewGuests = event.guestPreview.map((guest) => (guest.id === userId ? member : guest));
+    await events.updateEvent(event, { guestPreview: buildGuestPreview(previewGuests) });
+  });
 }

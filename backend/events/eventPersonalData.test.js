@@ -16,16 +16,20 @@ test("the export lists the events that a member waits for", async (t) => {
   );
 });
 
-test("erasing a guest promotes the waiting list and leaves no copy", async (t) => {
-  const { backend, guests, waiting, listGuestIds, getStoredEvent } = await createEventScenario(
-    t,
-    FULL_EVENT
-  );
+test("erasing a guest promotes the first waiting member", async (t) => {
+  const { backend, guests, waiting, listGuestIds } = await createEventScenario(t, FULL_EVENT);
+
+  await eraseEventData({ ...backend, userId: guests[0].userId, now: backend.clock.getNow() });
+
+  assert.deepEqual(await listGuestIds(), [waiting[0].userId]);
+});
+
+test("erasing a guest leaves no copy of the user id", async (t) => {
+  const { backend, guests, getStoredEvent } = await createEventScenario(t, FULL_EVENT);
   const [{ userId }] = guests;
 
   await eraseEventData({ ...backend, userId, now: backend.clock.getNow() });
 
   const remainingData = [await getStoredEvent(), await backend.listDocuments("eventAttendances")];
-  assert.deepEqual(await listGuestIds(), [waiting[0].userId]);
   assert.ok(!JSON.stringify(remainingData).includes(userId));
 });

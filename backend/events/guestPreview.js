@@ -1,4 +1,4 @@
-// The list shows three faces. The spare ones replace guests whom the viewer has blocked.
+// The list shows 3 photos. The other entries replace guests whom the viewer has blocked.
 export const GUEST_PREVIEW_SIZE = 5;
 
 /** Returns an event's `guestPreview` for `guests`, each with id, fullName and photoUrl. */

@@ -7,14 +7,23 @@ import { finishGuestUpdates } from "./guestUpdateService.js";
 
 const FULL_EVENT = { capacity: 1, guestCount: 1, waitingCount: 2 };
 
-test("freed capacity goes to the first waiting member, with a mail", async (t) => {
-  const { event, guests, waiting, setRsvp, listGuestIds, listRecipients, getMirror } =
-    await createEventScenario(t, FULL_EVENT);
+test("freed capacity goes to the first waiting member", async (t) => {
+  const { event, guests, waiting, setRsvp, listGuestIds, getMirror } = await createEventScenario(
+    t,
+    FULL_EVENT
+  );
 
   await setRsvp(guests[0], false);
 
   assert.deepEqual(await listGuestIds(), [waiting[0].userId]);
   assert.deepEqual(await getMirror(waiting[0]), { [event.eventId]: "going" });
+});
+
+test("only the promoted member gets a mail", async (t) => {
+  const { guests, waiting, setRsvp, listRecipients } = await createEventScenario(t, FULL_EVENT);
+
+  await setRsvp(guests[0], false);
+
   assert.deepEqual(await listRecipients("You're in"), [waiting[0].email]);
 });
 

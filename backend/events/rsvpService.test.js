@@ -4,17 +4,33 @@ import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createEventScenario } from "../tests/createEventScenario.js";
 
-test("an RSVP puts the member on the guest list and in the event's summary", async (t) => {
-  const { event, others, setRsvp, getStoredEvent, listGuestIds, getMirror } =
-    await createEventScenario(t, { capacity: 6, otherCount: 1 });
+test("an RSVP puts the member on the guest list", async (t) => {
+  const { others, setRsvp, listGuestIds } = await createEventScenario(t, { otherCount: 1 });
+
+  await setRsvp(others[0], true);
+
+  assert.deepEqual(await listGuestIds(), [others[0].userId]);
+});
+
+test("an RSVP is in the event's summary", async (t) => {
+  const { others, setRsvp, getStoredEvent } = await createEventScenario(t, {
+    capacity: 6,
+    otherCount: 1
+  });
   const [{ userId, fullName }] = others;
 
   await setRsvp(others[0], true);
 
   const { rsvpCount, remainingCapacity, guestPreview } = await getStoredEvent();
-  assert.deepEqual(await listGuestIds(), [userId]);
   assert.deepEqual([rsvpCount, remainingCapacity], [1, 5]);
   assert.deepEqual(guestPreview, [{ id: userId, fullName, photoUrl: null }]);
+});
+
+test("an RSVP is in the member's attendance mirror", async (t) => {
+  const { event, others, setRsvp, getMirror } = await createEventScenario(t, { otherCount: 1 });
+
+  await setRsvp(others[0], true);
+
   assert.deepEqual(await getMirror(others[0]), { [event.eventId]: "going" });
 });
 

@@ -5,7 +5,9 @@ import {
   createFriendship
 } from "@fyraften/dev/fixtures/friendshipFixtures.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
+import { changeMember } from "../tests/changeMember.js";
 import { createFriendScenario } from "../tests/createFriendScenario.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 /** Freja has blocked her friend Jonas. */
 async function createBlockScenario(testContext) {
@@ -36,27 +38,33 @@ test("a block refuses requests in both directions as if the member did not exist
   await assertRefusal(createFriendRequest(backend, jonas, freja), "member_not_found");
 });
 
-test("only the blocker can lift a block", async (t) => {
+test("the blocked member cannot remove a block", async (t) => {
   const { backend, freja, jonas, searchNames } = await createBlockScenario(t);
 
   await backend.call("unblockMember", jonas, freja);
+
   assert.deepEqual(await searchNames(jonas, "freja"), []);
+});
+
+test("the blocker can remove a block", async (t) => {
+  const { backend, freja, jonas, searchNames } = await createBlockScenario(t);
 
   await backend.call("unblockMember", freja, jonas);
+
   assert.deepEqual(await searchNames(jonas, "freja"), ["Freja Holm"]);
 });
 
 test("a block holds no profile while the blocked member is suspended", async (t) => {
-  const { backend, jonas, changeMember } = await createBlockScenario(t);
+  const { backend, jonas } = await createBlockScenario(t);
 
-  await changeMember(jonas, { status: "suspended" });
+  await changeMember(backend, jonas, { status: "suspended" });
 
   assert.equal((await backend.listDocuments("blocks"))[0].profile, null);
 });
 
 test("the 51st block of a day is refused", async (t) => {
-  const { backend, freja, jonas, setDailyCount } = await createFriendScenario(t);
-  await setDailyCount("block", freja, 50);
+  const { backend, freja, jonas } = await createFriendScenario(t);
+  await setDailyCount(backend, { action: "block", userId: freja.userId, count: 50 });
 
   await assertRefusal(backend.call("blockMember", freja, jonas), "block_limit_reached");
 });

@@ -27,13 +27,13 @@ export async function sendFriendRequest({ database, caller, input, now }) {
 
   await database.runTransaction(async (transaction) => {
     const friendships = createFriendshipRepository(transaction);
-    const [requester, addressee, blockedIds, friendship] = await Promise.all([
+    const [requester, addressee, isBlocked, friendship] = await Promise.all([
       getActiveCaller(transaction, caller),
       findActiveMember(transaction, addresseeId),
-      createBlockRepository(transaction).filterBlocked(requesterId, [addresseeId]),
+      createBlockRepository(transaction).isBlockedPair(requesterId, addresseeId),
       friendships.getFriendship(friendshipId)
     ]);
-    if (!addressee || blockedIds.length > 0) throw createMemberNotFoundError();
+    if (!addressee || isBlocked) throw createMemberNotFoundError();
     if (friendship) requireReplaceable(friendship, requesterId, now);
 
     await friendships.saveFriendship({

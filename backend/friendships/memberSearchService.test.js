@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createMembersInBulk } from "@fyraften/dev/fixtures/bulkMemberFixtures.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
+import { changeMember } from "../tests/changeMember.js";
 import { createFriendScenario } from "../tests/createFriendScenario.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 const EXPECTED_NAMES_BY_QUERY = {
   soren: ["Søren Kjær"],
@@ -52,6 +54,31 @@ test("a search returns at most 10 members", async (t) => {
   assert.equal((await searchNames(jonas, "colleague")).length, 10);
 });
 
+test("a search among 40 matches reads only the 10 that it returns", async (t) => {
+  const { backend, jonas, searchNames } = await createFriendScenario(t);
+  await createMembersInBulk(backend, 40);
+  const list = t.mock.method(backend.database, "list");
+
+  await searchNames(jonas, "colleague");
+
+  const pages = await Promise.all(list.mock.calls.map(({ result }) => result));
+  assert.equal(pages.flat().length, 10);
+});
+
+test("the next match replaces a blocked one, also among equal names", async (t) => {
+  const { backend, jonas } = await createFriendScenario(t);
+  const members = await createMembersInBulk(backend, Array(11).fill("Anna Hansen"));
+  const [blocked, ...others] = members.sort((a, b) => (a.userId < b.userId ? -1 : 1));
+  await backend.call("blockMember", jonas, blocked);
+
+  const result = await backend.call("searchMembers", jonas, { query: "anna" });
+
+  assert.deepEqual(
+    result.members.map(({ memberNumber }) => memberNumber),
+    others.map(({ memberNumber }) => memberNumber)
+  );
+});
+
 test("a single letter is refused", async (t) => {
   const { jonas, searchNames } = await createFriendScenario(t);
 
@@ -65,17 +92,17 @@ test("a search leaves out the caller", async (t) => {
 });
 
 test("a suspended member is found by neither name nor number", async (t) => {
-  const { freja, jonas, changeMember, searchNames } = await createFriendScenario(t);
+  const { backend, freja, jonas, searchNames } = await createFriendScenario(t);
 
-  await changeMember(freja, { status: "suspended" });
+  await changeMember(backend, freja, { status: "suspended" });
 
   assert.deepEqual(await searchNames(jonas, "freja"), []);
   assert.deepEqual(await searchNames(jonas, freja.memberNumber), []);
 });
 
 test("the 301st search of a day is refused", async (t) => {
-  const { jonas, searchNames, setDailyCount } = await createFriendScenario(t);
-  await setDailyCount("memberSearch", jonas, 299);
+  const { backend, jonas, searchNames } = await createFriendScenario(t);
+  await setDailyCount(backend, { action: "memberSearch", userId: jonas.userId, count: 299 });
 
   await searchNames(jonas, "freja");
 

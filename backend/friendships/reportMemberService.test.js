@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createFriendScenario } from "../tests/createFriendScenario.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 const NOTE = "Lent the card to a friend.";
 
@@ -19,8 +20,8 @@ test("a report reaches the club with both names and the note", async (t) => {
 });
 
 test("the 11th report of a day is refused", async (t) => {
-  const { backend, freja, jonas, setDailyCount } = await createFriendScenario(t);
-  await setDailyCount("memberReport", freja, 10);
+  const { backend, freja, jonas } = await createFriendScenario(t);
+  await setDailyCount(backend, { action: "memberReport", userId: freja.userId, count: 10 });
 
   await assertRefusal(
     backend.call("reportMember", freja, { memberNumber: jonas.memberNumber, note: NOTE }),

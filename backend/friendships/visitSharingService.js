@@ -1,19 +1,11 @@
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
-import { syncMemberCopies } from "../members/memberCopiesService.js";
+import { updateOwnMember } from "../members/memberCopiesService.js";
 import { syncFriendshipCopies } from "./friendshipCopiesService.js";
 
 /** Returns only after every friendship reflects `shareVisits`. */
-export async function setVisitSharing({
-  database,
-  caller: { userId },
-  input: { shareVisits },
-  now
-}) {
-  await createMemberRepository(database).updateMember(userId, {
-    shareVisits,
-    hasChosenVisitSharing: true
-  });
-  await syncMemberCopies({ database, userId, now });
+export function setVisitSharing({ database, caller, input: { shareVisits }, now }) {
+  const fields = { shareVisits, hasChosenVisitSharing: true };
+  return updateOwnMember({ database, caller, fields, now });
 }
 
 export async function shareRedemptionVisit({ database, record: redemption }) {

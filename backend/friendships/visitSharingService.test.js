@@ -5,6 +5,7 @@ import {
   createFriendRequest,
   createFriendship
 } from "@fyraften/dev/fixtures/friendshipFixtures.js";
+import { changeMember } from "../tests/changeMember.js";
 import { createFriendScenario } from "../tests/createFriendScenario.js";
 
 const VISIT = { venueId: "lanterne", date: "2027-01-15" };
@@ -119,20 +120,20 @@ test("a new friend of a member who does not share sees no visit", async (t) => {
 });
 
 test("a suspended member's friendship is hidden until reinstatement", async (t) => {
-  const { freja, jonas, changeMember, listReadableFriendships, listVisitsSeenBy } =
+  const { backend, freja, jonas, listReadableFriendships, listVisitsSeenBy } =
     await createFeedScenario(t);
 
-  await changeMember(jonas, { status: "suspended" });
+  await changeMember(backend, jonas, { status: "suspended" });
   assert.deepEqual(await listReadableFriendships(freja), []);
 
-  await changeMember(jonas, { status: "active" });
+  await changeMember(backend, jonas, { status: "active" });
   assert.deepEqual(await listVisitsSeenBy(freja), [VISIT]);
 });
 
 test("a new name and photo reach friends", async (t) => {
-  const { freja, jonas, changeMember, listReadableFriendships } = await createFeedScenario(t);
+  const { backend, freja, jonas, listReadableFriendships } = await createFeedScenario(t);
 
-  await changeMember(jonas, { fullName: "Jonas Holm", photoUrl: "/getImage/new" });
+  await changeMember(backend, jonas, { fullName: "Jonas Holm", photoUrl: "/getImage/new" });
 
   const { fullName, photoUrl } = (await listReadableFriendships(freja))[0].sides[jonas.userId];
   assert.deepEqual([fullName, photoUrl], ["Jonas Holm", "/getImage/new"]);

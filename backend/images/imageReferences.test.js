@@ -36,7 +36,7 @@ async function createUpload(t, input = { purpose: "member_photo" }, createOwner 
   };
 }
 
-async function countStored(backend) {
+async function countStoredImages(backend) {
   return {
     recordCount: (await backend.listDocuments("images")).length,
     fileCount: (await readdir(join(backend.fileStore.rootDirectory, "images"))).length
@@ -73,7 +73,7 @@ test("an unused upload is kept for 29 days", async (t) => {
 
   await sweepAfterDays(29);
 
-  assert.deepEqual(await countStored(backend), { recordCount: 1, fileCount: 2 });
+  assert.deepEqual(await countStoredImages(backend), { recordCount: 1, fileCount: 2 });
 });
 
 test("an unused upload is deleted after 30 days", async (t) => {
@@ -81,7 +81,7 @@ test("an unused upload is deleted after 30 days", async (t) => {
 
   await sweepAfterDays(30);
 
-  assert.deepEqual(await countStored(backend), { recordCount: 0, fileCount: 0 });
+  assert.deepEqual(await countStoredImages(backend), { recordCount: 0, fileCount: 0 });
 });
 
 test("an attached image is never swept", async (t) => {
@@ -90,7 +90,7 @@ test("an attached image is never swept", async (t) => {
 
   await sweepAfterDays(365);
 
-  assert.deepEqual(await countStored(backend), { recordCount: 1, fileCount: 2 });
+  assert.deepEqual(await countStoredImages(backend), { recordCount: 1, fileCount: 2 });
 });
 
 test("the sweep finishes a deletion that was interrupted", async (t) => {
@@ -100,7 +100,7 @@ test("the sweep finishes a deletion that was interrupted", async (t) => {
 
   await sweepAfterDays(0);
 
-  assert.deepEqual(await countStored(backend), { recordCount: 0, fileCount: 0 });
+  assert.deepEqual(await countStoredImages(backend), { recordCount: 0, fileCount: 0 });
 });
 
 test("a person's export holds the photo in use", async (t) => {
@@ -118,7 +118,7 @@ test("erasing a person deletes their photo", async (t) => {
 
   await eraseImageData({ ...backend, userId: caller.userId });
 
-  assert.deepEqual(await countStored(backend), { recordCount: 0, fileCount: 0 });
+  assert.deepEqual(await countStoredImages(backend), { recordCount: 0, fileCount: 0 });
 });
 
 test("erasing a person leaves a venue's photo without an uploader", async (t) => {

@@ -5,17 +5,12 @@ import test from "node:test";
 import { createAccount } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createTestJpeg, uploadTestImage } from "@fyraften/dev/fixtures/imageFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
-import { DAY_MS } from "@fyraften/domain";
 import sharp from "sharp";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 const PROOF = { purpose: "proof" };
-
-async function setUploadCount(backend, { userId }, count) {
-  const expiresAt = new Date(backend.clock.getNow().getTime() + DAY_MS);
-  await backend.database.set(`rateLimits/upload_${userId}`, { userId, count, expiresAt });
-}
 
 test("every stored file of a proof is black where it was covered, and only there", async (t) => {
   const backend = createTestBackend(t);
@@ -63,7 +58,7 @@ test("a redaction outside the image is refused", async (t) => {
 test("the 50th upload of a day is the last", async (t) => {
   const backend = createTestBackend(t);
   const account = await createAccount(backend);
-  await setUploadCount(backend, account, 49);
+  await setDailyCount(backend, { action: "upload", userId: account.userId, count: 49 });
 
   await uploadTestImage(backend, account, PROOF);
 

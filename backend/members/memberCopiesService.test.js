@@ -24,3 +24,12 @@ test("a completed change leaves nothing for the sweep", async (t) => {
 
   assert.deepEqual(await createMemberRepository(backend.database).listWithOutdatedCopies(), []);
 });
+
+test("a new role reaches friends", async (t) => {
+  const { backend, freja, jonas, listReadableFriendships } = await createFriendScenario(t);
+  await createFriendship(backend, freja, jonas);
+
+  await backend.call("updateProfile", jonas, { jobRole: "chef", workplace: "Glød" });
+
+  assert.equal((await listReadableFriendships(freja))[0].sides[jonas.userId].jobRole, "chef");
+});

@@ -1,8 +1,7 @@
 import { DomainError } from "@fyraften/domain";
 import { syncClaims } from "../auth/accountService.js";
+import { recordDecision } from "../club/recordDecision.js";
 import { requireOtherUser } from "../club/requireOtherUser.js";
-import { createAuditRepository } from "../database/repositories/auditRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
 import { syncMemberCopies } from "./memberCopiesService.js";
@@ -45,16 +44,13 @@ async function changeMemberStatus(
 
     await members.updateMember(userId, fields);
     await users.updateAccess(user, { memberStatus: fields.status });
-    await createMailQueueRepository(transaction).enqueueMail({
-      recipient: user,
+    await recordDecision(transaction, {
+      user,
       message: buildMessage(member),
-      now
-    });
-    await createAuditRepository(transaction).addEntry({
       action,
       caller,
       targetName: member.fullName,
-      targetUserId: userId,
+
       note: fields.suspensionNote,
       now
     });

@@ -1,29 +1,45 @@
 import { SECOND_MS } from "@fyraften/domain";
 
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+const POOL_OPTIONS = {
+  pool: true,
+  maxConnections: 3,
+  connectionTimeout: SMTP_TIMEOUT_MS,
+  greetingTimeout: SMTP_TIMEOUT_MS,
+  socketTimeout: SMTP_TIMEOUT_MS
+};
 
-/** `getSettings` returns `{ smtpUrl, from }`; it is a function because secrets load at run time. */
+/**
+ * `getSettings` returns `{ smtpUrl, from }`; it is a function because secrets load at run time.
+ * Concurrent sends share a connection pool. It closes after the last one, because an idle instance
+ * is frozen and its sockets go stale.
+ */
 export function createMailSender(getSettings) {
+  let transport;
+  let pendingSendCount = 0;
+
   return {
     /** A rejection's `isRecipientRefused` says that the server will not deliver to `to`. */
     async sendMail({ to, subject, text, html }) {
       const { smtpUrl, from } = getSettings();
       const { createTransport } = await import("nodemailer");
-      const transport = createTransport({
-        url: smtpUrl,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS
-      });
-      await transport
-        .sendMail({ from, to: { name: "", address: to }, subject, text, html })
-        .catch(throwAnonymousError);
+
+      if (pendingSendCount === 0) transport = createTransport({ url: smtpUrl, ...POOL_OPTIONS });
+      pendingSendCount += 1;
+      try {
+        await transport.sendMail({ from, to: { name: "", address: to }, subject, text, html });
+      } catch (error) {
+        throw createAnonymousError(error);
+      } finally {
+        pendingSendCount -= 1;
+        if (pendingSendCount === 0) transport.close();
+      }
     }
   };
 }
 
 // A server's reply can quote the recipient, which must stay out of logs and crash reports.
-function throwAnonymousError({ code, command, responseCode }) {
+function createAnonymousError({ code, command, responseCode }) {
   const error = new Error(`SMTP ${command} failed with code ${code}, responseCode ${responseCode}`);
-  throw Object.assign(error, { isRecipientRefused: command === "RCPT TO" && responseCode >= 500 });
+  return Object.assign(error, { isRecipientRefused: command === "RCPT TO" && responseCode >= 500 });
 }

@@ -54,3 +54,33 @@ test("a refused recipient is reported without the address", async (t) => {
     message: "SMTP RCPT TO failed with code EENVELOPE, responseCode 550"
   });
 });
+
+test("15 concurrent mails share 3 connections", async (t) => {
+  const onConnect = t.mock.fn((session, callback) => callback());
+  const { sendMail, rawMessages } = await startSmtpServer(t, { onConnect });
+
+  await Promise.all(Array.from({ length: 15 }, () => sendMail(MESSAGE)));
+
+  assert.deepEqual([rawMessages.length, onConnect.mock.callCount()], [15, 3]);
+});
+
+test("a refused recipient does not fail the mails that share its connections", async (t) => {
+  const { sendMail, rawMessages } = await startSmtpServer(t, {
+    onRcptTo: ({ address }, session, callback) =>
+      callback(address === MESSAGE.to ? null : new Error("unknown recipient"))
+  });
+  const recipients = ["unknown@example.com", ...Array(5).fill(MESSAGE.to)];
+
+  await Promise.allSettled(recipients.map((to) => sendMail({ ...MESSAGE, to })));
+
+  assert.equal(rawMessages.length, 5);
+});
+
+test("a mail is sent after the pool of an earlier one has closed", async (t) => {
+  const { sendMail, rawMessages } = await startSmtpServer(t);
+  await sendMail(MESSAGE);
+
+  await sendMail(MESSAGE);
+
+  assert.equal(rawMessages.length, 2);
+});

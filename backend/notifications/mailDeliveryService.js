@@ -6,7 +6,7 @@ import { renderMail } from "./renderMail.js";
 const LEASE_DURATION_MS = 2 * MINUTE_MS;
 // A misconfigured SMTP server refuses every recipient, so a refusal is not final at once.
 const REFUSED_MAIL_RETENTION_MS = 7 * DAY_MS;
-const BATCH_SIZE = 5;
+const BATCH_SIZE = 15;
 
 /** Sends the queue, longest waiting first, until it is empty or a whole batch fails. */
 export async function sendPendingMail(context) {

@@ -60,7 +60,7 @@ test("a sweep during the trigger's send does not send again", async (t) => {
 });
 
 test("every mail queued in an outage is sent once after it", async (t) => {
-  const userIds = Array.from({ length: 12 }, (_, index) => `user${index}`);
+  const userIds = Array.from({ length: 17 }, (_, index) => `user${index}`);
   const { backend, smtp, runSweep, mailId } = await createQueue(t, userIds);
   smtp.beforeSend = () => Promise.reject(new Error("connection refused"));
   await deliverMail(backend, mailId);
@@ -84,7 +84,8 @@ test("a mail whose sender crashed is sent when the lease has ended", async (t) =
 });
 
 test("refused recipients do not hold up the mail behind them", async (t) => {
-  const { smtp, runSweep } = await createQueue(t, ["a", "b", "c", "d", "e", "anna"]);
+  const refusedIds = Array.from({ length: 15 }, (_, index) => `user${index}`);
+  const { smtp, runSweep } = await createQueue(t, [...refusedIds, "anna"]);
   smtp.beforeSend = (to) => to.startsWith("anna") || Promise.reject(REFUSAL);
 
   await runSweep();

@@ -7,24 +7,22 @@ import { MAX_PUBLISHED_OFFER_COUNT } from "@fyraften/domain";
 import { createOfferRepository } from "../database/repositories/offerRepository.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
+import { createVenueScenario } from "../tests/createVenueScenario.js";
 
-async function setUpVenue(testContext, venueFields) {
-  const backend = createTestBackend(testContext);
-  const venue = await createVenue(backend, venueFields);
-  const { venueId, staff } = venue;
+async function createOfferScenario(testContext, venueFields) {
+  const scenario = await createVenueScenario(testContext, venueFields);
+  const { backend, venue, callAsStaff } = scenario;
   return {
-    backend,
-    venue,
+    ...scenario,
     saveOffer: (fields) => createOffer(backend, venue, fields),
-    setStatus: ({ offerId }, status) =>
-      backend.call("setOfferStatus", staff, { venueId, offerId, status }),
-    getOffer: ({ offerId }) => createOfferRepository(backend.database).getOffer(venueId, offerId),
-    getCatalog: () => backend.database.get(`catalogVenues/${venueId}`)
+    setStatus: ({ offerId }, status) => callAsStaff("setOfferStatus", { offerId, status }),
+    getOffer: ({ offerId }) =>
+      createOfferRepository(backend.database).getOffer(venue.venueId, offerId)
   };
 }
 
 async function setUpFullVenue(testContext, publishedCount) {
-  const context = await setUpVenue(testContext);
+  const context = await createOfferScenario(testContext);
   const offer = await context.saveOffer();
   const storedOffer = await context.getOffer(offer);
   const copies = Array.from({ length: publishedCount - 1 }, (_, index) => ({
@@ -39,12 +37,12 @@ async function setUpFullVenue(testContext, publishedCount) {
 }
 
 test("a published offer reaches the catalog under a higher version", async (t) => {
-  const { saveOffer, getCatalog } = await setUpVenue(t);
-  const { catalogVersion } = await getCatalog();
+  const { saveOffer, getCatalogVenue } = await createOfferScenario(t);
+  const { catalogVersion } = await getCatalogVenue();
 
   const { offerId } = await saveOffer();
 
-  const catalog = await getCatalog();
+  const catalog = await getCatalogVenue();
   assert.equal(catalog.offers[0].id, offerId);
   assert.ok(catalog.catalogVersion > catalogVersion);
 });
@@ -60,26 +58,26 @@ test("10 venues that publish at once get 10 different catalog versions", async (
 });
 
 test("a draft leaves the catalog untouched", async (t) => {
-  const { saveOffer, getCatalog } = await setUpVenue(t);
-  const catalog = await getCatalog();
+  const { saveOffer, getCatalogVenue } = await createOfferScenario(t);
+  const catalog = await getCatalogVenue();
 
   await saveOffer({ status: "draft" });
 
-  assert.deepEqual(await getCatalog(), catalog);
+  assert.deepEqual(await getCatalogVenue(), catalog);
 });
 
 test("an edit replaces the offer in the catalog", async (t) => {
-  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const { saveOffer, getCatalogVenue } = await createOfferScenario(t);
   const offer = await saveOffer();
 
   await saveOffer({ ...offer, title: "Early bird" });
 
-  const titles = (await getCatalog()).offers.map(({ title }) => title);
+  const titles = (await getCatalogVenue()).offers.map(({ title }) => title);
   assert.deepEqual(titles, ["Early bird"]);
 });
 
 test("an edit without a status keeps a colleague's pause", async (t) => {
-  const { saveOffer, setStatus, getOffer } = await setUpVenue(t);
+  const { saveOffer, setStatus, getOffer } = await createOfferScenario(t);
   const offer = await saveOffer();
   await setStatus(offer, "paused");
 
@@ -89,17 +87,17 @@ test("an edit without a status keeps a colleague's pause", async (t) => {
 });
 
 test("a repeated save with one clientId creates one offer", async (t) => {
-  const { saveOffer, getCatalog } = await setUpVenue(t);
+  const { saveOffer, getCatalogVenue } = await createOfferScenario(t);
   const clientId = randomUUID();
 
   await saveOffer({ clientId });
   await saveOffer({ clientId });
 
-  assert.equal((await getCatalog()).offers.length, 1);
+  assert.equal((await getCatalogVenue()).offers.length, 1);
 });
 
 test("a repeated save with one clientId keeps a status that was set meanwhile", async (t) => {
-  const { saveOffer, setStatus, getOffer } = await setUpVenue(t);
+  const { saveOffer, setStatus, getOffer } = await createOfferScenario(t);
   const fields = { clientId: randomUUID(), status: null };
   const offer = await saveOffer(fields);
   await setStatus(offer, "published");
@@ -110,43 +108,43 @@ test("a repeated save with one clientId keeps a status that was set meanwhile", 
 });
 
 test("another venue's offer cannot be edited through one's own venue", async (t) => {
-  const { backend, saveOffer } = await setUpVenue(t);
+  const { backend, saveOffer } = await createOfferScenario(t);
   const { offerId } = await createOffer(backend, await createVenue(backend));
 
   await assertRefusal(saveOffer({ offerId }), "not_found");
 });
 
 test("a paused offer leaves the catalog", async (t) => {
-  const { saveOffer, setStatus, getCatalog } = await setUpVenue(t);
+  const { saveOffer, setStatus, getCatalogVenue } = await createOfferScenario(t);
 
   await setStatus(await saveOffer(), "paused");
 
-  assert.deepEqual((await getCatalog()).offers, []);
+  assert.deepEqual((await getCatalogVenue()).offers, []);
 });
 
 test("a resumed offer returns to the catalog", async (t) => {
-  const { saveOffer, setStatus, getCatalog } = await setUpVenue(t);
+  const { saveOffer, setStatus, getCatalogVenue } = await createOfferScenario(t);
 
   await setStatus(await saveOffer({ status: "paused" }), "published");
 
-  assert.equal((await getCatalog()).offers[0].status, "published");
+  assert.equal((await getCatalogVenue()).offers[0].status, "published");
 });
 
 test("a draft with no window cannot be published", async (t) => {
-  const { saveOffer, setStatus } = await setUpVenue(t);
+  const { saveOffer, setStatus } = await createOfferScenario(t);
   const offer = await saveOffer({ status: "draft", schedules: [] });
 
   await assertRefusal(setStatus(offer, "published"), "invalid_input", { field: "schedules" });
 });
 
 test("a venue with no PIN cannot publish", async (t) => {
-  const { saveOffer } = await setUpVenue(t, { pin: null });
+  const { saveOffer } = await createOfferScenario(t, { pin: null });
 
   await assertRefusal(saveOffer(), "offer_pin_required");
 });
 
 test("a venue with no PIN can save a draft", async (t) => {
-  const { saveOffer, getOffer } = await setUpVenue(t, { pin: null });
+  const { saveOffer, getOffer } = await createOfferScenario(t, { pin: null });
 
   const offer = await saveOffer({ status: "draft" });
 

@@ -4,6 +4,7 @@ import { createAccount } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createMemberWithEverything } from "../tests/createMemberWithEverything.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 test("the export of a member who has one of everything", async (t) => {
   const backend = createTestBackend(t);
@@ -46,7 +47,8 @@ test("a person who has not applied can export her account", async (t) => {
 test("the eleventh export in a day is refused", async (t) => {
   const backend = createTestBackend(t);
   const account = await createAccount(backend);
-  for (let count = 0; count < 10; count += 1) await backend.call("exportPersonalData", account);
+  await setDailyCount(backend, { action: "dataExport", userId: account.userId, count: 9 });
+  await backend.call("exportPersonalData", account);
 
   await assertRefusal(backend.call("exportPersonalData", account), "data_export_limit");
 });

@@ -28,9 +28,8 @@ export function eraseDeletedAccount(context) {
 
 /** Runs the job of every incomplete request. One that fails does not hold up the others. */
 export async function finishStuckDeletions(context) {
-  for (const { userId } of await createDeletionRequestRepository(
-    context.database
-  ).listIncompleteRequests()) {
+  const requests = createDeletionRequestRepository(context.database);
+  for (const { userId } of await requests.listIncompleteRequests()) {
     await runDeletionJob({ ...context, userId }).catch((error) =>
       context.errorReporter.reportError(error, { functionName: "runDeletionJob" })
     );

@@ -6,7 +6,7 @@ import { finishMemberCopies } from "../members/memberCopiesService.js";
 import { sendPendingMail } from "../notifications/mailDeliveryService.js";
 import { finishStuckDeletions } from "./deletionJob.js";
 
-// Deletions come first, so that no queued mail goes to a person who has left.
+// Deletions come first, so that no queued mail goes to a person whose account is deleted.
 const SWEEP_STEPS = [
   finishStuckDeletions,
   finishMemberCopies,

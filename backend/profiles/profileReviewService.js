@@ -1,7 +1,6 @@
 import { DomainError } from "@fyraften/domain";
+import { recordDecision } from "../club/recordDecision.js";
 import { requireOtherUser } from "../club/requireOtherUser.js";
-import { createAuditRepository } from "../database/repositories/auditRepository.js";
-import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createProfileChangeRepository } from "../database/repositories/profileChangeRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
@@ -22,7 +21,7 @@ export async function approveProfileChange({ database, fileStore, caller, input,
     await recordDecision(transaction, {
       action: "profile_change_approved",
       message: buildChangeApprovedMessage({ fullName }),
-      fullName,
+      targetName: fullName,
       user,
       caller,
       now
@@ -47,7 +46,7 @@ export async function rejectProfileChange({ database, fileStore, caller, input, 
     await recordDecision(transaction, {
       action: "profile_change_rejected",
       message: buildChangeRejectedMessage({ fullName, note }),
-      fullName,
+      targetName: fullName,
       note,
       user,
       caller,
@@ -66,16 +65,4 @@ async function getPendingChange(transaction, { caller, input: { memberUserId, ch
     throw new DomainError("profile_change_outdated", `changeId ${changeId} is not pending`);
   }
   return { change, user };
-}
-
-async function recordDecision(transaction, { action, message, fullName, note, user, caller, now }) {
-  await createMailQueueRepository(transaction).enqueueMail({ recipient: user, message, now });
-  await createAuditRepository(transaction).addEntry({
-    action,
-    caller,
-    targetName: fullName,
-    targetUserId: user.id,
-    note,
-    now
-  });
 }

@@ -71,14 +71,21 @@ test("a decision is audited", async (t) => {
   assert.deepEqual([action, targetUserId], ["profile_change_approved", member.userId]);
 });
 
-test("a rejection gives the member the note, in the app and by mail", async (t) => {
-  const { backend, member, rejectChange } = await createPendingChange(t);
+test("a rejection stores the note on the change", async (t) => {
+  const { backend, rejectChange } = await createPendingChange(t);
 
   await rejectChange();
 
   const [change] = await backend.listDocuments("profileChanges");
-  const [mail] = await backend.listDocuments("mailQueue");
   assert.deepEqual([change.status, change.reviewerNote], ["rejected", NOTE]);
+});
+
+test("a rejection mails the note to the member", async (t) => {
+  const { backend, member, rejectChange } = await createPendingChange(t);
+
+  await rejectChange();
+
+  const [mail] = await backend.listDocuments("mailQueue");
   assert.deepEqual([mail.to, mail.message.quote], [member.email, NOTE]);
 });
 

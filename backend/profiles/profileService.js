@@ -1,18 +1,12 @@
 import { createInvalidInputError } from "@fyraften/domain";
-import { createMemberRepository } from "../database/repositories/memberRepository.js";
 import { createProfileChangeRepository } from "../database/repositories/profileChangeRepository.js";
 import { deleteImages, discardImages, prepareImageAttachment } from "../images/imageReferences.js";
-import { syncMemberCopies } from "../members/memberCopiesService.js";
+import { updateOwnMember } from "../members/memberCopiesService.js";
 import { getActiveCaller } from "../members/memberProfiles.js";
 
 /** Changes the role and workplace, which need no review. */
-export async function updateProfile({ database, caller, input, now }) {
-  const { userId } = caller;
-  await database.runTransaction(async (transaction) => {
-    await getActiveCaller(transaction, caller);
-    await createMemberRepository(transaction).updateMember(userId, input);
-  });
-  await syncMemberCopies({ database, userId, now });
+export function updateProfile({ database, caller, input, now }) {
+  return updateOwnMember({ database, caller, fields: input, now });
 }
 
 /** Sends a new name or photo to the reviewers. The card stays as it is until one approves. */

@@ -5,7 +5,7 @@ import {
   MAX_QUEUE_DURATION_MS
 } from "@fyraften/domain";
 
-/** Returns the DomainError that the confirmation earns whatever its PIN, or null. */
+/** Returns the DomainError that refuses the confirmation regardless of its PIN, or null. */
 export function findAccessRefusal({ user, member }, { queueDurationMs, isQueued, redeemedAt }) {
   if (queueDurationMs > MAX_QUEUE_DURATION_MS) {
     return new DomainError(
@@ -21,7 +21,7 @@ export function findAccessRefusal({ user, member }, { queueDurationMs, isQueued,
   return null;
 }
 
-/** Returns the DomainError that the offer's rules give a confirmation with a valid PIN, or null. */
+/** Returns the DomainError with which the offer's rules refuse a confirmation, or null. */
 export function findOfferRefusal({ ledger, venue, offer }, { isQueued, redeemedAt }) {
   // The phone's copy can be 7 days old, and the right PIN shows that the discount was given.
   const wasChangedRecently = [offer, venue].some(

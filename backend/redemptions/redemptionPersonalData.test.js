@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@fyraften/domain";
-import { createRedemptionTest, WRONG_PIN } from "../tests/createRedemptionTest.js";
+import { createRedemptionScenario, WRONG_PIN } from "../tests/createRedemptionScenario.js";
 import { eraseRedemptionData, exportRedemptionData } from "./redemptionPersonalData.js";
 
 async function createRowAndRefusal(t) {
-  const context = await createRedemptionTest(t);
-  await context.redeem();
-  await assert.rejects(context.redeem({ pin: WRONG_PIN, queueDurationMs: DAY_MS }));
+  const context = await createRedemptionScenario(t);
+  await context.confirmOffer();
+  await assert.rejects(context.confirmOffer({ pin: WRONG_PIN, queueDurationMs: DAY_MS }));
   return context;
 }
 
@@ -39,6 +39,13 @@ test("erasure keeps the venue's rows without the member", async (t) => {
       [null, null]
     ]
   );
+});
+
+test("erasure deletes the member's ledger", async (t) => {
+  const { backend, member } = await createRowAndRefusal(t);
+
+  await eraseRedemptionData({ ...backend, ...member });
+
   assert.deepEqual(await backend.listDocuments("redemptionLedgers"), []);
 });
 

@@ -1,6 +1,4 @@
 import { createMembersInBulk } from "@fyraften/dev/fixtures/bulkMemberFixtures.js";
-import { DAY_MS } from "@fyraften/domain";
-import { syncMemberCopies } from "../members/memberCopiesService.js";
 import { createTestBackend } from "./createTestBackend.js";
 
 /** Returns a backend with three unrelated members, and actions. */
@@ -17,7 +15,7 @@ export async function createFriendScenario(testContext) {
     freja,
     jonas,
     amina,
-    respond: (member, friendshipId, isAccepted) =>
+    answerRequest: (member, friendshipId, isAccepted) =>
       backend.call("respondToFriendRequest", member, { friendshipId, isAccepted }),
     searchNames: async (member, query) =>
       (await backend.call("searchMembers", member, { query })).members.map(
@@ -27,16 +25,6 @@ export async function createFriendScenario(testContext) {
     listReadableFriendships: ({ userId }) =>
       backend.database.list(
         backend.database.collection("friendships").where("memberUserIds", "array-contains", userId)
-      ),
-    async changeMember({ userId }, fields) {
-      await backend.database.update(`members/${userId}`, fields);
-      await syncMemberCopies({ ...backend, userId, now: backend.clock.getNow() });
-    },
-    setDailyCount: (action, { userId }, count) =>
-      backend.database.set(`rateLimits/${action}_${userId}`, {
-        userId,
-        count,
-        expiresAt: new Date(backend.clock.getNow().getTime() + DAY_MS)
-      })
+      )
   };
 }

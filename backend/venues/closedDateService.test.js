@@ -1,26 +1,21 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
-import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { WEEKDAYS_FROM_MONDAY, isOfferLive } from "@fyraften/domain";
 import { assertRefusal } from "../tests/assertRefusal.js";
-import { createTestBackend } from "../tests/createTestBackend.js";
+import { createVenueScenario } from "../tests/createVenueScenario.js";
 
-async function setUpVenue(t, venueFields) {
-  const backend = createTestBackend(t, { now: "2027-01-16T01:00+01:00" });
-  const venue = await createVenue(backend, venueFields);
-  const { venueId, staff } = venue;
+async function createNightScenario(t, venueFields) {
+  const scenario = await createVenueScenario(t, { ...venueFields, now: "2027-01-16T01:00+01:00" });
   return {
-    backend,
-    venue,
-    getCatalogVenue: () => backend.database.get(`catalogVenues/${venueId}`),
+    ...scenario,
     closeDates: (fromDate, toDate = fromDate) =>
-      backend.call("setClosedDates", staff, { venueId, fromDate, toDate, isClosed: true })
+      scenario.callAsStaff("setClosedDates", { fromDate, toDate, isClosed: true })
   };
 }
 
 test("a daily 22:00-02:00 offer closed on 24 December is live on the 24th at 01:00, not on the 25th", async (t) => {
-  const { backend, venue, closeDates, getCatalogVenue } = await setUpVenue(t);
+  const { backend, venue, closeDates, getCatalogVenue } = await createNightScenario(t);
   const schedules = WEEKDAYS_FROM_MONDAY.map((weekday) => ({
     weekday,
     startTime: "22:00",
@@ -38,7 +33,7 @@ test("a daily 22:00-02:00 offer closed on 24 December is live on the 24th at 01:
 });
 
 test("at 01:00 yesterday can be closed", async (t) => {
-  const { closeDates, getCatalogVenue } = await setUpVenue(t);
+  const { closeDates, getCatalogVenue } = await createNightScenario(t);
 
   await closeDates("2027-01-15");
 
@@ -46,7 +41,9 @@ test("at 01:00 yesterday can be closed", async (t) => {
 });
 
 test("a change drops the closed dates before yesterday", async (t) => {
-  const { closeDates, getCatalogVenue } = await setUpVenue(t, { closedDates: ["2027-01-01"] });
+  const { closeDates, getCatalogVenue } = await createNightScenario(t, {
+    closedDates: ["2027-01-01"]
+  });
 
   await closeDates("2027-01-15");
 
@@ -54,7 +51,7 @@ test("a change drops the closed dates before yesterday", async (t) => {
 });
 
 test("a past, impossible, reversed or distant range is refused with the field named", async (t) => {
-  const { closeDates } = await setUpVenue(t);
+  const { closeDates } = await createNightScenario(t);
   const cases = [
     ["fromDate", "2027-01-14", "2027-01-20"],
     ["fromDate", "2027-02-30", "2027-03-01"],

@@ -1,8 +1,8 @@
 import { DomainError, MAX_DAILY_PARTNER_REQUEST_COUNT, getVenueDetails } from "@fyraften/domain";
-import { syncClaims } from "../auth/accountService.js";
+import { getExistingUser, syncClaims } from "../auth/accountService.js";
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
+import { recordDecision } from "../club/recordDecision.js";
 import { requireOtherUser } from "../club/requireOtherUser.js";
-import { createAuditRepository } from "../database/repositories/auditRepository.js";
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createPartnerRequestRepository } from "../database/repositories/partnerRequestRepository.js";
 import { createUserRepository } from "../database/repositories/userRepository.js";
@@ -32,9 +32,8 @@ export async function submitPartnerRequest({ database, caller, input, now }) {
 
   await database.runTransaction(async (transaction) => {
     const requests = createPartnerRequestRepository(transaction);
-    const requester = await getRequester(transaction, caller);
-    const earlierRequests = await requests.listRequestsOfUser(caller.userId);
-    if (earlierRequests.some(({ status }) => status === "pending")) {
+    const requester = await getExistingUser(transaction, caller.userId);
+    if (await requests.hasPendingRequest(caller.userId)) {
       throw new DomainError("partner_request_pending", "the caller has a pending partner request");
     }
 
@@ -78,23 +77,20 @@ export function declinePartnerRequest({ database, caller, input, now }) {
   const { note } = input;
   return database.runTransaction(async (transaction) => {
     const request = await getRequestToDecide(transaction, { caller, input });
-    const requester = await getRequester(transaction, request);
+    const requester = await getExistingUser(transaction, request.userId);
 
     await createPartnerRequestRepository(transaction).updateRequest(request.id, {
       status: "declined",
       reviewerNote: note,
       decidedAt: now
     });
-    await createMailQueueRepository(transaction).enqueueMail({
-      recipient: requester,
+    await recordDecision(transaction, {
+      user: requester,
       message: buildRequestDeclinedMessage(request, note),
-      now
-    });
-    await createAuditRepository(transaction).addEntry({
       action: "partner_request_declined",
       caller,
       targetName: request.name,
-      targetUserId: request.userId,
+
       note,
       now
     });
@@ -109,10 +105,4 @@ async function getRequestToDecide(transaction, { caller, input: { requestId } })
     throw new DomainError("already_decided", `status is ${request.status}, expected pending`);
   }
   return request;
-}
-
-async function getRequester(transaction, { userId }) {
-  const user = await createUserRepository(transaction).getUser(userId);
-  if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
-  return user;
 }

@@ -15,8 +15,8 @@ async function setUpRequest(t) {
     backend,
     reviewer,
     requester,
-    approve: () => backend.call("approvePartnerRequest", reviewer, { requestId }),
-    decline: (note = "We could not find it.") =>
+    approveRequest: () => backend.call("approvePartnerRequest", reviewer, { requestId }),
+    declineRequest: (note = "We could not find it.") =>
       backend.call("declinePartnerRequest", reviewer, { requestId, note })
   };
 }
@@ -36,20 +36,20 @@ test("a second request is refused while one is pending", async (t) => {
 });
 
 test("approval makes the requester staff of the venue that she described", async (t) => {
-  const { backend, requester, approve } = await setUpRequest(t);
+  const { backend, requester, approveRequest } = await setUpRequest(t);
 
-  await approve();
+  await approveRequest();
 
   const { claims } = await backend.captureClaims(requester);
   assert.equal((await backend.database.get(`venues/${claims.venueIds[0]}`)).name, "Morgenfrue");
 });
 
 test("a decided request cannot be decided again", async (t) => {
-  const { approve, decline } = await setUpRequest(t);
-  await approve();
+  const { approveRequest, declineRequest } = await setUpRequest(t);
+  await approveRequest();
 
-  await assertRefusal(approve(), "already_decided");
-  await assertRefusal(decline(), "already_decided");
+  await assertRefusal(approveRequest(), "already_decided");
+  await assertRefusal(declineRequest(), "already_decided");
 });
 
 test("a reviewer cannot decide her own request", async (t) => {
@@ -65,17 +65,17 @@ test("a reviewer cannot decide her own request", async (t) => {
 });
 
 test("a declined requester gets the reviewer's note by mail", async (t) => {
-  const { backend, requester, decline } = await setUpRequest(t);
+  const { backend, requester, declineRequest } = await setUpRequest(t);
 
-  await decline("Send us your <b>CVR</b> number.");
+  await declineRequest("Send us your <b>CVR</b> number.");
 
   const mail = await listQueuedMail(backend, requester);
   assert.ok(mail.some(({ quote }) => quote === "Send us your <b>CVR</b> number."));
 });
 
 test("an account can send only a few requests a day", async (t) => {
-  const { backend, reviewer, requester, decline } = await setUpRequest(t);
-  await decline();
+  const { backend, reviewer, requester, declineRequest } = await setUpRequest(t);
+  await declineRequest();
   for (let count = 1; count < MAX_DAILY_PARTNER_REQUEST_COUNT; count += 1) {
     const { requestId } = await createPartnerRequest(backend, { requester });
     await backend.call("declinePartnerRequest", reviewer, { requestId, note: "No." });

@@ -1,25 +1,22 @@
 import assert from "node:assert/strict";
 import test from "node:test";
-import { addColleague, createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { addColleague } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { DAY_MS } from "@fyraften/domain";
 import { assertRefusal } from "../tests/assertRefusal.js";
-import { createTestBackend } from "../tests/createTestBackend.js";
+import { createVenueScenario } from "../tests/createVenueScenario.js";
 import { hashPin } from "./hashPin.js";
 
-async function setUpVenue(t) {
-  const backend = createTestBackend(t);
-  const venue = await createVenue(backend);
-  const { venueId, staff } = venue;
+async function createPinScenario(t) {
+  const { callAsStaff, ...scenario } = await createVenueScenario(t);
   return {
-    backend,
-    venue,
-    resetPin: (pin) => backend.call("resetPin", staff, { venueId, pin }),
-    isValidPin: async (pin) => (await backend.call("verifyPin", staff, { venueId, pin })).isValid
+    ...scenario,
+    resetPin: (pin) => callAsStaff("resetPin", { pin }),
+    isValidPin: async (pin) => (await callAsStaff("verifyPin", { pin })).isValid
   };
 }
 
 test("after a reset only the new PIN is valid", async (t) => {
-  const { venue, resetPin, isValidPin } = await setUpVenue(t);
+  const { venue, resetPin, isValidPin } = await createPinScenario(t);
 
   await resetPin("0042");
 
@@ -27,15 +24,15 @@ test("after a reset only the new PIN is valid", async (t) => {
 });
 
 test("a weak PIN is refused beside its field", async (t) => {
-  const { resetPin } = await setUpVenue(t);
+  const { resetPin } = await createPinScenario(t);
 
   await assertRefusal(resetPin("1234"), "invalid_input", { field: "pin" });
 });
 
 test("a replaced PIN's hash is dropped after 7 days", async (t) => {
-  const { backend, venue, resetPin } = await setUpVenue(t);
+  const { backend, venue, resetPin } = await createPinScenario(t);
   await resetPin("0042");
-  backend.clock.setNow(new Date(backend.clock.getNow().getTime() + 8 * DAY_MS));
+  backend.clock.advance(8 * DAY_MS);
 
   await resetPin("8305");
 
@@ -47,7 +44,7 @@ test("a replaced PIN's hash is dropped after 7 days", async (t) => {
 });
 
 test("the PIN that a removed colleague knows cannot be chosen as the new one", async (t) => {
-  const { backend, venue, resetPin } = await setUpVenue(t);
+  const { backend, venue, resetPin } = await createPinScenario(t);
   const { userId } = await addColleague(backend, venue);
   await backend.call("removeStaff", venue.staff, { venueId: venue.venueId, staffUserId: userId });
 

@@ -4,7 +4,7 @@ import {
   MAX_STAFF_COUNT,
   MAX_VENUE_COUNT_PER_ACCOUNT
 } from "@fyraften/domain";
-import { findOrCreateAccount, syncClaims } from "../auth/accountService.js";
+import { findOrCreateAccount, getExistingUser, syncClaims } from "../auth/accountService.js";
 import { consumeDailyLimit } from "../auth/rateLimitService.js";
 import { createMailQueueRepository } from "../database/repositories/mailQueueRepository.js";
 import { createStaffRepository } from "../database/repositories/staffRepository.js";
@@ -74,8 +74,7 @@ export async function removeStaff({ database, auth, caller, input, now }) {
  */
 export async function prepareStaffAddition(transaction, { userId, field }) {
   const users = createUserRepository(transaction);
-  const user = await users.getUser(userId);
-  if (!user) throw new DomainError("not_found", `user ${userId} does not exist`);
+  const user = await getExistingUser(transaction, userId);
   requireBelowVenueLimit(user, field && { field });
 
   async function writeStaff({ venueId, now }) {

@@ -4,7 +4,6 @@ import { randomUUID } from "node:crypto";
 import { changeAccess, createAccount } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { addColleague, createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import {
-  DAY_MS,
   MAX_DAILY_INVITATION_COUNT,
   MAX_STAFF_COUNT,
   MAX_VENUE_COUNT_PER_ACCOUNT,
@@ -13,6 +12,7 @@ import {
 import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
 import { listQueuedMail } from "../tests/listQueuedMail.js";
+import { setDailyCount } from "../tests/setDailyCount.js";
 
 const MAX_CUSTOM_CLAIMS_BYTES = 1000;
 const FULL_VENUE_IDS = Array.from({ length: MAX_VENUE_COUNT_PER_ACCOUNT }, () => randomUUID());
@@ -57,10 +57,10 @@ test("an invitation to a full staff list is refused and creates no account", asy
 
 test("invitations stop at the daily limit", async (t) => {
   const { backend, venue } = await setUpVenue(t);
-  await backend.database.set(`rateLimits/inviteStaff_${venue.staff.userId}`, {
+  await setDailyCount(backend, {
+    action: "inviteStaff",
     userId: venue.staff.userId,
-    count: MAX_DAILY_INVITATION_COUNT - 1,
-    expiresAt: new Date(backend.clock.getNow().getTime() + DAY_MS)
+    count: MAX_DAILY_INVITATION_COUNT - 1
   });
 
   await addColleague(backend, venue);

@@ -53,7 +53,7 @@ test("venue callables check their caller", async (t) => {
     event: await createEvent(backend, venue),
     base64: await createTestJpeg(backend)
   };
-  const outsiders = {
+  const unauthorizedAccounts = {
     "another venue's staff": (await createVenue(backend)).staff,
     "a member": await createMember(backend),
     "a removed colleague with her old token": await createRemovedColleague(backend, venue)
@@ -73,8 +73,11 @@ test("venue callables check their caller", async (t) => {
     }
   }
 
-  await testRefusals(outsiders, STAFF_INPUT_BUILDERS);
-  await testRefusals({ ...outsiders, "the venue's staff": venue.staff }, REVIEWER_INPUT_BUILDERS);
+  await testRefusals(unauthorizedAccounts, STAFF_INPUT_BUILDERS);
+  await testRefusals(
+    { ...unauthorizedAccounts, "the venue's staff": venue.staff },
+    REVIEWER_INPUT_BUILDERS
+  );
   for (const [name, buildInput] of Object.entries(STAFF_INPUT_BUILDERS)) {
     await t.test(`${name} admits the venue's staff`, () =>
       assert.doesNotReject(callAs(venue.staff, name, buildInput))

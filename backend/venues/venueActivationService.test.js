@@ -17,15 +17,20 @@ async function setUpDeactivatedVenue(t) {
     reviewer,
     venue,
     isActiveInCatalog: async () => (await backend.database.get(`catalogVenues/${venueId}`)).active,
-    reactivate: () => backend.call("reactivateVenue", reviewer, { venueId })
+    reactivateVenue: () => backend.call("reactivateVenue", reviewer, { venueId })
   };
 }
 
-test("the catalog follows a deactivation and a reactivation", async (t) => {
-  const { isActiveInCatalog, reactivate } = await setUpDeactivatedVenue(t);
-  assert.equal(await isActiveInCatalog(), false);
+test("a deactivated venue is inactive in the catalog", async (t) => {
+  const { isActiveInCatalog } = await setUpDeactivatedVenue(t);
 
-  await reactivate();
+  assert.equal(await isActiveInCatalog(), false);
+});
+
+test("a reactivated venue is active in the catalog", async (t) => {
+  const { isActiveInCatalog, reactivateVenue } = await setUpDeactivatedVenue(t);
+
+  await reactivateVenue();
 
   assert.equal(await isActiveInCatalog(), true);
 });
@@ -39,15 +44,15 @@ test("the staff of a deactivated venue get the reviewer's note", async (t) => {
 });
 
 test("a venue without staff cannot be reactivated", async (t) => {
-  const { backend, venue, reactivate } = await setUpDeactivatedVenue(t);
+  const { backend, venue, reactivateVenue } = await setUpDeactivatedVenue(t);
   await backend.database.delete(`venues/${venue.venueId}/staff/${venue.staff.userId}`);
 
-  await assertRefusal(reactivate(), "venue_has_no_staff");
+  await assertRefusal(reactivateVenue(), "venue_has_no_staff");
 });
 
 test("a reviewer cannot reactivate a venue where she is staff", async (t) => {
-  const { backend, reviewer, venue, reactivate } = await setUpDeactivatedVenue(t);
+  const { backend, reviewer, venue, reactivateVenue } = await setUpDeactivatedVenue(t);
   await addColleague(backend, venue, reviewer);
 
-  await assertRefusal(reactivate(), "self_review_forbidden");
+  await assertRefusal(reactivateVenue(), "self_review_forbidden");
 });

@@ -4,26 +4,23 @@ import { createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
 import { uploadTestImage } from "@fyraften/dev/fixtures/imageFixtures.js";
 import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
-import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { getImageUrl } from "@fyraften/domain";
 import { assertRefusal } from "../tests/assertRefusal.js";
-import { createTestBackend } from "../tests/createTestBackend.js";
+import { createVenueScenario } from "../tests/createVenueScenario.js";
 
-async function setUpVenue(t) {
-  const backend = createTestBackend(t);
-  const venue = await createVenue(backend);
-  const { venueId, staff } = venue;
+async function createDetailsScenario(t) {
+  const scenario = await createVenueScenario(t);
+  const { venueId, staff } = scenario.venue;
   return {
-    backend,
-    venue,
-    getCatalogVenue: () => backend.database.get(`catalogVenues/${venueId}`),
-    uploadPhoto: () => uploadTestImage(backend, staff, { purpose: "venue_photo", venueId }),
-    setPhoto: (photoUrl) => backend.call("setVenuePhoto", staff, { venueId, photoUrl })
+    ...scenario,
+    uploadPhoto: () =>
+      uploadTestImage(scenario.backend, staff, { purpose: "venue_photo", venueId }),
+    setPhoto: (photoUrl) => scenario.callAsStaff("setVenuePhoto", { photoUrl })
   };
 }
 
 test("an edit changes only that field of the catalog document, and raises its version", async (t) => {
-  const { backend, venue, getCatalogVenue } = await setUpVenue(t);
+  const { backend, venue, getCatalogVenue } = await createDetailsScenario(t);
   await createOffer(backend, venue);
   const before = await getCatalogVenue();
 
@@ -37,7 +34,7 @@ test("an edit changes only that field of the catalog document, and raises its ve
 });
 
 test("a new name reaches the venue's upcoming events", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createDetailsScenario(t);
   const { eventId } = await createEvent(backend, venue);
 
   await backend.call("updateVenue", venue.staff, { ...venue, name: "Morgenfrue" });
@@ -46,7 +43,7 @@ test("a new name reaches the venue's upcoming events", async (t) => {
 });
 
 test("the staff's own edit is not audited", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createDetailsScenario(t);
 
   await backend.call("updateVenue", venue.staff, venue);
 
@@ -54,7 +51,7 @@ test("the staff's own edit is not audited", async (t) => {
 });
 
 test("a reviewer's edit is audited", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createDetailsScenario(t);
   const reviewer = await createReviewer(backend);
 
   await backend.call("updateVenue", reviewer, venue);
@@ -66,8 +63,17 @@ test("a reviewer's edit is audited", async (t) => {
   );
 });
 
-test("a new photo is the only image left, and the catalog shows it", async (t) => {
-  const { backend, getCatalogVenue, uploadPhoto, setPhoto } = await setUpVenue(t);
+test("the catalog shows a new photo", async (t) => {
+  const { getCatalogVenue, uploadPhoto, setPhoto } = await createDetailsScenario(t);
+  const photoUrl = await uploadPhoto();
+
+  await setPhoto(photoUrl);
+
+  assert.equal((await getCatalogVenue()).photoUrl, photoUrl);
+});
+
+test("a new photo deletes the one that it replaces", async (t) => {
+  const { backend, uploadPhoto, setPhoto } = await createDetailsScenario(t);
   await setPhoto(await uploadPhoto());
   const photoUrl = await uploadPhoto();
 
@@ -78,11 +84,10 @@ test("a new photo is the only image left, and the catalog shows it", async (t) =
     images.map(({ id }) => getImageUrl(id)),
     [photoUrl]
   );
-  assert.equal((await getCatalogVenue()).photoUrl, photoUrl);
 });
 
 test("an image uploaded for another purpose cannot become the venue's photo", async (t) => {
-  const { backend, venue, setPhoto } = await setUpVenue(t);
+  const { backend, venue, setPhoto } = await createDetailsScenario(t);
   const proofUrl = await uploadTestImage(backend, venue.staff, { purpose: "proof" });
 
   await assertRefusal(setPhoto(proofUrl), "invalid_input", { field: "photoUrl" });

@@ -51,15 +51,22 @@ test("a venue stays active while a colleague remains", async (t) => {
   assert.equal((await backend.database.get(`catalogVenues/${venue.venueId}`)).active, true);
 });
 
-test("erasing the last staff member deactivates the venue and tells reviewers once", async (t) => {
+test("erasing the last staff member deactivates the venue", async (t) => {
   const { backend, venue, context } = await setUpManager(t);
+
+  await eraseVenueData(context);
+
+  assert.equal((await backend.database.get(`catalogVenues/${venue.venueId}`)).active, false);
+});
+
+test("reviewers are told once that a venue has no staff, even when the erasure is repeated", async (t) => {
+  const { backend, context } = await setUpManager(t);
   const reviewer = await createReviewer(backend);
 
   await eraseVenueData(context);
   await eraseVenueData(context);
 
   const mail = await listQueuedMail(backend, reviewer);
-  assert.equal((await backend.database.get(`catalogVenues/${venue.venueId}`)).active, false);
   assert.deepEqual(
     mail.map(({ subject }) => subject),
     ["Bar Lanterne has no staff left"]

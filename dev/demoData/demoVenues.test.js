@@ -18,11 +18,11 @@ test("at least two demo offers are live at every hour of the week", () => {
     return new Date(WEEK_START_MS + index * HOUR_MS);
   });
 
-  const quietHours = hours.filter(
+  const uncoveredHours = hours.filter(
     (now) => OFFERS.filter((offer) => isOfferLive(offer, { active: true }, now)).length < 2
   );
 
-  assert.deepEqual(quietHours, []);
+  assert.deepEqual(uncoveredHours, []);
 });
 
 test("every demo venue passes the venue schema", () => {

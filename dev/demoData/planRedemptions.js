@@ -25,14 +25,14 @@ export function planRedemptions({ members, venues, now }) {
   const [freja, jonas, ...otherMembers] = members;
   const [lanterne, ...otherVenues] = venues;
   const managedVenues = otherVenues.slice(0, 2);
-  const regulars = [jonas, ...otherMembers];
+  const historyMembers = [jonas, ...otherMembers];
   const planner = createPlanner(now);
 
   for (let daysAgo = 0; daysAgo < HISTORY_DAY_COUNT; daysAgo += 1) {
     const date = addCalendarDays(getCopenhagenTime(now).date, -daysAgo);
     const busyCount = BUSY_WEEKDAY_COUNTS[new Date(date).getUTCDay()];
     const lanterneCount = daysAgo < BUSY_DAY_COUNT ? busyCount : Math.round(busyCount / 2);
-    planner.addVisits({ date, count: lanterneCount, members: regulars, venues: [lanterne] });
+    planner.addVisits({ date, count: lanterneCount, members: historyMembers, venues: [lanterne] });
 
     // Freja has none today, so that she can use every live offer.
     if (daysAgo % 2 === 1) planner.addVisits({ date, members: [freja], venues });
@@ -40,8 +40,8 @@ export function planRedemptions({ members, venues, now }) {
     if (daysAgo >= 3 * BUSY_DAY_COUNT) continue;
 
     const count = OTHER_VENUE_DAILY_COUNT;
-    planner.addVisits({ date, count, members: regulars, venues: managedVenues });
-    planner.addVisits({ date, count, members: regulars, venues: otherVenues });
+    planner.addVisits({ date, count, members: historyMembers, venues: managedVenues });
+    planner.addVisits({ date, count, members: historyMembers, venues: otherVenues });
     if (daysAgo % 2 === 0) planner.addVisits({ date, members: [jonas], venues: otherVenues });
   }
   return planner.listVisits();
@@ -58,8 +58,8 @@ function createPlanner(now) {
     const offer = pickItem(venue.offers);
     const minuteOfDay = getRandom() * MINUTES_PER_DAY;
     const redeemedAt = getCopenhagenInstant(date, minuteOfDay);
-    const isAwake = minuteOfDay < LAST_NIGHT_MINUTE || minuteOfDay >= FIRST_VISIT_MINUTE;
-    if (!offer || !isAwake || redeemedAt >= now) return false;
+    const isVisitHour = minuteOfDay < LAST_NIGHT_MINUTE || minuteOfDay >= FIRST_VISIT_MINUTE;
+    if (!offer || !isVisitHour || redeemedAt >= now) return false;
     if (!isOfferLive(offer, { active: true, ...venue }, redeemedAt)) return false;
 
     const key = `${member.userId}/${offer.offerId}/${date}`;

@@ -1,10 +1,9 @@
 import { findOrCreateAccount } from "@fyraften/backend/auth/accountService.js";
-import { createCounterRepository } from "@fyraften/backend/database/repositories/counterRepository.js";
-import { createImageRepository } from "@fyraften/backend/database/repositories/imageRepository.js";
 import { createMemberRepository } from "@fyraften/backend/database/repositories/memberRepository.js";
-import { DAY_MS, formatMemberNumber, parseImageUrl } from "@fyraften/domain";
+import { DAY_MS, formatMemberNumber } from "@fyraften/domain";
 import { changeAccess, createReviewer } from "../fixtures/accountFixtures.js";
-import { uploadTestImage } from "../fixtures/imageFixtures.js";
+import { reserveCounterValues } from "../fixtures/counterFixtures.js";
+import { uploadAttachedImage } from "../fixtures/imageFixtures.js";
 import { TEST_LOGINS } from "../testLogins.js";
 import { DEMO_MEMBERS } from "./demoMembers.js";
 import { drawPortrait } from "./drawPortrait.js";
@@ -18,7 +17,7 @@ export async function seedPeople({ backend }) {
     createReviewer(backend, { email: TEST_LOGINS.reviewer.email }),
     ...DEMO_MEMBERS.map((person, index) => seedMember(backend, person, index))
   ]);
-  await createCounterRepository(backend.database).setValue("memberNumber", members.length);
+  await reserveCounterValues(backend, "memberNumber", members.length);
   return { reviewer, members };
 }
 
@@ -31,9 +30,12 @@ async function seedMember(backend, { traits, ...person }, index) {
   await changeAccess(backend, { userId }, { memberStatus: "active" });
 
   const buffer = await drawPortrait(person.fullName, traits);
-  const photoUrl = await uploadTestImage(backend, { userId }, { purpose: "member_photo", buffer });
+  const photoUrl = await uploadAttachedImage(
+    backend,
+    { userId },
+    { purpose: "member_photo", buffer }
+  );
   const card = { ...person, userId, photoUrl, memberNumber: formatMemberNumber(index + 1) };
-  await createImageRepository(database).markAttached(parseImageUrl(photoUrl));
   await createMemberRepository(database).createMember({ ...card, now });
   return { ...card, email };
 }

@@ -2,13 +2,12 @@ import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { createCatalogRepository } from "@fyraften/backend/database/repositories/catalogRepository.js";
-import { createCounterRepository } from "@fyraften/backend/database/repositories/counterRepository.js";
-import { createImageRepository } from "@fyraften/backend/database/repositories/imageRepository.js";
 import { createOfferRepository } from "@fyraften/backend/database/repositories/offerRepository.js";
 import { createVenueRepository } from "@fyraften/backend/database/repositories/venueRepository.js";
-import { DAY_MS, parseImageUrl } from "@fyraften/domain";
+import { DAY_MS } from "@fyraften/domain";
 import { createAccount } from "../fixtures/accountFixtures.js";
-import { uploadTestImage } from "../fixtures/imageFixtures.js";
+import { reserveCounterValues } from "../fixtures/counterFixtures.js";
+import { uploadAttachedImage } from "../fixtures/imageFixtures.js";
 import { createVenue } from "../fixtures/venueFixtures.js";
 import { TEST_LOGINS } from "../testLogins.js";
 import { DEMO_VENUES } from "./demoVenues.js";
@@ -48,22 +47,18 @@ export async function seedVenues({ backend, photoDirectory }) {
 
 async function uploadVenuePhoto(backend, { venueId, staff }, photoPath) {
   if (!photoPath || !existsSync(photoPath)) return null;
-  const photoUrl = await uploadTestImage(backend, staff, {
+  return uploadAttachedImage(backend, staff, {
     purpose: "venue_photo",
     venueId,
     buffer: await readFile(photoPath)
   });
-  await createImageRepository(backend.database).markAttached(parseImageUrl(photoUrl));
-  return photoUrl;
 }
 
 // One bulk write replaces a saveOffer transaction per offer, which would queue on the counter.
-function writePhotosAndOffers({ database }, venues, now) {
-  return database.runBulkWrite(async (store) => {
-    const counters = createCounterRepository(store);
-    const firstVersion = await counters.getNextValue("catalogVersion");
-    counters.setValue("catalogVersion", firstVersion + venues.length - 1);
+async function writePhotosAndOffers(backend, venues, now) {
+  const firstVersion = await reserveCounterValues(backend, "catalogVersion", venues.length);
 
+  await backend.database.runBulkWrite((store) => {
     venues.forEach((venue, index) => {
       const { venueId, photoUrl } = venue;
       const offers = venue.offers.map(({ offerId, ...fields }) => ({

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import * as v from "valibot";
 import { codeSchema, extractCode } from "./emailCodes.js";
 
-const SEED = { seed: 6 };
+const PROPERTY_OPTIONS = { seed: 6 };
 
 test("a pasted code loses its spaces and keeps its leading zero", () => {
   assert.equal(v.parse(codeSchema, " 012 345"), "012345");
@@ -23,7 +23,7 @@ test("the code is found in a pasted message with other numbers", () => {
 test("any text gives at most 6 digits", () => {
   fc.assert(
     fc.property(fc.string(), (text) => /^\d{0,6}$/.test(extractCode(text))),
-    SEED
+    PROPERTY_OPTIONS
   );
 });
 
@@ -31,6 +31,6 @@ test("typed digits stay as typed", () => {
   const digits = fc.stringMatching(/^[0-9]{0,6}$/);
   fc.assert(
     fc.property(digits, (text) => extractCode(text) === text),
-    SEED
+    PROPERTY_OPTIONS
   );
 });

@@ -1,4 +1,9 @@
-import { getQueryToken, getSearchTokens, getSearchWords } from "../search/searchText.js";
+import {
+  getPrefixes,
+  getQueryToken,
+  getSearchTokens,
+  getSearchWords
+} from "../search/searchText.js";
 
 const MAX_PAIRED_WORD_COUNT = 6;
 const MAX_PAIRED_PREFIX_LENGTH = 6;
@@ -8,7 +13,9 @@ const MAX_PAIRED_PREFIX_LENGTH = 6;
  * matches one token only, and without pairs "hansen fre" would have to scan every Hansen.
  */
 export function getMemberSearchTokens(fullName) {
-  const prefixLists = getSearchWords(fullName).slice(0, MAX_PAIRED_WORD_COUNT).map(getPrefixes);
+  const prefixLists = getSearchWords(fullName)
+    .slice(0, MAX_PAIRED_WORD_COUNT)
+    .map(getPairedPrefixes);
   const pairTokens = prefixLists.flatMap((prefixes, index) => {
     const laterPrefixes = prefixLists.slice(index + 1).flat();
     return prefixes.flatMap((prefix) => laterPrefixes.map((later) => joinPair(prefix, later)));
@@ -20,13 +27,12 @@ export function getMemberSearchTokens(fullName) {
 export function getMemberQueryToken(query) {
   const words = getSearchWords(query).slice(0, MAX_PAIRED_WORD_COUNT);
   if (words.length < 2) return getQueryToken(query);
-  const [first, second] = words.sort((a, b) => b.length - a.length).map(getPrefixes);
+  const [first, second] = words.sort((a, b) => b.length - a.length).map(getPairedPrefixes);
   return joinPair(first.at(-1), second.at(-1));
 }
 
-function getPrefixes(word) {
-  const letters = [...word].slice(0, MAX_PAIRED_PREFIX_LENGTH);
-  return letters.map((_, index) => letters.slice(0, index + 1).join(""));
+function getPairedPrefixes(word) {
+  return getPrefixes(word, MAX_PAIRED_PREFIX_LENGTH);
 }
 
 function joinPair(first, second) {

@@ -1,11 +1,12 @@
 import * as v from "valibot";
 import {
+  createNoteSchema,
   createSingleLineSchema,
   createTextSchema,
   dateSchema,
   idSchema
 } from "../common/commonSchemas.js";
-import { formatDkk } from "../common/formatDkk.js";
+import { formatDkk } from "../common/numberFormats.js";
 import { menuUrlSchema } from "../venues/menuUrl.js";
 import { parseDkkAmount, parsePercentage } from "./parseAmounts.js";
 import { schedulesSchema } from "./scheduleSchemas.js";
@@ -90,11 +91,7 @@ export const setOfferStatusSchema = v.object({
 export const takeDownOfferSchema = v.object({
   venueId: idSchema,
   offerId: idSchema,
-  note: createTextSchema({
-    minLength: 1,
-    maxLength: MAX_OFFER_TEXT_LENGTH,
-    requiredMessage: "Tell the venue why the offer is taken down."
-  })
+  note: createNoteSchema("Tell the venue why the offer is taken down.")
 });
 
 /** Accepts a number, or text that `parseText` reads as one, and rounds it to 2 decimals. */

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { formatDkk } from "../common/formatDkk.js";
+import { formatDkk } from "../common/numberFormats.js";
 import { parseDkkAmount, parsePercentage } from "./parseAmounts.js";
 
 const PROPERTY_OPTIONS = { seed: 4950, numRuns: 1000 };

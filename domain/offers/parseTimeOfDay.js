@@ -1,8 +1,6 @@
+import { END_OF_DAY } from "../schedules/scheduleWindows.js";
 import { MINUTES_PER_DAY } from "../time/durations.js";
 import { formatMinuteOfDay } from "../time/timeFormats.js";
-
-export const START_OF_DAY = "00:00";
-export const END_OF_DAY = "24:00";
 
 // "kl." is Danish for "o'clock".
 const TIME_PATTERN = /^(?:kl\.? ?)?(\d{1,2})(?:[:.,h ]?([0-5]\d)(?:[:.]00)?)? ?(am|pm)?$/i;

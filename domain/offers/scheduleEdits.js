@@ -1,4 +1,4 @@
-import { END_OF_DAY, START_OF_DAY } from "./parseTimeOfDay.js";
+import { END_OF_DAY, START_OF_DAY } from "../schedules/scheduleWindows.js";
 import { getWindowError } from "./windowErrors.js";
 
 // Each function here returns new schedules and leaves its argument unchanged.
@@ -10,10 +10,6 @@ const SUGGESTED_HOURS = [
   { startTime: "07:00", endTime: "11:00" },
   { startTime: "15:00", endTime: "17:00" }
 ];
-
-export function isAllDayWindow({ startTime, endTime }) {
-  return startTime === START_OF_DAY && endTime === END_OF_DAY;
-}
 
 /** Adds the first of SUGGESTED_HOURS that is free on `weekday`, or else the very first. */
 export function addWindow(schedules, weekday) {

@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { END_OF_DAY, parseTimeOfDay } from "./parseTimeOfDay.js";
+import { END_OF_DAY } from "../schedules/scheduleWindows.js";
+import { parseTimeOfDay } from "./parseTimeOfDay.js";
 import { getWindowError } from "./windowErrors.js";
 
 export const MAX_WINDOWS_PER_DAY = 6;

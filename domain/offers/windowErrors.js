@@ -3,9 +3,7 @@ import {
   getWindowMinutes,
   WEEKDAY_LABELS
 } from "../schedules/scheduleWindows.js";
-import { MINUTES_PER_DAY } from "../time/durations.js";
-
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+import { MINUTES_PER_DAY, MINUTES_PER_WEEK } from "../time/durations.js";
 
 /** Returns the sentence that says why `window`, an item of `schedules`, is refused, or null. */
 export function getWindowError(window, schedules) {

@@ -21,7 +21,7 @@ export const recordRedemptionSchema = v.object({
   memberUserId: v.nullish(idSchema)
 });
 
-/** Whether a recordRedemption `input` comes from the phone's queue instead of from the table. */
+/** Whether a recordRedemption `input` comes from the phone's offline queue. */
 export function isQueuedRedemption(input) {
   return typeof input.queueDurationMs === "number";
 }

@@ -7,9 +7,9 @@ import {
   buildDailyOffer,
   buildOffer,
   buildVenue,
-  instants,
+  instantArbitrary,
   PROPERTY_OPTIONS,
-  weeklySchedules
+  schedulesArbitrary
 } from "../tests/offerBuilders.js";
 
 process.env.TZ = "America/New_York";
@@ -132,7 +132,7 @@ test("live status equals opening_hours' for any schedules and instant", (t) => {
   t.after(() => (process.env.TZ = "America/New_York"));
 
   fc.assert(
-    fc.property(weeklySchedules, instants, (schedules, now) => {
+    fc.property(schedulesArbitrary, instantArbitrary, (schedules, now) => {
       const isExpectedLive = schedules.some(({ weekday, startTime, endTime }) =>
         new OpeningHours(`${WEEKDAY_LABELS[weekday].slice(0, 2)} ${startTime}-${endTime}`).getState(
           now

@@ -1,4 +1,4 @@
-import { formatDkk } from "../common/formatDkk.js";
+import { formatDkk } from "../common/numberFormats.js";
 
 /** Returns kroner rounded to 2 decimals, or null for a percent offer without `avgSpendDkk`. */
 export function getEstimatedSavingDkk({ discountType, discountValue, avgSpendDkk = null }) {

@@ -15,9 +15,9 @@ import {
   buildDailyOffer,
   buildOffer,
   buildVenue,
-  instants,
+  instantArbitrary,
   PROPERTY_OPTIONS,
-  weeklySchedules
+  schedulesArbitrary
 } from "../tests/offerBuilders.js";
 
 const FRIDAY_NIGHT_OFFER = buildOffer([5, "22:00", "02:00"]);
@@ -126,21 +126,26 @@ test("the status agrees with isOfferLive for any schedules, closed dates and ins
   const closedDayOffsets = fc.subarray([-1, 0, 1]);
 
   fc.assert(
-    fc.property(weeklySchedules, closedDayOffsets, instants, (schedules, dayOffsets, now) => {
-      const offer = { ...buildOffer(), schedules };
-      const closedDates = dayOffsets.map((offset) =>
-        addCalendarDays(getCopenhagenDate(now), offset)
-      );
-      const venue = buildVenue({ closedDates });
-      assert.equal(getOfferStatus(offer, venue, now).isLive, isOfferLive(offer, venue, now));
-    }),
+    fc.property(
+      schedulesArbitrary,
+      closedDayOffsets,
+      instantArbitrary,
+      (schedules, dayOffsets, now) => {
+        const offer = { ...buildOffer(), schedules };
+        const closedDates = dayOffsets.map((offset) =>
+          addCalendarDays(getCopenhagenDate(now), offset)
+        );
+        const venue = buildVenue({ closedDates });
+        assert.equal(getOfferStatus(offer, venue, now).isLive, isOfferLive(offer, venue, now));
+      }
+    ),
     PROPERTY_OPTIONS
   );
 });
 
 test("an offer stops being live exactly when its countdown ends", () => {
   fc.assert(
-    fc.property(weeklySchedules, instants, (schedules, now) => {
+    fc.property(schedulesArbitrary, instantArbitrary, (schedules, now) => {
       const offer = { ...buildOffer(), schedules };
       const minutesLeft = Number(getBadge(offer, now).match(/(\d+) min left/)?.[1]);
       fc.pre(minutesLeft > 0);

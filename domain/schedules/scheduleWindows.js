@@ -1,5 +1,8 @@
 import { MINUTES_PER_DAY } from "../time/durations.js";
 
+export const START_OF_DAY = "00:00";
+export const END_OF_DAY = "24:00";
+
 /** Weekday 0 is Sunday, as in JavaScript. Screens list the week in this order. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 export const WEEKDAY_LABELS = [
@@ -27,8 +30,12 @@ export function getWindowMinutes({ startTime, endTime }) {
   };
 }
 
+export function isAllDayWindow({ startTime, endTime }) {
+  return startTime === START_OF_DAY && endTime === END_OF_DAY;
+}
+
 /** Returns "22:00–02:00" or "All day". */
 export function formatScheduleWindow({ startTime, endTime }) {
-  if (startTime === "00:00" && endTime === "24:00") return "All day";
-  return `${startTime}–${endTime === "24:00" ? "00:00" : endTime}`;
+  if (isAllDayWindow({ startTime, endTime })) return "All day";
+  return `${startTime}–${endTime === END_OF_DAY ? START_OF_DAY : endTime}`;
 }

@@ -1,10 +1,9 @@
-import { MINUTES_PER_DAY } from "../time/durations.js";
+import { MINUTES_PER_DAY, MINUTES_PER_WEEK } from "../time/durations.js";
 import { getScheduleClock } from "./scheduleClock.js";
 import { WEEKDAYS_FROM_MONDAY, formatScheduleWindow, getWindowMinutes } from "./scheduleWindows.js";
 
 // A row's axis runs from 06:00 to 06:00, so that a night is one bar.
 const AXIS_START_MINUTE = 6 * 60;
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
 /**
  * Returns seven rows, Monday first: `{ weekday, hoursTexts, bars, nowFraction }`. A bar is

@@ -30,12 +30,15 @@ export function getSearchWords(text) {
   return normalizeSearchText(text).split(" ").filter(Boolean);
 }
 
+/** Returns the prefixes of `word`, shortest first, of up to `maxLength` code points. */
+export function getPrefixes(word, maxLength) {
+  const letters = [...word].slice(0, maxLength);
+  return letters.map((_, index) => letters.slice(0, index + 1).join(""));
+}
+
 /** Returns every word prefix of `text`, stored on a document for an array-contains query. */
 export function getSearchTokens(text) {
-  const tokens = getSearchWords(text).flatMap((word) => {
-    const letters = [...word].slice(0, MAX_TOKEN_LENGTH);
-    return letters.map((_, index) => letters.slice(0, index + 1).join(""));
-  });
+  const tokens = getSearchWords(text).flatMap((word) => getPrefixes(word, MAX_TOKEN_LENGTH));
   return [...new Set(tokens)];
 }
 

@@ -6,19 +6,19 @@ export const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 const YEAR_START_MS = Date.parse("2027-01-01T00:00Z");
 
-const times = fc.integer({ min: 0, max: 95 }).map((index) => formatMinuteOfDay(index * 15));
+const timeArbitrary = fc.integer({ min: 0, max: 95 }).map((index) => formatMinuteOfDay(index * 15));
 
 // Times and instants lie on one quarter-hour grid, so that they often meet at a boundary.
-export const instants = fc
+export const instantArbitrary = fc
   .integer({ min: 0, max: 365 * 96 })
   .map((index) => new Date(YEAR_START_MS + index * QUARTER_HOUR_MS));
 
-export const weeklySchedules = fc.array(
+export const schedulesArbitrary = fc.array(
   fc
     .record({
       weekday: fc.integer({ min: 0, max: 6 }),
-      startTime: times,
-      endTime: fc.oneof({ weight: 9, arbitrary: times }, fc.constant("24:00"))
+      startTime: timeArbitrary,
+      endTime: fc.oneof({ weight: 9, arbitrary: timeArbitrary }, fc.constant("24:00"))
     })
     .filter(({ startTime, endTime }) => startTime !== endTime),
   { maxLength: 8, size: "max" }

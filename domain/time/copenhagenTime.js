@@ -9,8 +9,7 @@ export function getCopenhagenTime(instant) {
   return {
     date: wallClock.toISOString().slice(0, 10),
     weekday: wallClock.getUTCDay(),
-    minuteOfDay: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes(),
-    second: wallClock.getUTCSeconds()
+    minuteOfDay: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes()
   };
 }
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import { isOfferLive } from "../schedules/offerAvailability.js";
+import { buildOffer } from "../tests/offerBuilders.js";
 import {
   applyClosedRange,
   getClosedRanges,
@@ -14,16 +15,12 @@ const FRIDAY_EVENING = new Date("2027-01-15T22:00+01:00");
 const SATURDAY_NIGHT = new Date("2027-01-16T01:00+01:00");
 const SATURDAY_MORNING = new Date("2027-01-16T07:00+01:00");
 
-function buildOffer(weekday, startTime, endTime) {
-  return { status: "published", schedules: [{ weekday, startTime, endTime }] };
-}
-
 test("in the evening, tonight is today's date", () => {
   assert.equal(getNightDate([], FRIDAY_EVENING), FRIDAY);
 });
 
 test("closing tonight at 01:00 stops the offer that started yesterday", () => {
-  const offer = buildOffer(5, "22:00", "02:00");
+  const offer = buildOffer([5, "22:00", "02:00"]);
 
   const venue = { active: true, closedDates: [getNightDate([offer], SATURDAY_NIGHT)] };
 
@@ -31,26 +28,26 @@ test("closing tonight at 01:00 stops the offer that started yesterday", () => {
 });
 
 test("at 07:00, tonight is the coming night", () => {
-  assert.equal(getNightDate([buildOffer(5, "22:00", "02:00")], SATURDAY_MORNING), SATURDAY);
+  assert.equal(getNightDate([buildOffer([5, "22:00", "02:00"])], SATURDAY_MORNING), SATURDAY);
 });
 
 test("at 07:00, tonight is still yesterday while an overnight window runs", () => {
-  assert.equal(getNightDate([buildOffer(5, "23:00", "08:00")], SATURDAY_MORNING), FRIDAY);
+  assert.equal(getNightDate([buildOffer([5, "23:00", "08:00"])], SATURDAY_MORNING), FRIDAY);
 });
 
 test("a Saturday 00:00-03:00 window is reported as part of Friday night", () => {
-  assert.equal(hasWindowAfterMidnight([buildOffer(6, "00:00", "03:00")], FRIDAY_EVENING), true);
+  assert.equal(hasWindowAfterMidnight([buildOffer([6, "00:00", "03:00"])], FRIDAY_EVENING), true);
 });
 
 test("tomorrow's all-day window is reported only once midnight has passed", () => {
-  const offers = [buildOffer(6, "00:00", "24:00")];
+  const offers = [buildOffer([6, "00:00", "24:00"])];
 
   assert.equal(hasWindowAfterMidnight(offers, FRIDAY_EVENING), false);
   assert.equal(hasWindowAfterMidnight(offers, SATURDAY_NIGHT), true);
 });
 
 test("a window that ended after midnight is not reported", () => {
-  assert.equal(hasWindowAfterMidnight([buildOffer(6, "00:00", "00:30")], SATURDAY_NIGHT), false);
+  assert.equal(hasWindowAfterMidnight([buildOffer([6, "00:00", "00:30"])], SATURDAY_NIGHT), false);
 });
 
 test("closing a range across the new year adds each date once, in order", () => {

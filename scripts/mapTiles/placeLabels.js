@@ -17,8 +17,9 @@ export function placeLabels(layers, zoom) {
   const labelsByText = new Map();
 
   for (const candidate of listLabelCandidates(layers, zoom)) {
-    const namesakes = labelsByText.get(candidate.text) ?? [];
-    if (namesakes.some((label) => getDistance(label, candidate) < MIN_REPEAT_DISTANCE)) continue;
+    const sameTextLabels = labelsByText.get(candidate.text) ?? [];
+    if (sameTextLabels.some((label) => getDistance(label, candidate) < MIN_REPEAT_DISTANCE))
+      continue;
 
     const footprint = sampleFootprint(candidate);
     const rectangle = getBoundingRectangle(footprint);
@@ -30,7 +31,7 @@ export function placeLabels(layers, zoom) {
     if (cells.some((cell) => occupiedCells.has(cell))) continue;
 
     for (const cell of cells) occupiedCells.add(cell);
-    labelsByText.set(candidate.text, [...namesakes, { ...candidate, rectangle }]);
+    labelsByText.set(candidate.text, [...sameTextLabels, { ...candidate, rectangle }]);
   }
   return [...labelsByText.values()].flat();
 }

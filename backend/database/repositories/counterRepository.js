@@ -2,10 +2,6 @@ import { FieldValue } from "firebase-admin/firestore";
 
 export function createCounterRepository(store) {
   return {
-    getNextValue: async (name) => ((await store.get(`counters/${name}`))?.value ?? 0) + 1,
-
-    setValue: (name, value) => store.set(`counters/${name}`, { value }),
-
     /**
      * Returns `{ nextValue, writeIncrement }`. The counter is read without a lock and written under
      * a precondition: transactions that each held a read lock would block each other's write.

@@ -1,4 +1,5 @@
 import { getCopenhagenDate, getMemberSearchTokens, normalizeSearchText } from "@fyraften/domain";
+import { FieldPath } from "firebase-admin/firestore";
 
 export function createMemberRepository(store) {
   return {
@@ -29,21 +30,25 @@ export function createMemberRepository(store) {
         redemptionCount: 0
       }),
 
-    listActiveByToken: (token, limit) =>
-      store.list(
-        store
-          .collection("members")
-          .where("status", "==", "active")
-          .where("searchTokens", "array-contains", token)
-          .orderBy("normalizedName")
-          .select("fullName", "jobRole", "memberNumber", "photoUrl", "status")
-          .limit(limit)
-      ),
+    /** Returns a page in order of name. `previousMember` is the last of the page before, if any. */
+    listActiveByToken(token, { limit, previousMember }) {
+      const query = store
+        .collection("members")
+        .where("status", "==", "active")
+        .where("searchTokens", "array-contains", token)
+        .orderBy("normalizedName")
+        .orderBy(FieldPath.documentId())
+        .select("fullName", "normalizedName", "jobRole", "memberNumber", "photoUrl")
+        .limit(limit);
+      return store.list(
+        previousMember ? query.startAfter(previousMember.normalizedName, previousMember.id) : query
+      );
+    },
 
     listWithOutdatedCopies: () =>
       store.list(store.collection("members").where("hasOutdatedCopies", "==", true)),
 
-    /** Call syncMemberCopies after the write. The sweep does so if that call never completes. */
+    /** Update the copies after the write. The sweep does so if that update never completes. */
     updateMember: (userId, fields) =>
       store.update(`members/${userId}`, {
         ...fields,

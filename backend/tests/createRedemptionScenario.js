@@ -5,7 +5,7 @@ import { createTestBackend } from "./createTestBackend.js";
 export const WRONG_PIN = "0000";
 
 /** Returns a backend with one member, venue and offer. `options` go to createRedeemableOffer. */
-export async function createRedemptionTest(testContext, options) {
+export async function createRedemptionScenario(testContext, options) {
   const backend = createTestBackend(testContext);
   const { member, venue, offer } = await createRedeemableOffer(backend, options);
 
@@ -14,7 +14,7 @@ export async function createRedemptionTest(testContext, options) {
     member,
     venue,
     offer,
-    redeem: (overrides) => redeemOffer(backend, { member, venue, offer, ...overrides }),
+    confirmOffer: (overrides) => redeemOffer(backend, { member, venue, offer, ...overrides }),
     listRows: () => backend.listDocuments("redemptions"),
     listRefusals: () => backend.listDocuments(`venues/${venue.venueId}/refusedRedemptions`),
     getCard: () => backend.database.get(`members/${member.userId}`),
