@@ -4,42 +4,55 @@ export function holdReads({ page }, ...collectionNames) {
 }
 
 /**
- * Captures the open screen, whose `collectionName` is held by holdReads: while it loads, after it
- * has failed, and without signal once "Try again" has loaded the real data.
+ * Captures the open screen, whose `collectionName` is held by holdReads: after it has failed, while
+ * it loads again, and without signal once the real data is in. The failure comes first, because the
+ * retry restarts the app's timeout, which could otherwise end during the capture.
  */
 export async function captureLoadStates(phone, screenName, collectionName) {
   const { page } = phone;
   const skeleton = page.getByRole("progressbar", { name: "Loading" }).first();
+  const retryButton = phone.getButton("Try again");
+  const sendEvent = (action) =>
+    page.evaluate((type) => dispatchEvent(new Event(type)), `${action}:${collectionName}`);
+
+  await skeleton.or(retryButton).first().waitFor();
+  await sendEvent("fail");
+  await retryButton.waitFor();
+  await phone.capture(`${screenName}-failure`);
+
+  await retryButton.click();
   await skeleton.waitFor();
   await phone.capture(`${screenName}-loading`);
 
-  await page.evaluate((type) => dispatchEvent(new Event(type)), `fail:${collectionName}`);
-  await phone.getButton("Try again").waitFor();
-  await phone.capture(`${screenName}-failure`);
-
-  await phone.press("Try again");
-  await phone.getButton("Try again").waitFor({ state: "hidden" });
+  await sendEvent("release");
   await skeleton.waitFor({ state: "hidden" });
   await phone.setAirplaneMode(true);
   await phone.capture(`${screenName}-offline`);
   await phone.setAirplaneMode(false);
 }
 
-// Runs in the page. The event "fail:<name>" fails that collection's listeners and ends its hold.
+// Runs in the page. "fail:<name>" fails the held listeners, and "release:<name>" connects them.
 function holdListeners(collectionNames) {
   const { database } = window.previewServices;
   const { subscribe } = database;
   const heldNames = new Set(collectionNames);
   for (const name of collectionNames) {
-    addEventListener(`fail:${name}`, () => heldNames.delete(name));
+    addEventListener(`release:${name}`, () => heldNames.delete(name));
   }
 
   database.subscribe = (descriptor, onData, onError) => {
     const name = descriptor.collection?.split("/").at(-1) ?? descriptor.document.split("/").at(-2);
     if (!heldNames.has(name)) return subscribe(descriptor, onData, onError);
 
-    const failListener = () => onError({ reason: "unavailable" });
-    addEventListener(`fail:${name}`, failListener);
-    return () => removeEventListener(`fail:${name}`, failListener);
+    const hold = new AbortController();
+    let unsubscribe = () => hold.abort();
+    function connectListener() {
+      hold.abort();
+      unsubscribe = subscribe(descriptor, onData, onError);
+    }
+    const options = { signal: hold.signal };
+    addEventListener(`fail:${name}`, () => onError({ reason: "unavailable" }), options);
+    addEventListener(`release:${name}`, connectListener, options);
+    return () => unsubscribe();
   };
 }

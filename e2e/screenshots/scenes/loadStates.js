@@ -38,9 +38,9 @@ export async function captureVenueDetailStates({ openPhone }) {
   const phone = await openPhone({ login: "venueStaff" });
   await phone.openTab("Events");
   await phone.getText("Staff party").waitFor();
-  await holdReads(phone, "events", "redemptions", "staff");
+  await holdReads(phone, "rsvps", "redemptions", "staff");
   await pressRow(phone, "Staff party");
-  await captureLoadStates(phone, "event", "events");
+  await captureLoadStates(phone, "guests", "rsvps");
   await phone.press("Back");
 
   await phone.openTab("Redemptions");
@@ -53,7 +53,7 @@ export async function captureVenueDetailStates({ openPhone }) {
 
 export async function captureApplicationReviewStates(scene) {
   const phone = await openHeldPhone(scene, "reviewer", ["applications"]);
-  await phone.getText("Oldest first").waitFor();
+  await phone.getText("Applications").waitFor();
   await captureLoadStates(phone, "queue", "applications");
 
   await holdReads(phone, "applications");

@@ -65,7 +65,7 @@ test("an offer that is not ready to publish can still be saved as a draft", asyn
   await fillField("Title", "Late shift");
   await fillField("Average bill (optional)", "abc");
   await pressControl("Publish");
-  await screen.findByText("Check the fields marked in red.");
+  await screen.findByText("Enter an amount in kroner, like 75 or 49,50.");
   await pressControl("Free item", "radio");
   await fillField("The item's price", "65");
 

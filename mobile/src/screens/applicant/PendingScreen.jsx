@@ -13,11 +13,10 @@ import { StatusTag } from "../../components/base/StatusTag";
 import { useAnnouncement } from "../../components/base/useAnnouncement";
 import { VenueIllustration } from "../../components/brand/VenueIllustration";
 import { useDraftRemoval } from "../../state/applications/useApplicationDraft";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { formatJob } from "../../utils/formatJob";
 import { ProfileButton } from "../account/ProfileButton";
+import { useIllustrationHeight } from "../shared/useIllustrationHeight";
 import { ApplicationSteps } from "./ApplicationSteps";
-import { useIllustrationHeight } from "./useIllustrationHeight";
 
 const VENUE_KIND_BY_ROLE = { bartender: "bar", barista: "cafe" };
 const STATUS_TEXTS = {
@@ -81,10 +80,10 @@ export function PendingScreen({ query }) {
           <XStack alignItems="center" gap={12}>
             <Avatar fullName={application.fullName} photoUrl={application.photoUrl} size={56} />
             <YStack flex={1}>
-              <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+              <AppText variant="heading" numberOfLines={3}>
                 {application.fullName}
               </AppText>
-              <AppText color="foregroundMuted" numberOfLines={3}>
+              <AppText variant="caption" color="foregroundMuted" numberOfLines={2}>
                 {formatJob(application)}
               </AppText>
             </YStack>

@@ -4,7 +4,7 @@ import { Divider } from "../../components/base/Divider";
 import { Skeleton, SkeletonBlock } from "../../components/base/Skeleton";
 import { ProgressStepsPlaceholder } from "../shared/placeholders/ProgressStepsPlaceholder";
 import { TextLinesPlaceholder } from "../shared/placeholders/TextLinesPlaceholder";
-import { useIllustrationHeight } from "./useIllustrationHeight";
+import { useIllustrationHeight } from "../shared/useIllustrationHeight";
 
 export function PendingSkeleton() {
   const illustrationHeight = useIllustrationHeight();

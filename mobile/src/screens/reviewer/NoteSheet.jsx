@@ -3,7 +3,6 @@ import { useStore } from "@tanstack/react-form";
 import { AppText } from "../../components/base/AppText";
 import { BottomSheet } from "../../components/base/BottomSheet";
 import { FilterChip } from "../../components/base/FilterChip";
-import { useIsTextLarge } from "../../components/base/useIsTextLarge";
 import { BoundTextField, SubmitButton } from "../../components/forms/BoundFields";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 
@@ -23,7 +22,6 @@ export function NoteSheet({
   ...sheetProps
 }) {
   const form = useSchemaForm({ schema, defaultValues: DEFAULT_VALUES, onSubmit });
-  const isTextLarge = useIsTextLarge();
   const note = useStore(form.api.store, (state) => state.values.note);
 
   function togglePreset(sentence) {
@@ -36,14 +34,7 @@ export function NoteSheet({
       {...sheetProps}
       hasUnsavedChanges={form.hasChanges}
       onDiscard={form.reset}
-      footer={
-        <SubmitButton
-          form={form}
-          label={submitLabel}
-          variant="danger"
-          hasErrorSummary={isTextLarge}
-        />
-      }
+      footer={<SubmitButton form={form} label={submitLabel} variant="danger" />}
     >
       <AppText color="foregroundMuted">{message}</AppText>
       <XStack flexWrap="wrap" gap={8}>

@@ -7,7 +7,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServices } from "../../state/ServicesContext";
 
 /** A pushed screen around `form`. It asks before discarding changes, and closes after a save. */
-export function FormScreenLayout({ form, submitLabel, hasErrorSummary, children, ...layoutProps }) {
+export function FormScreenLayout({ form, submitLabel, children, ...layoutProps }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const discardGuard = useDiscardGuard(form.hasChanges);
@@ -24,7 +24,7 @@ export function FormScreenLayout({ form, submitLabel, hasErrorSummary, children,
   return (
     <ScreenLayout
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label={submitLabel} hasErrorSummary={hasErrorSummary} />}
+      footer={<SubmitButton form={form} label={submitLabel} />}
       {...layoutProps}
     >
       {children}

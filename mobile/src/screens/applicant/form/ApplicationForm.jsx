@@ -50,10 +50,7 @@ function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange 
   });
 
   return (
-    <ScreenLayout
-      {...layoutProps}
-      footer={<SubmitButton form={form} label="Submit application" hasErrorSummary />}
-    >
+    <ScreenLayout {...layoutProps} footer={<SubmitButton form={form} label="Submit application" />}>
       {Boolean(reviewerNote) && (
         <AlertBanner tone="warning" title="The reviewer's note" message={reviewerNote} />
       )}

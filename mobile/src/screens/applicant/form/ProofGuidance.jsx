@@ -1,10 +1,8 @@
-import { XStack } from "@tamagui/stacks";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
 import ScanText from "lucide-react-native/icons/scan-text";
-import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
-import { Icon } from "../../../components/base/Icon";
+import { IconLine } from "../../shared/IconLine";
 
 const GUIDANCE_ROWS = [
   {
@@ -19,12 +17,9 @@ export function ProofGuidance() {
   return (
     <ContentCard>
       {GUIDANCE_ROWS.map(({ icon, text }) => (
-        <XStack key={text} gap={12}>
-          <Icon icon={icon} size={18} />
-          <AppText variant="caption" color="foregroundMuted" flex={1}>
-            {text}
-          </AppText>
-        </XStack>
+        <IconLine key={text} icon={icon} variant="caption">
+          {text}
+        </IconLine>
       ))}
     </ContentCard>
   );

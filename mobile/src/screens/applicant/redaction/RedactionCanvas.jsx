@@ -7,7 +7,7 @@ import { describeBox } from "./describeBox";
 import { ProofZoomButtons } from "./ProofZoomButtons";
 import { useCanvasGesture } from "./useCanvasGesture";
 
-const FRAME_PADDING = 10;
+const FRAME_PADDING = 8;
 const HANDLE_SIZE = 18;
 const SELECTION_MARGIN = 3;
 const ACTIVATE_ACTIONS = [{ name: "activate" }];
@@ -23,6 +23,8 @@ export function RedactionCanvas({ proof, editor, viewport }) {
       flex={1}
       padding={FRAME_PADDING}
       borderRadius="panel"
+      borderWidth={SIZES.outline}
+      borderColor="borderSubtle"
       backgroundColor="neutral"
       overflow="hidden"
     >

@@ -1,10 +1,7 @@
-import { XStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
 import Lock from "lucide-react-native/icons/lock";
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { AppText } from "../../../components/base/AppText";
-import { Icon } from "../../../components/base/Icon";
 import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -17,6 +14,7 @@ import { useServices } from "../../../state/ServicesContext";
 import { SIZES } from "../../../theme/designTokens";
 import { formatElapsedTime } from "../../../utils/formatElapsedTime";
 import { joinDetails } from "../../../utils/textFormats";
+import { IconLine } from "../../shared/IconLine";
 import { PersonSummary } from "../PersonSummary";
 import { DecisionFooter } from "./DecisionFooter";
 import { EarlierAttempts } from "./EarlierAttempts";
@@ -82,7 +80,11 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         />
         <SameNameWarnings application={application} />
         <ProofFrame proofUrl={application.proofUrl} nextProofUrl={nextApplication?.proofUrl} />
-        {application.status === "pending" && <ProofDeletionNotice />}
+        {application.status === "pending" && (
+          <IconLine icon={Lock} variant="caption">
+            The proof is deleted when you approve.
+          </IconLine>
+        )}
         <EarlierAttempts application={application} />
       </ScrollView>
       <RejectionSheet
@@ -93,17 +95,6 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         onSubmit={({ note }) => decision.mutateAsync({ application, note })}
       />
     </ScreenLayout>
-  );
-}
-
-function ProofDeletionNotice() {
-  return (
-    <XStack alignItems="center" gap={6}>
-      <Icon icon={Lock} size={14} color="foregroundMuted" />
-      <AppText variant="caption" color="foregroundMuted">
-        The proof is deleted when you approve.
-      </AppText>
-    </XStack>
   );
 }
 

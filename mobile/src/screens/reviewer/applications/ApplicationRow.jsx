@@ -2,13 +2,13 @@ import { Avatar } from "../../../components/base/Avatar";
 import { ListRow } from "../../../components/base/ListRow";
 import { formatElapsedTime } from "../../../utils/formatElapsedTime";
 import { formatJob } from "../../../utils/formatJob";
-import { joinDetails } from "../../../utils/textFormats";
 import { WaitingTimeTag } from "../WaitingTimeTag";
 
 export function ApplicationRow({ application, now, onPress }) {
   const { fullName, photoUrl, submittedAt, attemptNumber } = application;
   const waitingTime = formatElapsedTime(submittedAt, now);
-  const subtitle = joinDetails(formatJob(application), attemptNumber > 1 && "resubmitted");
+  const job = formatJob(application);
+  const subtitle = attemptNumber > 1 ? `${job}\nResubmitted` : job;
 
   return (
     <ListRow

@@ -44,23 +44,26 @@ export function MemberDirectoryScreen({ navigation }) {
         query={query}
         ItemSeparatorComponent={Divider}
         header={
-          <>
-            {!searchText && !hasFailed && <MemberQueues navigation={navigation} />}
-            <XStack flexWrap="wrap" gap={8}>
-              <FilterChip
-                role="radio"
-                label="All"
-                isSelected={!isSuspendedOnly}
-                onPress={() => setIsSuspendedOnly(false)}
-              />
-              <FilterChip
-                role="radio"
-                label="Suspended"
-                isSelected={isSuspendedOnly}
-                onPress={() => setIsSuspendedOnly(true)}
-              />
-            </XStack>
-          </>
+          !hasFailed && (
+            <>
+              {" "}
+              {!searchText && <MemberQueues navigation={navigation} />}
+              <XStack flexWrap="wrap" gap={8}>
+                <FilterChip
+                  role="radio"
+                  label="All"
+                  isSelected={!isSuspendedOnly}
+                  onPress={() => setIsSuspendedOnly(false)}
+                />
+                <FilterChip
+                  role="radio"
+                  label="Suspended"
+                  isSelected={isSuspendedOnly}
+                  onPress={() => setIsSuspendedOnly(true)}
+                />
+              </XStack>
+            </>
+          )
         }
         renderItem={({ item }) => (
           <MemberRow

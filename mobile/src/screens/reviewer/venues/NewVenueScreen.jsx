@@ -26,7 +26,7 @@ export function NewVenueScreen() {
   });
 
   return (
-    <FormScreenLayout form={form} title="Add a venue" submitLabel="Add and invite" hasErrorSummary>
+    <FormScreenLayout form={form} title="Add a venue" submitLabel="Add and invite">
       <VenueDetailFields form={form} />
       <BoundTextField
         form={form}

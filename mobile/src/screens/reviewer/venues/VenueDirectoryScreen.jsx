@@ -18,6 +18,7 @@ export function VenueDirectoryScreen({ navigation }) {
   const [inputText, setInputText] = useState("");
   const searchText = useDebouncedValue(inputText.trim());
   const query = useVenueDirectory(searchText);
+  const hasFailed = !query.data && Boolean(query.error);
   const openNewVenue = () => navigation.navigate("NewVenue");
 
   return (
@@ -32,7 +33,8 @@ export function VenueDirectoryScreen({ navigation }) {
       <QueryList
         query={query}
         header={
-          searchText === "" && (
+          searchText === "" &&
+          !hasFailed && (
             <PartnerRequestsRow onPress={() => navigation.navigate("PartnerRequests")} />
           )
         }

@@ -30,13 +30,7 @@ function EditVenueForm({ venue }) {
   });
 
   return (
-    <FormScreenLayout
-      form={form}
-      title={TITLE}
-      subtitle={venue.name}
-      submitLabel="Save"
-      hasErrorSummary
-    >
+    <FormScreenLayout form={form} title={TITLE} subtitle={venue.name} submitLabel="Save">
       <VenueDetailFields form={form} />
     </FormScreenLayout>
   );

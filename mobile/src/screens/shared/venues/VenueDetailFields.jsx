@@ -17,7 +17,7 @@ export function VenueDetailFields({ form }) {
         form={form}
         name="name"
         label="Venue name"
-        placeholder="As it says above the door"
+        placeholder="As on the door"
         autoCapitalize="words"
         autoCorrect={false}
         textContentType="organizationName"

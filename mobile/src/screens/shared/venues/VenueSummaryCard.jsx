@@ -4,11 +4,10 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
-import { Icon } from "../../../components/base/Icon";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
-import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
 import { joinDetails } from "../../../utils/textFormats";
+import { IconLine } from "../IconLine";
 
 export const SUMMARY_PHOTO_HEIGHT = 132;
 
@@ -20,37 +19,19 @@ export function VenueSummaryCard({ venue, statusTag }) {
       <VenuePhoto venue={venue} height={SUMMARY_PHOTO_HEIGHT} />
       <YStack padding={16} gap={6}>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
-          <AppText variant="heading" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
-            {name}
-          </AppText>
+          <AppText variant="heading">{name}</AppText>
           {statusTag}
         </XStack>
-        <SummaryLine
-          icon={VENUE_KIND_ICONS[kind]}
-          text={joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
-        />
-        <SummaryLine icon={MapPin} text={`${address}\n${neighbourhood}`} />
+        <IconLine icon={VENUE_KIND_ICONS[kind]}>
+          {joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
+        </IconLine>
+        <IconLine icon={MapPin} selectable>{`${address}\n${neighbourhood}`}</IconLine>
         {Boolean(menuUrl) && (
-          <SummaryLine
-            icon={BookOpen}
-            text={menuUrl.replace(/^https:\/\//, "")}
-            numberOfLines={1}
-          />
+          <IconLine icon={BookOpen} numberOfLines={1} selectable>
+            {menuUrl.replace(/^https:\/\//, "")}
+          </IconLine>
         )}
       </YStack>
     </ContentCard>
-  );
-}
-
-function SummaryLine({ icon, text, numberOfLines }) {
-  return (
-    <XStack gap={8}>
-      <YStack paddingTop={3}>
-        <Icon icon={icon} size={16} color="foregroundMuted" />
-      </YStack>
-      <AppText color="foregroundMuted" flex={1} numberOfLines={numberOfLines} selectable>
-        {text}
-      </AppText>
-    </XStack>
   );
 }

@@ -40,7 +40,6 @@ export function EventEditorScreen({ route }) {
       form={form}
       title={event ? "Edit event" : "New event"}
       submitLabel={event ? "Save changes" : "Publish event"}
-      hasErrorSummary
     >
       <BoundTextField
         form={form}

@@ -5,11 +5,14 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { AppText } from "../../../components/base/AppText";
 import { ListRow } from "../../../components/base/ListRow";
 import { VenueIllustration } from "../../../components/brand/VenueIllustration";
+import { useIllustrationHeight } from "../../shared/useIllustrationHeight";
 
 export function PartnerIntroduction() {
+  const illustrationHeight = useIllustrationHeight();
+
   return (
     <>
-      <YStack height={180} borderRadius="card" overflow="hidden">
+      <YStack height={illustrationHeight} borderRadius="card" overflow="hidden">
         <VenueIllustration seed="partner" kind="bar" />
       </YStack>
       <YStack gap={8}>

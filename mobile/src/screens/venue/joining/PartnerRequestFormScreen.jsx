@@ -26,7 +26,7 @@ export function PartnerRequestFormScreen({ route }) {
   });
 
   return (
-    <FormScreenLayout form={form} title="Your venue" submitLabel="Send request" hasErrorSummary>
+    <FormScreenLayout form={form} title="Your venue" submitLabel="Send request">
       {declinedRequest && (
         <AlertBanner
           tone="warning"

@@ -10,6 +10,12 @@ import { PartnerRequestSkeleton } from "./PartnerRequestSkeleton";
 import { PartnerRequestStatus } from "./PartnerRequestStatus";
 import { usePartnerRequestView } from "./usePartnerRequestView";
 
+const STATUS_HEADERS = {
+  pending: { title: "Request sent", subtitle: "A person reads each one" },
+  declined: { title: "Not this time", subtitle: "Change it and resend" },
+  approved: { title: "You're a partner", subtitle: "Your dashboard is ready" }
+};
+
 export function PartnerRequestScreen({ navigation }) {
   const query = useOwnPartnerRequest();
   const request = query.data;
@@ -61,7 +67,11 @@ export function PartnerRequestScreen({ navigation }) {
     )
   };
   return (
-    <ScreenLayout {...layoutProps} title="Your request" footer={footerByStatus[request.status]}>
+    <ScreenLayout
+      {...layoutProps}
+      {...STATUS_HEADERS[request.status]}
+      footer={footerByStatus[request.status]}
+    >
       <OfflineBanner query={query} />
       <PartnerRequestStatus request={request} />
     </ScreenLayout>

@@ -49,7 +49,6 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
           {isPinRefused && !venue.hasPin && <MissingPinBanner tone="danger" />}
           <SubmitButton
             form={isPinRefused ? { ...form, failure: null } : form}
-            hasErrorSummary
             label={isDraft ? "Publish" : "Save changes"}
             isLoading={form.isSubmitting && !isSavingDraft}
             onPress={() => submitWithStatus(isDraft ? "published" : null)}
