@@ -21,11 +21,11 @@ export function joinWaitingList({ database, caller, input, now }) {
 }
 
 export async function leaveEvent({ database, eventId, userId, now }) {
-  await database.runTransaction(async (transaction) => {
+  const hasWaitingMembers = await database.runTransaction(async (transaction) => {
     const attendees = createAttendeeRepository(transaction);
     const event = await getExistingEvent(transaction, { eventId });
     const status = await attendees.getStatus(eventId, userId);
-    if (!status) return;
+    if (!status) return false;
 
     // Cancellation has already set the counts to 0.
     if (event.status !== "cancelled") {
@@ -33,8 +33,9 @@ export async function leaveEvent({ database, eventId, userId, now }) {
       await createEventRepository(transaction).updateEvent(event, changes);
     }
     await attendees.removeAttendee({ eventId, status, userId });
+    return event.waitingCount > 0;
   });
-  await updateEventGuests({ database, eventId, now });
+  if (hasWaitingMembers) await updateEventGuests({ database, eventId, now });
 }
 
 async function joinEvent({ database, caller, eventId, canWait, now }) {

@@ -5,6 +5,7 @@ import {
   collection,
   collectionGroup,
   doc,
+  documentId,
   getDoc,
   getDocs,
   query,
@@ -93,6 +94,29 @@ test("only a member queries her own friendships, not her friend or a stranger", 
     ["member"]
   );
 });
+
+for (const [collectionName, expectedActors] of [
+  ["eventAttendances", ["member"]],
+  ["profileChanges", ["member", "reviewer"]]
+]) {
+  test(`a member's id in ${collectionName} is queried by ${expectedActors.join(", ")}`, async () => {
+    assert.deepEqual(
+      await listAllowedActors((client) =>
+        runQuery(client, collectionName, documentId(), "==", "member")
+      ),
+      expectedActors
+    );
+  });
+
+  test(`a member cannot query ${collectionName} for another id together with her own`, async () => {
+    const request = runQuery(clients.member, collectionName, documentId(), "in", [
+      "member",
+      "friend"
+    ]);
+
+    assert.equal(await isAllowed(request), false);
+  });
+}
 
 test("a former friend cannot read the friendship that was removed", async () => {
   assert.equal(

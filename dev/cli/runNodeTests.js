@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY } from "./startProcess.js";
 
 // Their tests mostly wait for the emulators, and each has an emulator project of its own.
 const CONCURRENT_DIRECTORIES = ["backend", "database"];
-const CONCURRENT_FILE_COUNT = 4;
+const CONCURRENT_FILE_COUNT = 6;
 // Their tests block the event loop, which would stall the transactions of concurrent tests.
 const SERIAL_DIRECTORIES = ["domain", "dev", "scripts"];
 
