@@ -62,6 +62,16 @@ test("a deactivated venue is gone after a sync and a restart", async () => {
   expect((await startApp()).getNames()).toEqual(["Venue 2"]);
 });
 
+test("a deactivated venue is remembered as inactive after a restart", async () => {
+  const venues = [buildCatalogVenue(1, { active: false }), buildCatalogVenue(2)];
+  const { startApp, startAndSync } = createPhoneAndServer(venues);
+  await startAndSync();
+
+  const app = await startApp();
+
+  expect(app.inactiveVenueIds).toEqual(["venue-1"]);
+});
+
 test.each([
   ["a venue that is not JSON", "catalog/venue/venue-2", '{"formatVersion":1,"val'],
   ["a venue of the wrong shape", "catalog/venue/venue-2", '{"formatVersion":1,"value":{"id":2}}'],

@@ -1,6 +1,7 @@
 import { isEventFull } from "@fyraften/domain";
 import { XStack } from "@tamagui/stacks";
 import { formatAttendance } from "../../utils/eventListRows";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { joinDetails } from "../../utils/textFormats";
 import { AppText } from "../base/AppText";
 import { AvatarGroup } from "../base/Avatar";
@@ -27,7 +28,9 @@ export function EventAttendance({ event, ownStatus, hiddenUserIds = [], avatarSi
       <XStack alignItems="center" gap={6} flexShrink={1}>
         {people.length > 0 && <AvatarGroup people={people} size={avatarSize} />}
         <AppText variant="caption" color="foregroundMuted">
-          {isPast ? `${event.rsvpCount} on the guest list` : formatAttendance(event)}
+          {isPast
+            ? `${event.rsvpCount} on the guest list`
+            : preventLineBreaks(formatAttendance(event))}
         </AppText>
       </XStack>
       {tag && <StatusTag {...tag} alignSelf="center" />}

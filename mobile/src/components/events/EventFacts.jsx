@@ -3,6 +3,7 @@ import { YStack } from "@tamagui/stacks";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { formatAttendance } from "../../utils/eventListRows";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { formatCount, joinDetails } from "../../utils/textFormats";
 import { ListRow } from "../base/ListRow";
 
@@ -26,7 +27,9 @@ export function EventFacts({ event, now, children }) {
         <ListRow
           icon={UsersRound}
           title={
-            phase === "ended" ? `${event.rsvpCount} on the guest list` : formatAttendance(event)
+            phase === "ended"
+              ? `${event.rsvpCount} on the guest list`
+              : preventLineBreaks(formatAttendance(event))
           }
           subtitle={capacity}
         />

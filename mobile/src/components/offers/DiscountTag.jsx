@@ -1,6 +1,5 @@
 import { formatDiscount } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
-import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 
 export function DiscountTag({ offer, label = formatDiscount(offer) }) {
@@ -12,12 +11,7 @@ export function DiscountTag({ offer, label = formatDiscount(offer) }) {
       borderRadius="small"
       backgroundColor="highlight"
     >
-      <AppText
-        variant="heading"
-        color="onBright"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-        style={{ fontSize: 16, lineHeight: 22 }}
-      >
+      <AppText variant="heading" color="onBright" style={{ fontSize: 16, lineHeight: 22 }}>
         {label}
       </AppText>
     </YStack>

@@ -1,10 +1,10 @@
 import { getWeeklyChartRows, WEEKDAY_LABELS, WEEKDAY_SHORT_LABELS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import { useWindowDimensions } from "react-native";
-import { MAX_DISPLAY_FONT_SCALE, SIZES } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
+import { useIsTextLarge } from "../base/useIsTextLarge";
+import { ScheduleTrack } from "./ScheduleTrack";
 
-const TRACK_HEIGHT = 10;
 const DAY_COLUMN_WIDTH = 32;
 const HOURS_COLUMN_WIDTH = 88;
 const COLUMN_GAP = 8;
@@ -15,95 +15,70 @@ const AXIS_LABELS = ["12", "18", "00"];
  * is marked, and the bar under the mark is verdigris unless `isLive` is false.
  */
 export function WeeklyScheduleChart({ schedules, now, isLive = true }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_DISPLAY_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  // With large text each bar moves below its day and hours, so there are no text columns.
+  const columnWidths = useIsTextLarge()
+    ? null
+    : { day: DAY_COLUMN_WIDTH * fontScale, hours: HOURS_COLUMN_WIDTH * fontScale };
+
   return (
     <YStack gap={9}>
       {getWeeklyChartRows(schedules, now).map((row) => (
-        <ChartRow key={row.weekday} row={row} fontScale={fontScale} isLive={isLive} />
+        <ChartRow key={row.weekday} row={row} columnWidths={columnWidths} isLive={isLive} />
       ))}
-      <ChartAxis fontScale={fontScale} />
+      <ChartAxis columnWidths={columnWidths} />
     </YStack>
   );
 }
 
-function ChartRow({ row, fontScale, isLive }) {
+function ChartRow({ row, columnWidths, isLive }) {
   const isCurrent = row.nowFraction !== null;
   const hoursTexts = row.hoursTexts.length > 0 ? row.hoursTexts : ["No offer"];
+  const label = `${WEEKDAY_LABELS[row.weekday]}, ${hoursTexts.join(", ")}`;
   const textProps = {
     variant: isCurrent ? "captionStrong" : "caption",
-    color: isCurrent ? "foreground" : "foregroundMuted",
-    maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE
+    color: isCurrent ? "foreground" : "foregroundMuted"
   };
+  const day = (
+    <AppText {...textProps} style={{ width: columnWidths?.day }}>
+      {WEEKDAY_SHORT_LABELS[row.weekday]}
+    </AppText>
+  );
+  const track = <ScheduleTrack bars={row.bars} nowFraction={row.nowFraction} isLive={isLive} />;
+  const hours = (
+    <AppText {...textProps} align="right" isTabular style={{ width: columnWidths?.hours }}>
+      {hoursTexts.join("\n")}
+    </AppText>
+  );
 
+  if (!columnWidths) {
+    return (
+      <YStack accessible aria-label={label} gap={4} paddingBottom={4}>
+        <XStack justifyContent="space-between" gap={COLUMN_GAP}>
+          {day}
+          {hours}
+        </XStack>
+        <XStack>{track}</XStack>
+      </YStack>
+    );
+  }
   return (
-    <XStack
-      accessible
-      aria-label={`${WEEKDAY_LABELS[row.weekday]}, ${hoursTexts.join(", ")}`}
-      alignItems="center"
-      gap={COLUMN_GAP}
-    >
-      <AppText {...textProps} style={{ width: DAY_COLUMN_WIDTH * fontScale }}>
-        {WEEKDAY_SHORT_LABELS[row.weekday]}
-      </AppText>
-      <ChartTrack bars={row.bars} nowFraction={row.nowFraction} isLive={isLive} />
-      <AppText
-        {...textProps}
-        align="right"
-        isTabular
-        style={{ width: HOURS_COLUMN_WIDTH * fontScale }}
-      >
-        {hoursTexts.join("\n")}
-      </AppText>
+    <XStack accessible aria-label={label} alignItems="center" gap={COLUMN_GAP}>
+      {day}
+      {track}
+      {hours}
     </XStack>
   );
 }
 
-function ChartTrack({ bars, nowFraction, isLive }) {
-  const isCurrent = nowFraction !== null;
-  const isBarLive = (startFraction, endFraction) =>
-    isLive && isCurrent && startFraction <= nowFraction && nowFraction < endFraction;
-  return (
-    <YStack flex={1} height={TRACK_HEIGHT} borderRadius="round" backgroundColor="neutral">
-      {bars.map(({ startFraction, endFraction }) => (
-        <YStack
-          key={startFraction}
-          testID="schedule-bar"
-          position="absolute"
-          top={isCurrent ? -SIZES.outline : 0}
-          bottom={isCurrent ? -SIZES.outline : 0}
-          left={formatPercent(startFraction)}
-          width={formatPercent(endFraction - startFraction)}
-          minWidth={4}
-          borderRadius="round"
-          borderWidth={isCurrent ? SIZES.outline : 0}
-          borderColor={isBarLive(startFraction, endFraction) ? "primary" : "foreground"}
-          backgroundColor={isBarLive(startFraction, endFraction) ? "live" : "borderStrong"}
-        />
-      ))}
-      {isCurrent && (
-        <YStack
-          position="absolute"
-          top={-6}
-          bottom={-6}
-          left={formatPercent(nowFraction)}
-          width={SIZES.outline}
-          marginLeft={-1}
-          borderRadius="round"
-          backgroundColor="foreground"
-        />
-      )}
-    </YStack>
-  );
-}
-
 // Each label is centred on a quarter mark of the track.
-function ChartAxis({ fontScale }) {
+function ChartAxis({ columnWidths }) {
   return (
     <YStack
       aria-hidden
       marginTop={-6}
-      paddingLeft={DAY_COLUMN_WIDTH * fontScale + COLUMN_GAP}
-      paddingRight={HOURS_COLUMN_WIDTH * fontScale + COLUMN_GAP}
+      paddingLeft={columnWidths ? columnWidths.day + COLUMN_GAP : 0}
+      paddingRight={columnWidths ? columnWidths.hours + COLUMN_GAP : 0}
     >
       <XStack alignSelf="center" width="75%">
         {AXIS_LABELS.map((label) => (
@@ -114,7 +89,6 @@ function ChartAxis({ fontScale }) {
             align="center"
             flex={1}
             isTabular
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           >
             {label}
           </AppText>
@@ -122,8 +96,4 @@ function ChartAxis({ fontScale }) {
       </XStack>
     </YStack>
   );
-}
-
-function formatPercent(fraction) {
-  return `${(fraction * 100).toFixed(2)}%`;
 }

@@ -9,7 +9,6 @@ import { usePalette } from "../../theme/usePalette";
 export function DownloadDataRow() {
   const { mutate, isPending, error } = useDataDownload();
   const palette = usePalette();
-  const downloadData = () => mutate();
 
   return (
     <YStack paddingBottom={error ? 12 : 0}>
@@ -19,9 +18,9 @@ export function DownloadDataRow() {
         subtitle="All we keep, as one file"
         disabled={isPending}
         trailing={isPending ? <ActivityIndicator color={palette.primary} /> : undefined}
-        onPress={downloadData}
+        onPress={() => mutate()}
       />
-      <FailureBanner error={error} onRetry={downloadData} />
+      <FailureBanner error={error} />
     </YStack>
   );
 }

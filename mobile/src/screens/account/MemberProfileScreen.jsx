@@ -5,6 +5,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import { ContentSection } from "../../components/base/ContentSection";
+import { FailureBanner } from "../../components/base/FailureBanner";
 import { ListRow } from "../../components/base/ListRow";
 import { OfflineBanner } from "../../components/base/OfflineBanner";
 import { RowGroup } from "../../components/base/RowGroup";
@@ -33,6 +34,9 @@ export function MemberProfileScreen({ navigation }) {
       {isMemberView && (
         <>
           <OfflineBanner query={memberQuery} />
+          {!memberQuery.data && (
+            <FailureBanner error={memberQuery.error} onRetry={() => memberQuery.refetch()} />
+          )}
           <SavingsSummary />
           <RecentVisits />
           <RowGroup>

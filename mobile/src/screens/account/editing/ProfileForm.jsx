@@ -38,7 +38,7 @@ export function ProfileForm({ member, change }) {
     <ScreenLayout
       title="Edit profile"
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Save" hasErrorSummary />}
+      footer={<SubmitButton form={form} label="Save" />}
     >
       {change && !form.isSubmitting && <ProfileChangeStatus change={change} />}
       {(change?.status !== "pending" || form.isSubmitting) && <IdentityFields form={form} />}

@@ -12,18 +12,31 @@ import { CardPhoto } from "./CardPhoto";
 import { LiveRing, LiveTime } from "./LiveClock";
 
 const RING_GAP = 26;
-const MAX_TITLE_NAME_LENGTH = 28;
-const LAYOUTS = {
-  regular: { ringSize: 204, padding: 20, gap: 12, timeStyle: { fontSize: 40, lineHeight: 48 } },
-  compact: { ringSize: 116, padding: 16, gap: 4, timeStyle: { fontSize: 28, lineHeight: 34 } }
+const MAX_SHORT_NAME_LENGTH = 28;
+const REGULAR_LAYOUT = {
+  ringSize: 204,
+  padding: 20,
+  gap: 12,
+  nameVariant: "title",
+  longNameVariant: "heading",
+  timeStyle: { fontSize: 40, lineHeight: 48 }
+};
+const LARGE_TEXT_LAYOUT = { ...REGULAR_LAYOUT, ringSize: 148, padding: 16, gap: 8 };
+const SHORT_LAYOUT = {
+  ringSize: 116,
+  padding: 16,
+  gap: 4,
+  nameVariant: "heading",
+  longNameVariant: "bodyStrong",
+  timeStyle: { fontSize: 28, lineHeight: 34 }
 };
 
 /** `children` form the card's last line. */
 export function MemberCard({ member, isCheckOverdue, children }) {
   const isTextLarge = useIsTextLarge();
-  const isCompact = useIsShortLayout() || isTextLarge;
-  const { ringSize, padding, gap, timeStyle } = isCompact ? LAYOUTS.compact : LAYOUTS.regular;
-  const isNameSmall = isCompact || member.fullName.length > MAX_TITLE_NAME_LENGTH;
+  const layout = getLayout({ isShort: useIsShortLayout(), isTextLarge });
+  const { ringSize, padding, gap, timeStyle, nameVariant, longNameVariant } = layout;
+  const isNameLong = member.fullName.length > MAX_SHORT_NAME_LENGTH;
 
   return (
     <Theme name="night">
@@ -41,7 +54,7 @@ export function MemberCard({ member, isCheckOverdue, children }) {
             <CardPhoto member={member} size={ringSize - RING_GAP} />
           </LiveRing>
           <YStack alignSelf="stretch">
-            <AppText variant={isNameSmall ? "heading" : "title"} align="center">
+            <AppText variant={isNameLong ? longNameVariant : nameVariant} align="center">
               {member.fullName}
             </AppText>
             <AppText color="foregroundMuted" align="center">
@@ -76,6 +89,11 @@ export function MemberCard({ member, isCheckOverdue, children }) {
       </YStack>
     </Theme>
   );
+}
+
+function getLayout({ isShort, isTextLarge }) {
+  if (isShort) return SHORT_LAYOUT;
+  return isTextLarge ? LARGE_TEXT_LAYOUT : REGULAR_LAYOUT;
 }
 
 function CardField({ label, value, align }) {

@@ -28,13 +28,15 @@ export function SavingsSummary({ isLink = true }) {
       label={`History: ${total} saved so far, ${visits}`}
       onPress={isLink ? () => navigation.navigate("History") : undefined}
     >
-      <XStack alignItems="center" gap={4}>
-        <YStack flex={1}>
+      <XStack flexWrap="wrap" alignItems="center" columnGap={4}>
+        <YStack flexGrow={1}>
           <AppText variant="caption">Saved so far</AppText>
           <AppText variant="heading">{total}</AppText>
         </YStack>
-        <AppText variant="bodyStrong">{visits}</AppText>
-        {isLink && <Icon icon={ChevronRight} />}
+        <XStack alignItems="center" gap={4}>
+          <AppText variant="bodyStrong">{visits}</AppText>
+          {isLink && <Icon icon={ChevronRight} />}
+        </XStack>
       </XStack>
       {isLink && queuedCount > 0 && (
         <StatusTag tone="highlight" icon={CloudOff} label={`${queuedCount} waiting for signal`} />

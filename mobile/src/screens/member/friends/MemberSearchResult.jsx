@@ -16,7 +16,7 @@ export function MemberSearchResult({ member, friendship }) {
   const controls = useFriendRequestControls(member, friendship);
 
   return (
-    <YStack>
+    <YStack paddingBottom={controls.hasFailed ? 12 : 0}>
       <PersonActionRow
         person={member}
         subtitle={joinDetails(getJobLabel(member), preventLineBreaks(member.memberNumber))}

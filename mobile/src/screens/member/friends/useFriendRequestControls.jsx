@@ -14,8 +14,9 @@ const RESULT_ANNOUNCEMENTS = {
 };
 
 /**
- * Returns `getButtonProps(action)` for send, withdraw, accept and decline, and `feedback`: the
- * element with the last failure and the sharing notice that precedes a member's first friend.
+ * Returns `getButtonProps(action)` for send, withdraw, accept and decline, `hasFailed`, and
+ * `feedback`: the element with the last failure and the sharing notice that precedes a member's
+ * first friend.
  */
 export function useFriendRequestControls(member, friendship) {
   const { data: ownMember } = useOwnMember();
@@ -44,6 +45,7 @@ export function useFriendRequestControls(member, friendship) {
       isLoading: request.isPending && request.variables === action,
       onPress: () => startAction(action)
     }),
+    hasFailed: request.isError,
     feedback: (
       <>
         <FailureBanner error={request.error} />

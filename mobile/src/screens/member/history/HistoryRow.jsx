@@ -9,6 +9,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { memo } from "react";
 import { AppText } from "../../../components/base/AppText";
 import { StatusTag } from "../../../components/base/StatusTag";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { useCatalogVenue } from "../../../state/catalog/useCatalog";
 import { formatRelativeDate, joinDetails } from "../../../utils/textFormats";
@@ -18,6 +19,7 @@ const THUMBNAIL_SIZE = 56;
 
 /** `row` is a redemption or a queue entry, with its `status`. */
 export const HistoryRow = memo(function HistoryRow({ row, now }) {
+  const isTextLarge = useIsTextLarge();
   const venue = useCatalogVenue(row.venueId) ?? { id: row.venueId, kind: "restaurant" };
   const redeemedAt = new Date(row.redeemedAt);
   const day = formatRelativeDate(getCopenhagenDate(redeemedAt), now);
@@ -32,12 +34,16 @@ export const HistoryRow = memo(function HistoryRow({ row, now }) {
         borderRadius="input"
       />
       <YStack flex={1}>
-        <XStack gap={8}>
-          <AppText variant="bodyStrong" flex={1}>
-            {row.venueName}
-          </AppText>
+        <XStack
+          flexWrap={isTextLarge ? "wrap" : "nowrap"}
+          justifyContent="space-between"
+          columnGap={8}
+        >
+          <AppText variant="bodyStrong">{row.venueName}</AppText>
           {row.status === "recorded" && (
-            <AppText variant="bodyStrong">{formatDkk(row.estSavingDkk || null)}</AppText>
+            <AppText variant="bodyStrong" style={{ flexShrink: 0 }}>
+              {formatDkk(row.estSavingDkk || null)}
+            </AppText>
           )}
         </XStack>
         <AppText variant="caption">{joinDetails(row.discountText, row.offerTitle)}</AppText>

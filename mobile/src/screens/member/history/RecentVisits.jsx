@@ -17,7 +17,7 @@ export function RecentVisits() {
 
   return (
     <ContentSection
-      title="Your latest visits"
+      title="Latest visits"
       trailing={
         <ActionButton
           label="See all"

@@ -1,17 +1,17 @@
 import Heart from "lucide-react-native/icons/heart";
 import { EmptyState } from "../../../components/base/EmptyState";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { useIsShortLayout } from "../../../components/layout/useIsShortLayout";
 import { formatCount } from "../../../utils/textFormats";
 
 /** Why the list is empty. `offerCount` and `liveCount` count the whole city's offers. */
 export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefresh }) {
-  // Below the search field and the chips, a short phone has no room for a picture and a button.
-  const hasPicture = !useIsShortLayout();
+  const isShort = useIsShortLayout();
+  const isTextLarge = useIsTextLarge();
 
   if (offerCount === 0) {
     return (
       <EmptyState
-        hasPicture={hasPicture}
         title="No offers yet"
         message="Venues are joining. Their offers show up here as soon as they publish them."
         actionLabel="Check again"
@@ -20,6 +20,8 @@ export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefre
     );
   }
 
+  // Below the search field and the chips, the picture could push Clear out of view.
+  const hasPicture = !isShort && !isTextLarge;
   const hasNoFavourites = filters.favouriteVenueIds?.length === 0;
   return (
     <EmptyState

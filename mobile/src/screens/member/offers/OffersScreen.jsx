@@ -32,6 +32,7 @@ export function OffersScreen() {
     now
   });
   const { favouriteVenueIds, ...selection } = filters;
+  const hasOffersToFilter = catalog.data ? offerCount > 0 : !catalog.error;
 
   function clearSearchAndFilters() {
     setQuery("");
@@ -45,12 +46,14 @@ export function OffersScreen() {
       headerTrailing={<ProfileButton />}
       isScrollable={false}
     >
-      <YStack gap={12} paddingHorizontal="gutter" paddingBottom={8}>
-        <SearchField placeholder="Venue, food or street" value={query} onChangeText={setQuery} />
-        <OfferFilterChips>
-          <NearestChip isSelected={sortOrigin !== null} onChange={setIsNearestFirst} />
-        </OfferFilterChips>
-      </YStack>
+      {hasOffersToFilter && (
+        <YStack gap={12} paddingHorizontal="gutter" paddingBottom={8}>
+          <SearchField placeholder="Venue, food or street" value={query} onChangeText={setQuery} />
+          <OfferFilterChips>
+            <NearestChip isSelected={sortOrigin !== null} onChange={setIsNearestFirst} />
+          </OfferFilterChips>
+        </YStack>
+      )}
       <OfferList
         catalog={catalog}
         listings={listings}

@@ -1,12 +1,15 @@
 import { formatDiscount } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { AppText } from "../../../components/base/AppText";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { joinDetails } from "../../../utils/textFormats";
 
 const TEXT_PROPS = { color: "onBright", align: "center" };
 
-/** What staff agree to. The offer's title leads, because two lines may cut the venue's name off. */
+/** What staff agree to. The offer's title leads, because the line limit may cut the venue's name off. */
 export function OfferPanel({ venue, offer, isCompact }) {
+  const titleLineCount = useIsTextLarge() ? 3 : 2;
+
   return (
     <YStack
       paddingHorizontal={12}
@@ -14,7 +17,7 @@ export function OfferPanel({ venue, offer, isCompact }) {
       borderRadius="panel"
       backgroundColor="highlight"
     >
-      <AppText variant="caption" numberOfLines={2} {...TEXT_PROPS}>
+      <AppText variant="caption" numberOfLines={titleLineCount} {...TEXT_PROPS}>
         {joinDetails(offer.title, venue.name)}
       </AppText>
       <AppText variant={isCompact ? "heading" : "title"} {...TEXT_PROPS}>

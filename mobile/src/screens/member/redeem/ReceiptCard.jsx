@@ -49,11 +49,16 @@ function ReceiptRow({ label, value }) {
       flexWrap={canWrap ? "wrap" : "nowrap"}
       justifyContent="space-between"
       columnGap={16}
+      paddingVertical={canWrap ? 4 : 0}
     >
       <AppText color="foregroundMuted" style={{ flexShrink: 0 }}>
         {label}
       </AppText>
-      <AppText variant="bodyStrong" align={canWrap ? "left" : "right"}>
+      <AppText
+        variant="bodyStrong"
+        align={canWrap ? "left" : "right"}
+        numberOfLines={canWrap ? undefined : 2}
+      >
         {value}
       </AppText>
     </XStack>
