@@ -4,6 +4,7 @@ import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { CONTACT_EMAIL, PORTS, PROJECT_ID, REGION } from "./devSettings";
+import { queryMissingDocumentsById } from "./standIns/queryMissingDocumentsById";
 
 /** Returns the app's real backend services, connected to the emulators on `host`. */
 export function createEmulatorServices({
@@ -23,10 +24,21 @@ export function createEmulatorServices({
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
 
-  const functionsBaseUrl = `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
-  return {
+  const functionsBaseUrl = getFunctionsBaseUrl({ host, ports });
+  const services = createBackendServices({
     clients,
-    contactEmail: CONTACT_EMAIL,
-    ...createBackendServices({ clients, functionsBaseUrl, connectivity, errorReporter })
+    functionsBaseUrl,
+    connectivity,
+    errorReporter
+  });
+  return {
+    ...services,
+    database: queryMissingDocumentsById(services.database),
+    clients,
+    contactEmail: CONTACT_EMAIL
   };
+}
+
+export function getFunctionsBaseUrl({ host, ports = PORTS }) {
+  return `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
 }

@@ -2,6 +2,7 @@ import { createEmulatorServices } from "@fyraften/dev/createEmulatorServices";
 import { LOOPBACK_HOST } from "@fyraften/dev/devSettings";
 import { deleteApp } from "firebase/app";
 import { setLogLevel } from "firebase/firestore";
+import { bindFirestoreToConnectivity } from "../../src/services/bindFirestoreToConnectivity";
 import { createAuthPersistence } from "../../src/services/createAuthPersistence";
 import { createTestDevice } from "./createTestDevice";
 import { trackRenderedApp } from "./renderedApps";
@@ -18,7 +19,13 @@ export async function connectServices({ account, device = createTestDevice(), po
     appName: device.id,
     persistence: createAuthPersistence(device.secureStorage)
   });
-  const close = trackRenderedApp(() => deleteApp(services.clients.app));
+  const { app, firestore } = services.clients;
+  const unbindFirestore = bindFirestoreToConnectivity(firestore, device.connectivity);
+  const close = trackRenderedApp(async () => {
+    unbindFirestore();
+    await deleteApp(app);
+  });
+
   if (account) await services.auth.signIn(await backend.auth.createCustomToken(account.userId));
   return { ...device, ...services, close };
 }

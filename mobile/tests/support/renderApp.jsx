@@ -1,18 +1,10 @@
-import { createEmulatorServices } from "@fyraften/dev/createEmulatorServices";
-import { LOOPBACK_HOST } from "@fyraften/dev/devSettings";
 import { render } from "@testing-library/react-native";
-import { deleteApp } from "firebase/app";
-import { setLogLevel } from "firebase/firestore";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "../../App";
-import { bindFirestoreToConnectivity } from "../../src/services/bindFirestoreToConnectivity";
-import { createAuthPersistence } from "../../src/services/createAuthPersistence";
 import { applyTimeout } from "../../src/utils/applyTimeout";
+import { connectServices } from "./connectServices";
 import { createTestDevice } from "./createTestDevice";
 import { trackRenderedApp } from "./renderedApps";
-
-// Firestore logs each dropped connection, and tests drop them on purpose.
-setLogLevel("silent");
 
 const LISTENER_REMOVAL_TIMEOUT_MS = 1500;
 
@@ -28,19 +20,8 @@ export async function renderApp({
   wrapServices = (services) => services
 } = {}) {
   if (now) device.clock.setNow(now);
-  const emulatorServices = createEmulatorServices({
-    ...device,
-    host: LOOPBACK_HOST,
-    ports,
-    appName: device.id,
-    persistence: createAuthPersistence(device.secureStorage)
-  });
-  const unbindFirestore = bindFirestoreToConnectivity(
-    emulatorServices.clients.firestore,
-    device.connectivity
-  );
-  const services = wrapServices({ ...device, ...emulatorServices });
-  if (account) await services.auth.signIn(await backend.auth.createCustomToken(account.userId));
+  const connectedServices = await connectServices({ account, device, ports });
+  const services = wrapServices(connectedServices);
 
   const view = render(
     <SafeAreaProvider>
@@ -49,9 +30,8 @@ export async function renderApp({
   );
   const close = trackRenderedApp(async () => {
     view.unmount();
-    unbindFirestore();
-    await waitForListenerRemoval(emulatorServices);
-    await deleteApp(emulatorServices.clients.app);
+    await waitForListenerRemoval(connectedServices);
+    await connectedServices.close();
   });
 
   return {

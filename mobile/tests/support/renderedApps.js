@@ -7,6 +7,7 @@ export function trackRenderedApp(close) {
   return closeOnce;
 }
 
+/** Closes the newest first, so that an app ends before the connection that it uses. */
 export async function closeRenderedApps() {
-  for (const close of closeCallbacks) await close();
+  for (const close of [...closeCallbacks].reverse()) await close();
 }

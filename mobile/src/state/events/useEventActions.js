@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../ServicesContext";
-import { useAttendanceRefresh } from "./useAttendance";
 
 // Saving or cancelling returns only after each guest's mail is queued.
 const GUEST_UPDATE_TIMEOUT_MS = 45_000;
@@ -8,15 +7,12 @@ const GUEST_UPDATE_TIMEOUT_MS = 45_000;
 /** The mutation's variable is the status to request: going, waiting or null. */
 export function useSetAttendance(eventId) {
   const { functions, haptics } = useServices();
-  const refreshAttendance = useAttendanceRefresh();
   return useMutation({
     mutationFn: (status) =>
       status === "waiting"
         ? functions.call("joinWaitingList", { eventId })
         : functions.call("rsvp", { eventId, isAttending: status === "going" }),
     onSuccess({ status }) {
-      // A listener that has failed or stalled would leave the button in its old state.
-      refreshAttendance();
       if (status) haptics.playSuccess();
       else haptics.playTap();
     },
