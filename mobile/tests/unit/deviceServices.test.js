@@ -3,7 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { File } from "expo-file-system";
 import nativeHaptics from "expo-haptics/src/ExpoHaptics";
 import { Image } from "expo-image";
-import nativeKeepAwake from "expo-keep-awake/src/ExpoKeepAwake";
+import * as KeepAwake from "expo-keep-awake";
 import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from "expo-secure-store";
 import nativeSecureStore from "expo-secure-store/build/ExpoSecureStore";
@@ -20,9 +20,9 @@ jest.mock("expo-haptics/src/ExpoHaptics", () => ({
   notificationAsync: jest.fn(),
   performHapticsAsync: jest.fn()
 }));
-jest.mock("expo-keep-awake/src/ExpoKeepAwake", () => ({
-  activate: jest.fn(),
-  deactivate: jest.fn()
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn()
 }));
 jest.mock("expo-splash-screen", () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({
@@ -172,10 +172,13 @@ test("the splash screen hides on request", () => {
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-test.each(["activate", "deactivate"])("keepAwake.%s passes its tag on", async (methodName) => {
+test.each([
+  ["activate", "activateKeepAwakeAsync"],
+  ["deactivate", "deactivateKeepAwake"]
+])("keepAwake.%s passes its tag to %s", async (methodName, functionName) => {
   await services.keepAwake[methodName]("card");
 
-  expect(nativeKeepAwake[methodName]).toHaveBeenCalledWith("card");
+  expect(KeepAwake[functionName]).toHaveBeenCalledWith("card");
 });
 
 test("the app's settings open through the system", async () => {

@@ -14,6 +14,10 @@ async function renderFields(yByLabel, children) {
   await act(async () => {});
 }
 
+async function focusTerms() {
+  await act(async () => fireEvent(screen.getByLabelText("Terms"), "focus"));
+}
+
 /** Shortens the scroll view to 300 points. */
 async function openKeyboard() {
   await act(async () => {
@@ -32,6 +36,7 @@ beforeEach(() => {
 
 test("a field that the keyboard covers is scrolled into view with room for its error", async () => {
   await renderFields({ Terms: 500 }, <TextField label="Terms" />);
+  await focusTerms();
 
   await openKeyboard();
 
@@ -40,6 +45,7 @@ test("a field that the keyboard covers is scrolled into view with room for its e
 
 test("a field that stays visible is not scrolled", async () => {
   await renderFields({ Terms: 100 }, <TextField label="Terms" />);
+  await focusTerms();
 
   await openKeyboard();
 
@@ -49,6 +55,7 @@ test("a field that stays visible is not scrolled", async () => {
 test("a field that has lost focus is not scrolled", async () => {
   isFocused.mockReturnValue(false);
   await renderFields({ Terms: 500 }, <TextField label="Terms" />);
+  await focusTerms();
 
   await openKeyboard();
 
@@ -56,11 +63,10 @@ test("a field that has lost focus is not scrolled", async () => {
 });
 
 test("a covered field that gains focus while the keyboard is open is scrolled into view", async () => {
-  isFocused.mockReturnValue(false);
   await renderFields({ Terms: 500 }, <TextField label="Terms" />);
   await openKeyboard();
 
-  await act(async () => fireEvent(screen.getByLabelText("Terms"), "focus"));
+  await focusTerms();
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 290 });
 });

@@ -23,7 +23,7 @@ async function showToast(layoutProps) {
 }
 
 test("a toast appears just above the bottom of the screen's content", async () => {
-  expect(await showToast()).toHaveStyle({ top: 688 });
+  expect(await showToast()).toHaveStyle({ top: 688, bottom: "auto" });
 });
 
 test("a screen can move toasts to the top", async () => {

@@ -10,8 +10,9 @@ const FIELD_TOP_MARGIN = 12;
  * A ScrollView for forms: it holds their field registry, and keeps the focused input above the
  * keyboard. iOS does not do so by itself, and Android only as far as the input's own edge.
  */
-export function InputScrollView({ onScroll, children, ...scrollViewProps }) {
+export function InputScrollView({ children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
+  const lastFocusedRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
 
   const measureView = useCallback(
@@ -26,6 +27,7 @@ export function InputScrollView({ onScroll, children, ...scrollViewProps }) {
 
   const revealInput = useCallback(
     async (inputRef) => {
+      lastFocusedRef.current = inputRef.current;
       const { y, height } = await measureView(inputRef);
       const offset = y + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
       if (offset > viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y: offset });
@@ -37,13 +39,11 @@ export function InputScrollView({ onScroll, children, ...scrollViewProps }) {
 
   function handleScroll(event) {
     viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-    onScroll?.(event);
   }
 
   function handleLayout({ nativeEvent }) {
     viewportRef.current.height = nativeEvent.layout.height;
-    const focusedInputRef = registry.inputRefs.find((inputRef) => inputRef.current?.isFocused());
-    if (focusedInputRef) revealInput(focusedInputRef);
+    if (lastFocusedRef.current?.isFocused()) revealInput(lastFocusedRef);
   }
 
   return (

@@ -30,25 +30,15 @@ export function SkeletonBlock(stackProps) {
 
 export function RowsSkeleton({ rowCount = 6, hasAvatar = true }) {
   return (
-    <Skeleton gap={24}>
+    <Skeleton gap={4}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <XStack key={index} gap={12} alignItems="center">
+        <XStack key={index} gap={12} alignItems="center" paddingVertical={10}>
           {hasAvatar && <SkeletonBlock width={44} height={44} borderRadius="round" />}
           <YStack flex={1} gap={8}>
             <SkeletonBlock width={index % 2 ? "55%" : "70%"} />
             <SkeletonBlock width="40%" height={12} />
           </YStack>
         </XStack>
-      ))}
-    </Skeleton>
-  );
-}
-
-export function CardsSkeleton({ cardCount = 3, cardHeight = 120 }) {
-  return (
-    <Skeleton gap={12}>
-      {Array.from({ length: cardCount }, (_, index) => (
-        <SkeletonBlock key={index} height={cardHeight} borderRadius="panel" />
       ))}
     </Skeleton>
   );

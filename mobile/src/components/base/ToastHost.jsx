@@ -1,8 +1,10 @@
 import { Toast } from "@tamagui/toast";
+import Info from "lucide-react-native/icons/info";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../theme/designTokens";
 import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { useToastArea } from "./ToastArea";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -17,7 +19,7 @@ export function ToastHost() {
 
   // The viewport has no height: a toast extends down from it at the top, and up at the bottom.
   return (
-    <Toast position={isAtTop ? "top-center" : "bottom-center"} visibleToasts={2}>
+    <Toast position={isAtTop ? "top-center" : "bottom-center"} visibleToasts={1}>
       <Toast.Viewport
         portalToRoot={false}
         maxWidth={width - 2 * SIZES.gutter}
@@ -39,15 +41,21 @@ function ToastMessage({ toast, index }) {
     <Toast.Item
       toast={toast}
       index={index}
+      alignSelf="center"
+      maxWidth="100%"
+      flexDirection="row"
+      alignItems="center"
+      gap={10}
       paddingHorizontal={16}
-      paddingVertical={14}
-      borderRadius="panel"
-      backgroundColor="foreground"
+      paddingVertical={12}
+      borderRadius="input"
+      borderWidth={SIZES.divider}
+      borderColor="borderStrong"
+      backgroundColor="surfaceMuted"
       boxShadow="0px 6px 20px rgba(22, 14, 34, 0.3)"
     >
-      <AppText variant="label" color="background">
-        {toast.title}
-      </AppText>
+      <Icon icon={Info} size={18} />
+      <AppText variant="label">{toast.title}</AppText>
     </Toast.Item>
   );
 }

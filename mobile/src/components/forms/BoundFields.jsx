@@ -1,11 +1,8 @@
-import { useStore } from "@tanstack/react-form";
 import { useContext, useEffect, useRef } from "react";
 import { getFailureMessage } from "../../utils/getFailureMessage";
 import { ActionButton } from "../base/ActionButton";
-import { AlertBanner } from "../base/AlertBanner";
 import { FailureBanner } from "../base/FailureBanner";
 import { FieldRegistryContext } from "../base/useFieldRegistry";
-import { useIsKeyboardVisible } from "../base/useIsKeyboardVisible";
 import { ChipGroup } from "./ChipGroup";
 import { FormField } from "./FormField";
 import { TextField } from "./TextField";
@@ -70,21 +67,13 @@ export function BoundChipGroup({ options, labels, ...fieldProps }) {
   );
 }
 
-/**
- * The form's main action, below why the last attempt failed. A long form sets `hasErrorSummary`,
- * because its other errors can be out of view; the summary gives way to the keyboard.
- */
-export function SubmitButton({ form, hasErrorSummary = false, hasRetry = true, ...buttonProps }) {
-  const isValid = useStore(form.api.store, (state) => state.isValid);
-  const isKeyboardVisible = useIsKeyboardVisible();
+/** The form's main action, below why the last attempt failed, unless a field says so. */
+export function SubmitButton({ form, hasRetry = true, ...buttonProps }) {
   const fieldName = form.failure?.details?.field;
   const isShownBesideField = Boolean(fieldName && form.api.getFieldMeta(fieldName));
 
   return (
     <>
-      {hasErrorSummary && !isKeyboardVisible && (!isValid || isShownBesideField) && (
-        <AlertBanner tone="danger" message="Check the fields marked in red." />
-      )}
       {!isShownBesideField && (
         <FailureBanner error={form.failure} onRetry={hasRetry ? form.submit : undefined} />
       )}
