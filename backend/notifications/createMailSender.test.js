@@ -84,3 +84,16 @@ test("a mail is sent after the pool of an earlier one has closed", async (t) => 
 
   assert.equal(rawMessages.length, 2);
 });
+
+test("every waiting mail fails while the server refuses connections", async (t) => {
+  const { sendMail } = await startSmtpServer(t, {
+    onConnect: (session, callback) => callback(new Error("service unavailable"))
+  });
+
+  const results = await Promise.allSettled(Array.from({ length: 5 }, () => sendMail(MESSAGE)));
+
+  assert.deepEqual(
+    results.map(({ reason }) => reason.isRecipientRefused),
+    Array(5).fill(false)
+  );
+});
