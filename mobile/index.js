@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { registerApp } from "./registerApp";
 import { bindFirestoreToConnectivity } from "./src/services/bindFirestoreToConnectivity";
+import { connectAfterFirstPaint } from "./src/services/connectAfterFirstPaint";
 import { createAuthPersistence } from "./src/services/createAuthPersistence";
 import { createBackendServices } from "./src/services/createBackendServices";
 import { createDeviceServices } from "./src/services/createDeviceServices";
@@ -12,21 +13,22 @@ const { firebase, bugsnag, contactEmail } = Constants.expoConfig.extra;
 // Bugsnag subscribes to NetInfo, which the device services must configure first.
 const deviceServices = createDeviceServices();
 const errorReporter = createErrorReporter(bugsnag);
-const clients = createFirebaseClients({
-  options: firebase,
-  persistence: createAuthPersistence(deviceServices.secureStorage)
-});
-bindFirestoreToConnectivity(clients.firestore, deviceServices.connectivity);
-const backendServices = createBackendServices({
-  clients,
-  functionsBaseUrl: `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
-  connectivity: deviceServices.connectivity,
-  errorReporter
-});
+const { connectivity, secureStorage, splashScreen } = deviceServices;
+const functionsBaseUrl = `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`;
+
+function connectBackend() {
+  errorReporter.startSession();
+  const clients = createFirebaseClients({
+    options: firebase,
+    persistence: createAuthPersistence(secureStorage)
+  });
+  bindFirestoreToConnectivity(clients.firestore, connectivity);
+  return createBackendServices({ clients, functionsBaseUrl, connectivity, errorReporter });
+}
 
 registerApp({
   ...deviceServices,
-  ...backendServices,
+  ...connectAfterFirstPaint({ splashScreen, functionsBaseUrl, connectBackend }),
   clock: { getNow: () => new Date() },
   contactEmail,
   errorReporter

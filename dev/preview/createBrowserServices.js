@@ -1,11 +1,10 @@
 import { appLifecycle } from "@fyraften/mobile/src/services/appLifecycle";
-import { bindFirestoreToConnectivity } from "@fyraften/mobile/src/services/bindFirestoreToConnectivity";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { browserLocalPersistence } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
+import { connectEmulatorsAfterFirstPaint } from "../connectEmulatorsAfterFirstPaint";
 import { createDevClock } from "../createDevClock";
-import { createEmulatorServices } from "../createEmulatorServices";
 import { consoleErrorReporter } from "../standIns/consoleErrorReporter";
 import { createLocationStandIn } from "../standIns/createLocationStandIn";
 import { createSecureStorage } from "../standIns/createSecureStorage";
@@ -22,14 +21,14 @@ export function createBrowserServices() {
   const connectivity = createBrowserConnectivity();
   // A journey that sets `ports` closes them on purpose, and Firestore logs each dropped connection.
   if (settings.ports) setLogLevel("silent");
-  const emulatorServices = createEmulatorServices({
+  const emulatorServices = connectEmulatorsAfterFirstPaint({
+    splashScreen: { hide: doNothing },
     host: location.hostname === "localhost" ? "127.0.0.1" : location.hostname,
     ports: settings.ports,
     persistence: browserLocalPersistence,
     connectivity,
     errorReporter: consoleErrorReporter
   });
-  bindFirestoreToConnectivity(emulatorServices.clients.firestore, connectivity);
 
   return {
     ...emulatorServices,
@@ -59,7 +58,6 @@ export function createBrowserServices() {
     location: createLocationStandIn(settings.location),
     photos: browserPhotos,
     secureStorage: createSecureStorage(AsyncStorage),
-    splashScreen: { hide: doNothing },
     storage: AsyncStorage,
     WebView: BrowserWebView
   };

@@ -14,6 +14,8 @@ export function createErrorReporter(options) {
     ...options,
     // Breadcrumbs would carry console output and request addresses.
     enabledBreadcrumbTypes: [],
+    // A session is a request, so the entry point starts it after the first paint.
+    autoTrackSessions: false,
     collectUserIp: false,
     logger: null,
     onError: removeMessages
@@ -21,6 +23,8 @@ export function createErrorReporter(options) {
   const reportedFailures = new Set();
 
   return {
+    startSession: () => void client.startSession(),
+
     reportError: (error) => client.notify(error),
 
     /** Reports each kind of failure once a run, since the queue retries for as long as it fails. */
