@@ -1,23 +1,36 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
-import { pipeline } from "node:stream";
+import { pipeline, Transform } from "node:stream";
 import { LOOPBACK_HOST, PORTS } from "../devSettings.js";
 
-const EMULATOR_NAMES = ["auth", "firestore", "functions"];
+const EMULATOR_PORTS = { auth: PORTS.auth, firestore: PORTS.firestore, functions: PORTS.functions };
 
 /**
- * Forwards loopback `ports` of its own to the emulators. While it is closed those ports refuse
- * connections, so an app that was given them is really cut off.
+ * Forwards loopback `ports` of its own to `targetPorts`, with half of `roundTripMs` added each way.
+ * While it is closed those ports refuse connections, so an app that was given them is cut off.
  */
-export async function startEmulatorProxy() {
+export async function startEmulatorProxy({ targetPorts = EMULATOR_PORTS, roundTripMs = 0 } = {}) {
   const ports = {};
   const sockets = new Set();
   let servers = [];
 
   async function openPort(name) {
-    const server = createServer((socket) => {
+    const server = createServer({ noDelay: true }, (socket) => {
       sockets.add(socket);
-      pipeline(socket, connect(PORTS[name], LOOPBACK_HOST), socket, () => sockets.delete(socket));
+      pipeline(
+        socket,
+        createDelayStream(roundTripMs / 2),
+        // Without allowHalfOpen, a target that closes would cut off its delayed response.
+        connect({
+          port: targetPorts[name],
+          host: LOOPBACK_HOST,
+          noDelay: true,
+          allowHalfOpen: true
+        }),
+        createDelayStream(roundTripMs / 2),
+        socket,
+        () => sockets.delete(socket)
+      );
     });
     await once(server.listen(ports[name] ?? 0, LOOPBACK_HOST), "listening");
     ports[name] = server.address().port;
@@ -25,7 +38,7 @@ export async function startEmulatorProxy() {
   }
 
   async function openPorts() {
-    servers = await Promise.all(EMULATOR_NAMES.map(openPort));
+    servers = await Promise.all(Object.keys(targetPorts).map(openPort));
   }
 
   async function closePorts() {
@@ -36,4 +49,15 @@ export async function startEmulatorProxy() {
 
   await openPorts();
   return { ports, openPorts, closePorts };
+}
+
+// The next chunk is accepted at once, so the delays of consecutive chunks overlap.
+function createDelayStream(delayMs) {
+  return new Transform({
+    transform(chunk, _encoding, callback) {
+      setTimeout(() => this.push(chunk), delayMs);
+      callback();
+    },
+    flush: (callback) => void setTimeout(callback, delayMs)
+  });
 }
