@@ -70,12 +70,18 @@ test("a failed confirmation, upload and sign-in are reported without PIN, code, 
   expect(events.flatMap((event) => event.breadcrumbs)).toEqual([]);
 });
 
-test("an error is reported with its class and stack, and without its message", async () => {
+test("an error is reported with its class and stack", async () => {
   errorReporter.reportError(new TypeError("cannot parse\n    at anna@example.com"));
 
   const [{ exceptions }] = await waitForEvents(1);
   expect(exceptions[0].errorClass).toBe("TypeError");
   expect(exceptions[0].stacktrace[0].file).toContain("errorReporter.test.js");
+});
+
+test("an error is reported without its message", async () => {
+  errorReporter.reportError(new TypeError("cannot parse\n    at anna@example.com"));
+
+  await waitForEvents(1);
   expect(server.bodies.join()).not.toContain("anna");
 });
 
