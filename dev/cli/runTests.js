@@ -1,14 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { readdirSync } from "node:fs";
-import { join } from "node:path";
 import { TEST_START_INSTANT } from "../devSettings.js";
 import { runWithStack } from "./runWithStack.js";
 import { ROOT_DIRECTORY } from "./startProcess.js";
 
-const NODE_TEST_DIRECTORIES = ["domain", "backend", "database", "dev", "scripts"];
 const SUITE_COMMANDS = {
-  node: ["node", "--test", "--test-reporter=spec", ...listNodeTestFiles()],
+  node: ["node", "--test-reporter=spec", "dev/cli/runNodeTests.js"],
   screens: ["npx", "jest", "--config", "mobile/jest.config.js"],
   journeys: ["npx", "playwright", "test", "--config", "e2e/playwright.config.js"],
   indexes: ["node", "--test", "--test-reporter=spec", "database/tests/checkAppQueries.js"]
@@ -33,11 +30,3 @@ await runWithStack(
     return failedNames.length > 0 ? 1 : 0;
   }
 );
-
-function listNodeTestFiles() {
-  return NODE_TEST_DIRECTORIES.flatMap((directory) =>
-    readdirSync(join(ROOT_DIRECTORY, directory), { recursive: true })
-      .filter((path) => path.endsWith(".test.js") && !path.includes("node_modules"))
-      .map((path) => join(directory, path))
-  );
-}
