@@ -1,11 +1,12 @@
 import { drawPortrait } from "@fyraften/dev/demoData/drawPortrait.js";
-import { changeAccess } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { changeAccess, createMember } from "@fyraften/dev/fixtures/accountFixtures.js";
 import {
   createMemberWithPhoto,
   createProfileChange
 } from "@fyraften/dev/fixtures/profileFixtures.js";
 import { captureRefusals } from "../../support/captureRefusals.js";
 import { pressRow } from "../../support/pressRow.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
 
 const SEARCH_LABEL = "Name or member number";
 const LONG_NAME = "Maria Alexandra Konstantinopoulou-Østergaard de la Cruz y Fernández Kjærsgaard";
@@ -80,7 +81,7 @@ export async function captureProfileChanges({ backend, openPhone }) {
   await phone.press("Close");
   await phone.press("Discard");
 
-  await phone.getText(LONG_NAME).scrollIntoViewIfNeeded();
+  await scrollToTop(phone.getText(account.memberNumber));
   await phone.capture("own-change");
   await phone.press("Back");
 
@@ -88,6 +89,14 @@ export async function captureProfileChanges({ backend, openPhone }) {
   await pressRow(phone, account.memberNumber);
   await phone.getText("Nobody has reported them.").waitFor();
   await phone.capture("own-card");
+  await phone.press("Back");
+
+  const leavingMember = await createMember(backend);
+  await phone.fill(SEARCH_LABEL, leavingMember.memberNumber);
+  await pressRow(phone, leavingMember.memberNumber);
+  await backend.call("requestDeletion", leavingMember);
+  await phone.getText("This member is gone").waitFor();
+  await phone.capture("member-gone");
 
   await backend.call("withdrawProfileChange", account);
   await changeAccess(backend, account, { isReviewer: false });

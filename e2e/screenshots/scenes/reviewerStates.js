@@ -1,4 +1,4 @@
-import { openStubbedPhone } from "../../support/openStubbedPhone.js";
+import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
 import { pressRow } from "../../support/pressRow.js";
 
 const DELETION_REQUESTS = [
@@ -14,8 +14,9 @@ const DELETION_REQUESTS = [
   lastFailedAt
 }));
 
-export async function captureEmptyConsole(scene) {
-  const phone = await openStubbedPhone(scene, "reviewer", {
+export async function captureEmptyConsole({ backend, openPhone }) {
+  const phone = await openPhone();
+  await phone.page.evaluate(stubCollections, {
     applications: [],
     memberReports: [],
     members: [],
@@ -25,6 +26,7 @@ export async function captureEmptyConsole(scene) {
     auditEntries: [],
     deletionRequests: DELETION_REQUESTS
   });
+  await phone.signIn(await findLoginAccount(backend, "reviewer"));
   await phone.getText("All caught up").waitFor();
   await phone.capture("review-queue-empty");
 
@@ -60,4 +62,18 @@ export async function captureEmptyConsole(scene) {
   await pressRow(phone, "Audit log");
   await phone.getText("Nothing logged yet").waitFor();
   await phone.capture("review-audit-log-empty");
+}
+
+// Runs in the page. The demo project is never empty, so these listeners get `rowsByCollection`.
+function stubCollections(rowsByCollection) {
+  const { database } = window.previewServices;
+  const { subscribe } = database;
+
+  database.count = async () => 0;
+  database.subscribe = (descriptor, onData, onError) => {
+    const rows = rowsByCollection[descriptor.collection];
+    if (!rows) return subscribe(descriptor, onData, onError);
+    const timer = setTimeout(onData, 0, rows);
+    return () => clearTimeout(timer);
+  };
 }

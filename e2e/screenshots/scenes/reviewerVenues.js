@@ -49,7 +49,7 @@ export async function captureDirectory({ openPhone }) {
 }
 
 export async function captureDeactivatedVenue({ backend, openPhone }) {
-  const { venueId, name } = await createVenue(backend, { name: "Den Lukkede Luge" });
+  const { venueId, name, staff } = await createVenue(backend, { name: "Den Lukkede Luge" });
   await backend.call("deactivateVenue", await findLoginAccount(backend, "reviewer"), {
     venueId,
     note: "Members found the door locked three nights running."
@@ -69,4 +69,9 @@ export async function captureDeactivatedVenue({ backend, openPhone }) {
     buttonName: "Reactivate",
     reasons: ["venue_has_no_staff"]
   });
+
+  await backend.call("requestDeletion", staff);
+  await pressRow(phone, "Who can open the dashboard");
+  await phone.getText("Nobody runs this venue").waitFor();
+  await phone.capture("staff-empty");
 }

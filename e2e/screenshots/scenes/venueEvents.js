@@ -25,7 +25,7 @@ export async function captureEvents({ openPhone }) {
 
   await phone.press("Edit");
   await phone.capture("editor");
-  await phone.fill("Capacity", "5");
+  await phone.fill("Capacity (optional)", "5");
   await phone.press("Save changes");
   await phone.getText("20 are already going, so enter at least 20.").waitFor();
   await phone.capture("editor-capacity-refused");
@@ -63,7 +63,7 @@ export async function captureFirstEvent({ backend, openPhone }) {
   await phone.press("Back");
 
   await phone.press("New event");
-  await phone.fill("Capacity", "0");
+  await phone.fill("Capacity (optional)", "0");
   await phone.press("Publish event");
   await phone.capture("editor-invalid");
 }

@@ -32,7 +32,8 @@ export async function captureOfferEditor({ openPhone }) {
   await phone.capture("editor-chart");
 
   await phone.press("Sunday all day", "checkbox");
-  await scrollToTop(phone.getText("Friday"));
+  await scrollToTop(phone.getText("Title"));
+  await phone.press("Save changes");
   await phone.capture("editor-overlap");
   await phone.press("Copy Friday to other days");
   await phone.press("Thursday", "checkbox");
@@ -58,6 +59,8 @@ export async function captureFirstOffer({ backend, openPhone }) {
 
   await phone.fill("Title", "Flat white before the shift");
   await phone.fill("Percent off", "30");
+  await phone.press("Publish");
+  await phone.capture("editor-no-hours");
   await phone.press("Add hours on Monday");
   await Promise.all([
     phone.page.waitForResponse(

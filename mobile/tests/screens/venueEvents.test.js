@@ -30,7 +30,7 @@ test("staff publish an event that runs past midnight", async () => {
   await pickDateTime("Start time", "23:00");
   await pickDateTime("End date", "2027-05-03");
   await pickDateTime("End time", "04:00");
-  await fillField("Capacity", "40");
+  await fillField("Capacity (optional)", "40");
 
   await pressControl("Publish event");
 
@@ -44,7 +44,7 @@ test("an end before the start and a capacity of 0 get messages beside their fiel
   await pressControl("New event");
   await fillField("Title", "Too short");
   await pickDateTime("End time", "09:00");
-  await fillField("Capacity", "0");
+  await fillField("Capacity (optional)", "0");
 
   await pressControl("Publish event");
 
@@ -66,7 +66,7 @@ test("a start in the past gets a message beside its field", async () => {
 test("the editor refuses a capacity below the RSVP count", async () => {
   await openEventWithGuests(["First Guest", "Second Guest"]);
   await pressControl("Edit");
-  await fillField("Capacity", "1");
+  await fillField("Capacity (optional)", "1");
 
   await pressControl("Save changes");
 

@@ -4,12 +4,9 @@ import { Avatar } from "../../components/base/Avatar";
 import { MAX_DISPLAY_FONT_SCALE } from "../../theme/designTokens";
 import { formatJob } from "../../utils/formatJob";
 
-const LONG_NAME_LENGTH = 22;
-
 /** The photo, name and job of `person`, an applicant or a member, above one line of `detail`. */
 export function PersonSummary({ person, detail }) {
   const { fullName, photoUrl } = person;
-  const nameStyle = fullName.length > LONG_NAME_LENGTH ? null : { fontSize: 24, lineHeight: 30 };
 
   return (
     <XStack alignItems="flex-start" gap={16}>
@@ -18,7 +15,7 @@ export function PersonSummary({ person, detail }) {
         <AppText
           role="heading"
           variant="heading"
-          style={nameStyle}
+          style={getNameSize(fullName)}
           maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         >
           {fullName}
@@ -30,4 +27,10 @@ export function PersonSummary({ person, detail }) {
       </YStack>
     </XStack>
   );
+}
+
+// A reviewer compares the whole name with the proof, so a long one shrinks and is never cut.
+function getNameSize({ length }) {
+  if (length <= 22) return { fontSize: 24, lineHeight: 30 };
+  return length <= 40 ? { fontSize: 20, lineHeight: 26 } : { fontSize: 17, lineHeight: 22 };
 }

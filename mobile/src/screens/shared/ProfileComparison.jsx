@@ -5,7 +5,7 @@ import { Avatar } from "../../components/base/Avatar";
 import { ContentCard } from "../../components/base/ContentCard";
 import { Icon } from "../../components/base/Icon";
 
-const PHOTO_PROPS = { size: 104, borderRadius: "panel" };
+const PHOTO_SIZE = 104;
 
 /** What `change` replaces on the card: the photo, the name or both. */
 export function ProfileComparison({ change }) {
@@ -13,22 +13,9 @@ export function ProfileComparison({ change }) {
 
   return (
     <YStack gap={12}>
-      {Boolean(photoUrl) && (
-        <XStack
-          accessible
-          role="img"
-          aria-label="The photo on the card, beside the new one"
-          alignItems="center"
-          gap={8}
-        >
-          <Avatar fullName={currentFullName} photoUrl={currentPhotoUrl} {...PHOTO_PROPS} />
-          <Icon icon={ArrowRight} color="foregroundMuted" />
-          <Avatar fullName={fullName ?? currentFullName} photoUrl={photoUrl} {...PHOTO_PROPS} />
-        </XStack>
-      )}
       <XStack alignItems="center" gap={12}>
         {!photoUrl && <Avatar fullName={currentFullName} photoUrl={currentPhotoUrl} />}
-        <LabelledName label={fullName ? "On the card" : "New photo"} fullName={currentFullName} />
+        <LabelledName label="On the card" fullName={currentFullName} />
       </XStack>
       {Boolean(fullName) && (
         <ContentCard
@@ -40,6 +27,35 @@ export function ProfileComparison({ change }) {
           <LabelledName label="New name" fullName={fullName} />
         </ContentCard>
       )}
+      {Boolean(photoUrl) && (
+        <XStack
+          accessible
+          role="img"
+          aria-label="The photo on the card, beside the new one"
+          gap={8}
+        >
+          <LabelledPhoto label="Now" fullName={currentFullName} photoUrl={currentPhotoUrl} />
+          <YStack height={PHOTO_SIZE} justifyContent="center">
+            <Icon icon={ArrowRight} color="foregroundMuted" />
+          </YStack>
+          <LabelledPhoto
+            label="New photo"
+            fullName={fullName ?? currentFullName}
+            photoUrl={photoUrl}
+          />
+        </XStack>
+      )}
+    </YStack>
+  );
+}
+
+function LabelledPhoto({ label, ...avatarProps }) {
+  return (
+    <YStack flex={1} alignItems="center" gap={4}>
+      <Avatar size={PHOTO_SIZE} borderRadius="panel" {...avatarProps} />
+      <AppText variant="caption" color="foregroundMuted" align="center">
+        {label}
+      </AppText>
     </YStack>
   );
 }

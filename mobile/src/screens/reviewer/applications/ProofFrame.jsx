@@ -9,6 +9,7 @@ import { Icon } from "../../../components/base/Icon";
 import { PressableArea } from "../../../components/base/PressableArea";
 import { RemoteImage } from "../../../components/base/RemoteImage";
 import { ImageViewer } from "../../../components/images/ImageViewer";
+import { SIZES } from "../../../theme/designTokens";
 import { usePalette } from "../../../theme/usePalette";
 
 const MIN_FRAME_HEIGHT = 200;
@@ -74,10 +75,12 @@ function ProofLayer({ imageUrl, isVisible }) {
           </YStack>
           <YStack
             position="absolute"
-            right={12}
-            bottom={12}
-            padding={12}
+            top={8}
+            right={8}
+            padding={10}
             borderRadius="round"
+            borderWidth={SIZES.outline}
+            borderColor="borderSubtle"
             backgroundColor="surface"
           >
             <Icon icon={ZoomIn} />
@@ -96,7 +99,7 @@ function ProofLayer({ imageUrl, isVisible }) {
 
 function ProofMessage({ message, children }) {
   return (
-    <YStack flex={1} alignItems="center" justifyContent="center" gap={8} padding={16}>
+    <YStack flex={1} alignItems="center" justifyContent="center" gap={12} padding={16}>
       <Icon icon={FileX} size={32} color="onNeutral" />
       <AppText color="onNeutral" align="center">
         {message}

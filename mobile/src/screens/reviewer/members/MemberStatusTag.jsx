@@ -7,5 +7,5 @@ const STATUS_TAGS = {
 };
 
 export function MemberStatusTag({ status }) {
-  return <StatusTag {...STATUS_TAGS[status]} />;
+  return <StatusTag alignSelf="center" {...STATUS_TAGS[status]} />;
 }

@@ -14,11 +14,11 @@ export function ProfileChangesSkeleton() {
             <SkeletonBlock width={88} />
             <SkeletonBlock width={72} height={12} />
           </XStack>
-          <XStack gap={36}>
+          <SkeletonBlock width="45%" />
+          <XStack justifyContent="space-around">
             <SkeletonBlock width={104} height={104} borderRadius="panel" />
             <SkeletonBlock width={104} height={104} borderRadius="panel" />
           </XStack>
-          <SkeletonBlock width="45%" />
           <ButtonPairPlaceholder />
         </ContentCard>
       ))}

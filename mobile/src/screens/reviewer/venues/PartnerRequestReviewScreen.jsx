@@ -1,4 +1,5 @@
 import { formatCopenhagenDateTime } from "@fyraften/domain";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { AppText } from "../../../components/base/AppText";
 import { Avatar } from "../../../components/base/Avatar";
 import { ContentCard } from "../../../components/base/ContentCard";
@@ -23,6 +24,7 @@ export function PartnerRequestReviewScreen({ navigation, route }) {
     return (
       <ScreenLayout title={TITLE} onBack={navigation.goBack}>
         <EmptyState
+          icon={UserRoundX}
           title="This request is gone"
           message="Its sender has deleted their account."
           actionLabel="Go back"
@@ -41,13 +43,17 @@ export function PartnerRequestReviewScreen({ navigation, route }) {
     >
       <OfflineBanner query={query} />
       <VenueSummaryCard venue={request} statusTag={<PartnerRequestTag status={request.status} />} />
-      <ContentCard paddingTop={6} gap={8}>
+      <ContentCard paddingVertical={6} gap={4}>
         <ListRow
           leading={<Avatar fullName={request.contactName} />}
           title={request.contactName}
           subtitle={request.email}
         />
-        {request.message !== "" && <AppText selectable>{request.message}</AppText>}
+        {request.message !== "" && (
+          <AppText selectable style={{ paddingBottom: 10 }}>
+            {request.message}
+          </AppText>
+        )}
       </ContentCard>
       <ContentCard padding={0} accessible role="img" aria-label="The venue's position on the map">
         <PositionPreview position={request} />

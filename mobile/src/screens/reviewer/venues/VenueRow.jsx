@@ -5,12 +5,14 @@ import { VenueStatusTag } from "../../shared/venues/VenueStatusTag";
 
 /** A list row for a venue or a partner request. Other props go to ListRow. */
 export function VenueRow({ venue, ...rowProps }) {
+  const isDeactivated = venue.active === false;
+
   return (
     <ListRow
       leading={<VenuePhoto venue={venue} isThumbnail width={52} height={52} borderRadius="input" />}
       title={venue.name}
-      subtitle={joinDetails(venue.neighbourhood, venue.address)}
-      trailing={venue.active === false ? <VenueStatusTag venue={venue} /> : undefined}
+      subtitle={joinDetails(venue.neighbourhood, !isDeactivated && venue.address)}
+      trailing={isDeactivated ? <VenueStatusTag venue={venue} /> : undefined}
       {...rowProps}
     />
   );

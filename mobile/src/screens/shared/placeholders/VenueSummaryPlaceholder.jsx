@@ -14,8 +14,8 @@ export function VenueSummaryPlaceholder() {
           <SkeletonBlock width={96} height={26} borderRadius="round" />
         </XStack>
         <SkeletonBlock width="60%" />
-        <SkeletonBlock width="45%" />
-        <SkeletonBlock width="70%" />
+        <SkeletonBlock width="80%" />
+        <SkeletonBlock width="50%" />
       </YStack>
     </ContentCard>
   );

@@ -1,9 +1,10 @@
 import { formatCopenhagenDate } from "@fyraften/domain";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Store from "lucide-react-native/icons/store";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { useState } from "react";
 import { ActionButton } from "../../../components/base/ActionButton";
-import { AppText } from "../../../components/base/AppText";
 import { Avatar } from "../../../components/base/Avatar";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { IconButton } from "../../../components/base/IconButton";
@@ -16,6 +17,7 @@ import { useIsNarrowLayout } from "../../../components/layout/useIsNarrowLayout"
 import { useAccount, useActiveView } from "../../../state/session/SessionProvider";
 import { useVenue, useVenueStaff } from "../../../state/venues/useVenue";
 import { joinDetails } from "../../../utils/textFormats";
+import { IconLine } from "../IconLine";
 import { PeopleSkeleton } from "../PeopleSkeleton";
 import { InviteStaffSheet } from "./InviteStaffSheet";
 import { PinResetSuggestion } from "./PinResetSuggestion";
@@ -79,10 +81,6 @@ function StaffList({ staff, onRemove }) {
   const isRemovable = staff.length > 1;
   return (
     <>
-      <AppText color="foregroundMuted">
-        Everyone here can edit offers and events, read redemptions and reset the PIN. To confirm a
-        discount at the table, staff only need the PIN.
-      </AppText>
       <RowGroup>
         {staff.map((staffMember) => (
           <ListRow
@@ -107,10 +105,16 @@ function StaffList({ staff, onRemove }) {
           />
         ))}
       </RowGroup>
+      <IconLine icon={Store} variant="caption">
+        Everyone here can edit offers and events, read redemptions and reset the PIN.
+      </IconLine>
+      <IconLine icon={KeyRound} variant="caption">
+        To confirm a discount at the table, staff only need the PIN.
+      </IconLine>
       {!isRemovable && (
-        <AppText variant="caption" color="foregroundMuted">
+        <IconLine icon={UserRoundMinus} variant="caption">
           The last person can&apos;t be removed. Invite someone else first.
-        </AppText>
+        </IconLine>
       )}
     </>
   );

@@ -25,7 +25,9 @@ export function VenueSummaryCard({ venue, statusTag }) {
         <IconLine icon={VENUE_KIND_ICONS[kind]}>
           {joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
         </IconLine>
-        <IconLine icon={MapPin} selectable>{`${address}\n${neighbourhood}`}</IconLine>
+        <IconLine icon={MapPin} selectable>
+          {joinDetails(neighbourhood, address)}
+        </IconLine>
         {Boolean(menuUrl) && (
           <IconLine icon={BookOpen} numberOfLines={1} selectable>
             {menuUrl.replace(/^https:\/\//, "")}

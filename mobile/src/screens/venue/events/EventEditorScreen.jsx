@@ -68,7 +68,7 @@ export function EventEditorScreen({ route }) {
       <BoundTextField
         form={form}
         name="capacity"
-        label="Capacity"
+        label="Capacity (optional)"
         placeholder="No limit"
         hint="When it's full, members can join a waiting list."
         inputMode="numeric"
@@ -77,7 +77,7 @@ export function EventEditorScreen({ route }) {
       <BoundTextField
         form={form}
         name="description"
-        label="Description"
+        label="Description (optional)"
         placeholder="What's on, who it's for, and what it costs"
         maxLength={MAX_EVENT_DESCRIPTION_LENGTH}
         multiline

@@ -28,12 +28,12 @@ export function VenueEventDetailScreen({ navigation, route }) {
       <ActionButton
         label="Cancel event"
         variant="secondary"
-        flex={1}
+        style={{ flexGrow: 1 }}
         onPress={() => setIsCancelling(true)}
       />
       <ActionButton
         label="Edit"
-        flex={1}
+        style={{ flexGrow: 1 }}
         onPress={() => navigation.navigate("EventEditor", { event })}
       />
     </XStack>

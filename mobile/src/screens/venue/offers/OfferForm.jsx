@@ -58,7 +58,12 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
     >
       {!venue.hasPin && !isPinRefused && <MissingPinBanner tone="warning" />}
       {Boolean(offer?.takedownNote) && <TakedownBanner note={offer.takedownNote} />}
-      <OfferPreview form={form} venue={venue} now={now} />
+      <OfferPreview
+        form={form}
+        venue={venue}
+        now={now}
+        isPublished={offer?.status === "published"}
+      />
       <BoundTextField
         form={form}
         name="title"

@@ -4,7 +4,7 @@ import { AppText } from "../../../components/base/AppText";
 import { OfferCard } from "../../../components/offers/OfferCard";
 import { buildPreviewOffer } from "./offerFormValues";
 
-export function OfferPreview({ form, venue, now }) {
+export function OfferPreview({ form, venue, now, isPublished }) {
   const values = useStore(form.api.store, (state) => state.values);
   const offer = buildPreviewOffer(values);
   const isAmountMissing = offer.discountType !== "item" && offer.discountValue === 0;
@@ -12,7 +12,7 @@ export function OfferPreview({ form, venue, now }) {
   return (
     <YStack gap={6}>
       <AppText variant="label" color="foregroundMuted">
-        What members see
+        {isPublished ? "What members see" : "What members will see"}
       </AppText>
       <OfferCard
         offer={offer}

@@ -44,7 +44,7 @@ export function VenueOfferCard({ offer, venue, now }) {
 
   return (
     <ContentCard marginBottom={12} padding={14}>
-      <XStack alignItems="center" justifyContent="space-between" gap={8}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
         <OfferStatusTag offer={offer} venue={venue} now={now} />
         <DiscountTag offer={offer} />
       </XStack>

@@ -18,6 +18,7 @@ export function BoundPinField({ form, ...fieldProps }) {
     <BoundTextField
       form={form}
       name="pin"
+      placeholder={"–".repeat(PIN_LENGTH)}
       inputMode="numeric"
       maxLength={PIN_LENGTH}
       autoComplete="off"
