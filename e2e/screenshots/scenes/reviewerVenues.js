@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { captureRefusals } from "../../support/captureRefusals.js";
@@ -49,7 +50,9 @@ export async function captureDirectory({ openPhone }) {
 }
 
 export async function captureDeactivatedVenue({ backend, openPhone }) {
-  const { venueId, name, staff } = await createVenue(backend, { name: "Den Lukkede Luge" });
+  const { venueId, name, staff } = await createVenue(backend, {
+    name: `Den Lukkede Luge ${randomInt(100, 1000)}`
+  });
   await backend.call("deactivateVenue", await findLoginAccount(backend, "reviewer"), {
     venueId,
     note: "Members found the door locked three nights running."

@@ -27,7 +27,7 @@ export function AuditLogScreen({ navigation }) {
           <EmptyState
             icon={ScrollText}
             title="Nothing logged yet"
-            message="Everything a reviewer decides is written down here."
+            message="Every decision is written down here."
             actionLabel="Back to the club"
             onAction={navigation.goBack}
           />

@@ -26,6 +26,8 @@ export function MemberDirectoryScreen({ navigation }) {
   const searchText = useDebouncedValue(inputText.trim());
   const query = useMemberDirectory({ searchText, isSuspendedOnly });
   const hasFailed = !query.data && Boolean(query.error);
+  const isFiltered = Boolean(searchText) || isSuspendedOnly;
+  const isClubEmpty = !isFiltered && query.data?.length === 0;
 
   function clearFilters() {
     setInputText("");
@@ -48,20 +50,9 @@ export function MemberDirectoryScreen({ navigation }) {
             <>
               {" "}
               {!searchText && <MemberQueues navigation={navigation} />}
-              <XStack flexWrap="wrap" gap={8}>
-                <FilterChip
-                  role="radio"
-                  label="All"
-                  isSelected={!isSuspendedOnly}
-                  onPress={() => setIsSuspendedOnly(false)}
-                />
-                <FilterChip
-                  role="radio"
-                  label="Suspended"
-                  isSelected={isSuspendedOnly}
-                  onPress={() => setIsSuspendedOnly(true)}
-                />
-              </XStack>
+              {!isClubEmpty && (
+                <StatusChips isSuspendedOnly={isSuspendedOnly} onChange={setIsSuspendedOnly} />
+              )}
             </>
           )
         }
@@ -72,7 +63,7 @@ export function MemberDirectoryScreen({ navigation }) {
           />
         )}
         emptyState={
-          searchText || isSuspendedOnly ? (
+          isFiltered ? (
             <EmptyState
               icon={UsersRound}
               title={searchText ? "No member matches" : "Nobody is suspended"}
@@ -92,6 +83,25 @@ export function MemberDirectoryScreen({ navigation }) {
         }
       />
     </SearchTabLayout>
+  );
+}
+
+function StatusChips({ isSuspendedOnly, onChange }) {
+  return (
+    <XStack flexWrap="wrap" gap={8}>
+      <FilterChip
+        role="radio"
+        label="All"
+        isSelected={!isSuspendedOnly}
+        onPress={() => onChange(false)}
+      />
+      <FilterChip
+        role="radio"
+        label="Suspended"
+        isSelected={isSuspendedOnly}
+        onPress={() => onChange(true)}
+      />
+    </XStack>
   );
 }
 

@@ -34,7 +34,7 @@ export function MemberReportsScreen({ navigation }) {
           <EmptyState
             icon={Flag}
             title="No open reports"
-            message="When a member reports someone, it shows up here."
+            message="Members' reports show up here."
             actionLabel="Back to members"
             onAction={navigation.goBack}
           />

@@ -27,6 +27,8 @@ export function ProfileChangesScreen({ navigation }) {
             icon={Check}
             title="Nothing is waiting"
             message="When a member asks for a new name or photo on their card, it shows up here."
+            actionLabel="Back to members"
+            onAction={navigation.goBack}
           />
         }
       />

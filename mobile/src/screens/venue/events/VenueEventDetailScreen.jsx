@@ -28,12 +28,12 @@ export function VenueEventDetailScreen({ navigation, route }) {
       <ActionButton
         label="Cancel event"
         variant="secondary"
-        style={{ flexGrow: 1 }}
+
         onPress={() => setIsCancelling(true)}
       />
       <ActionButton
         label="Edit"
-        style={{ flexGrow: 1 }}
+        flex={1}
         onPress={() => navigation.navigate("EventEditor", { event })}
       />
     </XStack>

@@ -36,15 +36,14 @@ function ScheduleEditor({ schedules, errorMessage, now, onChange }) {
   }
 
   return (
-    <YStack gap={4}>
-      <FormField errorMessage={hasWindowError ? undefined : errorMessage}>
-        <ContentCard>
-          <WeeklyScheduleChart
-            schedules={schedules.filter((window) => !isEmptyWindow(window))}
-            now={now}
-          />
-        </ContentCard>
-      </FormField>
+    <YStack gap={8}>
+      <ContentCard>
+        <WeeklyScheduleChart
+          schedules={schedules.filter((window) => !isEmptyWindow(window))}
+          now={now}
+        />
+      </ContentCard>
+      {Boolean(errorMessage) && !hasWindowError && <FormField errorMessage={errorMessage} />}
       <YStack>
         {WEEKDAYS_FROM_MONDAY.map((weekday) => (
           <ScheduleDay

@@ -85,7 +85,7 @@ export function VenueRedemptionsScreen() {
               />
             )}
             {!isHeaderWide && exportButton}
-            <RefusedEntries query={refusals} />
+            {redemptions.data && <RefusedEntries query={refusals} />}
           </>
         }
       />
