@@ -1,5 +1,5 @@
-import { YStack } from "@tamagui/stacks";
 import CalendarX from "lucide-react-native/icons/calendar-x";
+import { ScrollView } from "react-native";
 import { SIZES } from "../../theme/designTokens";
 import { AppText } from "../base/AppText";
 import { ContentCard } from "../base/ContentCard";
@@ -11,6 +11,8 @@ import { QueryList } from "../base/QueryList";
 import { RowsSkeleton } from "../base/Skeleton";
 import { EventDetailSkeleton } from "./EventDetailSkeleton";
 
+const MISSING_EVENT_STYLE = { flexGrow: 1, paddingHorizontal: SIZES.gutter };
+
 /** An event's `header` above its paged guests, with the loading and failure states of both. */
 export function GuestList({ eventQuery, guestQuery, header, emptyMessage, renderGuest, onBack }) {
   const event = eventQuery.data;
@@ -18,7 +20,7 @@ export function GuestList({ eventQuery, guestQuery, header, emptyMessage, render
 
   if (event === null) {
     return (
-      <YStack flex={1} paddingHorizontal={SIZES.gutter}>
+      <ScrollView contentContainerStyle={MISSING_EVENT_STYLE}>
         <EmptyState
           icon={CalendarX}
           title="We can't find this event"
@@ -26,7 +28,7 @@ export function GuestList({ eventQuery, guestQuery, header, emptyMessage, render
           actionLabel="Go back"
           onAction={onBack}
         />
-      </YStack>
+      </ScrollView>
     );
   }
   return (

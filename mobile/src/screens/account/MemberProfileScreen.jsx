@@ -10,6 +10,7 @@ import { ListRow } from "../../components/base/ListRow";
 import { OfflineBanner } from "../../components/base/OfflineBanner";
 import { RowGroup } from "../../components/base/RowGroup";
 import { ScreenLayout } from "../../components/base/ScreenLayout";
+import { Skeleton, SkeletonBlock } from "../../components/base/Skeleton";
 import { useAccount, useActiveView } from "../../state/session/SessionProvider";
 import { useOwnMember } from "../../state/useOwnMember";
 import { SavingsSummary } from "../member/card/SavingsSummary";
@@ -34,14 +35,11 @@ export function MemberProfileScreen({ navigation }) {
       {isMemberView && (
         <>
           <OfflineBanner query={memberQuery} />
-          {!memberQuery.data && (
-            <FailureBanner error={memberQuery.error} onRetry={() => memberQuery.refetch()} />
-          )}
-          <SavingsSummary />
+          {memberQuery.data ? <SavingsSummary /> : <SavingsFallback query={memberQuery} />}
           <RecentVisits />
           <RowGroup>
             <ListRow icon={Pencil} title="Edit profile" onPress={openRoute("EditProfile")} />
-            <VisitSharingRow />
+            {memberQuery.data && <VisitSharingRow />}
             <ListRow icon={Ban} title="Blocked members" onPress={openRoute("BlockedMembers")} />
           </RowGroup>
         </>
@@ -79,5 +77,14 @@ export function MemberProfileScreen({ navigation }) {
         <SignOutRow />
       </RowGroup>
     </ScreenLayout>
+  );
+}
+
+function SavingsFallback({ query }) {
+  if (query.error) return <FailureBanner error={query.error} onRetry={() => query.refetch()} />;
+  return (
+    <Skeleton>
+      <SkeletonBlock height={72} borderRadius="panel" />
+    </Skeleton>
   );
 }

@@ -4,6 +4,8 @@ import { AppText } from "../../components/base/AppText";
 import { Avatar } from "../../components/base/Avatar";
 import { joinDetails } from "../../utils/textFormats";
 
+const MAX_SHORT_NAME_LENGTH = 28;
+
 /** The member's photo, name and work, or only `email` for someone without a card. */
 export function ProfileIdentity({ member, email }) {
   return (
@@ -12,7 +14,11 @@ export function ProfileIdentity({ member, email }) {
       <YStack flex={1}>
         {member ? (
           <>
-            <AppText variant="heading">{member.fullName}</AppText>
+            <AppText
+              variant={member.fullName.length > MAX_SHORT_NAME_LENGTH ? "subhead" : "heading"}
+            >
+              {member.fullName}
+            </AppText>
             <AppText color="foregroundMuted">
               {joinDetails(JOB_ROLE_LABELS[member.jobRole], member.workplace)}
             </AppText>

@@ -18,7 +18,7 @@ import { PhotoField } from "../../shared/PhotoField";
 import { ProfileChangeStatus } from "./ProfileChangeStatus";
 
 /** While `change` waits for a reviewer, it takes the place of the name and photo fields. */
-export function ProfileForm({ member, change }) {
+export function ProfileForm({ member, change, banner }) {
   const navigation = useNavigation();
   const saveProfile = useSaveProfile(member);
   const [defaultValues] = useState(() => getDefaultValues(member));
@@ -40,6 +40,7 @@ export function ProfileForm({ member, change }) {
       onBack={navigation.goBack}
       footer={<SubmitButton form={form} label="Save" />}
     >
+      {banner}
       {change && !form.isSubmitting && <ProfileChangeStatus change={change} />}
       {(change?.status !== "pending" || form.isSubmitting) && <IdentityFields form={form} />}
       <Divider />

@@ -18,19 +18,20 @@ export function EventDetailScreen({ navigation, route }) {
   const eventQuery = useEvent(eventId);
   const guestQuery = useMemberGuestList(eventId);
   const event = eventQuery.data;
+  const isOpen = Boolean(event) && isEventOpen(event, now);
 
   return (
     <ScreenLayout
       title="Event"
       onBack={navigation.goBack}
       isScrollable={false}
-      footer={event && isEventOpen(event, now) && <RsvpControls event={event} />}
+      footer={isOpen && <RsvpControls event={event} />}
     >
       <GuestList
         eventQuery={eventQuery}
         guestQuery={guestQuery}
         header={event && <EventOverview event={event} now={now} />}
-        emptyMessage="No names on the list yet."
+        emptyMessage={isOpen ? "No names on the list yet." : "Nobody was on the list."}
         renderGuest={(guest) => <GuestRow guest={guest} />}
         onBack={() => navigation.goBack()}
       />

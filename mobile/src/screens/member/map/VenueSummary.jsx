@@ -6,7 +6,7 @@ import { AppText } from "../../../components/base/AppText";
 import { Icon } from "../../../components/base/Icon";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
-import { MAX_DISPLAY_FONT_SCALE } from "../../../theme/designTokens";
+import { MAX_HEADING_FONT_SCALE } from "../../../theme/designTokens";
 import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { joinDetails } from "../../../utils/textFormats";
 import { getVenueStatusTag } from "./getVenueStatusTag";
@@ -16,6 +16,8 @@ const CLOSE_BUTTON_CLEARANCE = 28;
 
 /** A venue's photo, name, distance from `position` and hours. `isRow` makes it a list row. */
 export function VenueSummary({ venue, position, now, isRow = false }) {
+  // A row scrolls, but the sheet's header does not.
+  const maxFontScale = isRow ? undefined : MAX_HEADING_FONT_SCALE;
   const photoSize = isRow ? 64 : 80;
   const distanceText = position && formatDistance(getDistanceMeters(position, venue));
   const { label, tone } = getVenueStatusTag(venue, now);
@@ -34,7 +36,7 @@ export function VenueSummary({ venue, position, now, isRow = false }) {
           role={isRow ? undefined : "heading"}
           variant={isRow ? "subhead" : "heading"}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={!isRow && { paddingRight: CLOSE_BUTTON_CLEARANCE }}
         >
           {venue.name}
@@ -43,7 +45,7 @@ export function VenueSummary({ venue, position, now, isRow = false }) {
           variant="caption"
           color="foregroundMuted"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {preventLineBreaks(joinDetails(venue.neighbourhood, venue.cuisines[0], distanceText))}
         </AppText>

@@ -1,13 +1,11 @@
 import Heart from "lucide-react-native/icons/heart";
 import { EmptyState } from "../../../components/base/EmptyState";
-import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
-import { useIsShortLayout } from "../../../components/layout/useIsShortLayout";
+import { useHasRoomForPicture } from "../../../components/layout/useHasRoomForPicture";
 import { formatCount } from "../../../utils/textFormats";
 
 /** Why the list is empty. `offerCount` and `liveCount` count the whole city's offers. */
 export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefresh }) {
-  const isShort = useIsShortLayout();
-  const isTextLarge = useIsTextLarge();
+  const hasPicture = useHasRoomForPicture();
 
   if (offerCount === 0) {
     return (
@@ -20,8 +18,6 @@ export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefre
     );
   }
 
-  // Below the search field and the chips, the picture could push Clear out of view.
-  const hasPicture = !isShort && !isTextLarge;
   const hasNoFavourites = filters.favouriteVenueIds?.length === 0;
   return (
     <EmptyState
