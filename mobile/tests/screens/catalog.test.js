@@ -2,6 +2,7 @@ import { DAY_MS } from "@fyraften/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildCatalogVenue, buildCatalogVenues } from "../support/catalogBuilders";
 import { createIsolatedCatalog } from "../support/createIsolatedCatalog";
+import { getShownOfferTitles } from "../support/getShownOfferTitles";
 import { renderApp } from "../support/renderApp";
 import { fillField, pressControl } from "../support/userActions";
 
@@ -14,10 +15,6 @@ async function openSyncedApp(venueCount) {
     expect(app.device.storage.entries.has(`user/${account.userId}/catalog/syncedAt`)).toBe(true)
   );
   return { ...app, catalog };
-}
-
-function getShownTitles() {
-  return screen.queryAllByText(/^Offer \d+$/).map((text) => text.props.children);
 }
 
 /** Records each request. An empty result, which Firestore bills, and a failure count as one read. */
@@ -58,7 +55,7 @@ test("12 stored offers show on a cold start without signal 3 days later", async 
 
   await app.restart({ now: new Date(app.device.clock.getNow().getTime() + 3 * DAY_MS) });
 
-  await waitFor(() => expect(getShownTitles()).toHaveLength(12));
+  await waitFor(() => expect(getShownOfferTitles()).toHaveLength(12));
   expect(screen.getByText(/^You're offline · Last updated/)).toBeOnTheScreen();
 });
 
@@ -104,7 +101,7 @@ test.each([
   await act(async () => void triggerSync(device));
 
   await screen.findByText(/ 1 live now$/);
-  expect(getShownTitles()).toEqual(["Offer 2"]);
+  expect(getShownOfferTitles()).toEqual(["Offer 2"]);
 });
 
 test("opening an offer that was paused since the last sync says so", async () => {

@@ -25,6 +25,10 @@ async function startAtConfirmScreen(options) {
   return { ...fixture, app };
 }
 
+function getFastClockMs() {
+  return backend.clock.getNow().getTime() + 2 * HOUR_MS;
+}
+
 test("the right PIN shows the tick, and the venue's table lists the redemption with its time", async () => {
   const { app, venue } = await startAtConfirmScreen();
 
@@ -104,9 +108,8 @@ test("the screen stays awake only while the card is shown", async () => {
   await waitFor(() => expect(keepAwake.deactivate).toHaveBeenCalledTimes(1));
 });
 
-test("with the phone's clock 2 hours fast, a notice says so and the stored time is right", async () => {
-  const now = backend.clock.getNow().getTime() + 2 * HOUR_MS;
-  const { venue } = await startAtConfirmScreen({ now });
+test("with the phone's clock 2 hours fast, the receipt shows the server's time", async () => {
+  const { venue } = await startAtConfirmScreen({ now: getFastClockMs() });
   const earliestMs = backend.clock.getNow().getTime();
 
   await confirmWithPin(venue.pin);
@@ -115,7 +118,11 @@ test("with the phone's clock 2 hours fast, a notice says so and the stored time 
   const [{ redeemedAt }] = await backend.listRedemptions(venue);
   expect(Math.abs(redeemedAt - earliestMs)).toBeLessThan(HOUR_MS);
   expect(screen.getByText(formatCopenhagenDateTime(redeemedAt))).toBeOnTheScreen();
-  await pressControl("Done");
+});
+
+test("with the phone's clock 2 hours fast, a notice says so", async () => {
+  await renderApp({ account: await backend.createMember(), now: getFastClockMs() });
+
   expect(await screen.findByText("Your phone's clock is 2 hours fast")).toBeOnTheScreen();
 });
 

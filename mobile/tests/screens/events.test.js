@@ -1,4 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { buildCatalogVenues } from "../support/catalogBuilders";
+import { createIsolatedCatalog } from "../support/createIsolatedCatalog";
 import { readStoredText } from "../support/readStoredText";
 import { renderApp } from "../support/renderApp";
 import { closeRenderedApps } from "../support/renderedApps";
@@ -54,15 +56,15 @@ test("an RSVP puts the member on the guest list and lowers the remaining capacit
 });
 
 test("an RSVP to an event with capacity 1 and one RSVP shows Event full", async () => {
-  const [rival] = await backend.createMembersInBulk(1);
+  const [otherMember] = await backend.createMembersInBulk(1);
   const event = await createEvent({ capacity: 1 });
-  // The rival's RSVP arrives between the press and the request.
+  // The other member's RSVP arrives between the press and the request.
   const wrapServices = (services) => ({
     ...services,
     functions: {
       ...services.functions,
       async call(functionName, ...args) {
-        if (functionName === "rsvp") await backend.call("rsvp", rival, args[0]);
+        if (functionName === "rsvp") await backend.call("rsvp", otherMember, args[0]);
         return services.functions.call(functionName, ...args);
       }
     }
@@ -113,6 +115,17 @@ test("My events lists only the member's own", async () => {
 
   expect(await screen.findByText(ownEvent.title)).toBeOnTheScreen();
   expect(screen.queryByText(otherEvent.title)).not.toBeOnTheScreen();
+});
+
+test("an event is listed at a venue that joined after the last catalog sync", async () => {
+  const { wrapServices } = await createIsolatedCatalog(buildCatalogVenues(1));
+  const event = await createEvent();
+  await renderApp({ account: await backend.createMember(), wrapServices });
+  await screen.findByText("Offer 1");
+
+  await openTab("Events");
+
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
 });
 
 test("the guest list starts with a friend who replied after the first page", async () => {

@@ -75,7 +75,7 @@ test("the switch in Profile turns sharing off", async () => {
   });
 });
 
-test("one listener, with no stored copy, serves the feed of 200 friends", async () => {
+test("one listener serves the feed of 200 friends", async () => {
   const member = await backend.createMember();
   const friends = backend.buildMembers(200);
   await backend.addFriendsInBulk(member, friends, {
@@ -102,8 +102,20 @@ test("one listener, with no stored copy, serves the feed of 200 friends", async 
   await screen.findByText("200 colleagues");
   await screen.findAllByRole("button", { name: /went to .*, Tue 12 Jan$/ });
   expect(descriptors.map(({ collection }) => collection)).toEqual(["friendships"]);
+});
+
+test("the feed has no stored copy", async () => {
+  const member = await backend.createMember();
+  const friends = backend.buildMembers(1);
+  await backend.addFriendsInBulk(member, friends, {
+    visits: [{ venueId: venue.venueId, date: "2027-01-12" }]
+  });
+  const { device } = await openFriendsTab(member);
+  await screen.findByRole("button", { name: /went to / });
+
   // A later write of the stored copy shows what it keeps while the feed is open.
   await backend.database.update(`members/${member.userId}`, { workplace: "Moved Workplace" });
+
   await waitFor(async () => expect(await readStoredText(device)).toContain("Moved Workplace"));
   expect(await readStoredText(device)).not.toContain(friends[0].userId);
 });

@@ -1,5 +1,6 @@
 import { CODE_RESEND_INTERVAL_MS } from "@fyraften/domain";
 import { screen, waitFor } from "@testing-library/react-native";
+import { addEmailLineBreaks } from "../../src/utils/addEmailLineBreaks";
 import { renderApp } from "../support/renderApp";
 import { fillField, pressControl } from "../support/userActions";
 
@@ -93,5 +94,5 @@ test("a signed-in person changes the address with a code sent to the new one", a
   await fillField(CODE_LABEL, await backend.readInboxCode(email));
 
   await waitFor(() => expect(screen.queryByLabelText(CODE_LABEL)).not.toBeOnTheScreen());
-  expect(await screen.findAllByText(email)).not.toHaveLength(0);
+  expect(await screen.findAllByText(addEmailLineBreaks(email))).not.toHaveLength(0);
 });
