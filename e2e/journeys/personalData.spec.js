@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { createMember } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { expect, test } from "../support/journeyTest.js";
+import { pressRow } from "../support/pressRow.js";
 
 test("a member downloads her data, deletes it, and the job erases her card", async ({
   backend,
@@ -11,7 +12,7 @@ test("a member downloads her data, deletes it, and the job erases her card", asy
   await phone.press("Profile");
 
   const downloadEvent = phone.page.waitForEvent("download");
-  await phone.page.getByRole("button", { name: /^Download my data/ }).click();
+  await pressRow(phone, "Download my data");
   const { card } = JSON.parse(await readFile(await (await downloadEvent).path(), "utf8"));
   expect(card.memberNumber).toBe(member.memberNumber);
 

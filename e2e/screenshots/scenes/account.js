@@ -1,3 +1,7 @@
+import { captureRefusals } from "../../support/captureRefusals.js";
+import { pressRow } from "../../support/pressRow.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
+
 export async function captureMemberProfile({ openPhone }) {
   const phone = await openPhone({ login: "member" });
   await phone.press("Profile");
@@ -17,8 +21,15 @@ export async function captureMemberProfile({ openPhone }) {
   await phone.capture("delete");
   await phone.press("Delete my data");
   await phone.capture("delete-confirm");
+  await phone.page.route("**/requestDeletion", (route) => route.abort());
+  await phone.press("Delete everything");
+  await phone.page.getByRole("alert").filter({ visible: true }).waitFor();
+  await phone.capture("delete-failure");
   await phone.press("Keep my account");
   await phone.press("Back");
+  await phone.setAirplaneMode(true);
+  await phone.getText("Freja Holm").scrollIntoViewIfNeeded();
+  await phone.capture("profile-offline");
 
   await phone.press("Sign out");
   await phone.capture("sign-out");
@@ -30,11 +41,24 @@ export async function captureOtherProfiles({ openPhone }) {
   await manager.press("Profile");
   await manager.capture("manager");
   await manager.setAirplaneMode(true);
-  await manager.page.getByRole("button", { name: /^Download my data/ }).click();
-  await manager.getText("Try again").evaluate((element) => element.scrollIntoView());
+  await pressRow(manager, "Download my data");
+  await scrollToTop(manager.getText("Your data"));
   await manager.capture("download-offline");
+  await manager.setAirplaneMode(false);
+  await captureRefusals(manager, {
+    functionName: "exportPersonalData",
+    sendRequest: () => pressRow(manager, "Download my data"),
+    reasons: ["data_export_limit"]
+  });
 
   const applicant = await openPhone({ login: "pending" });
   await applicant.press("Profile");
   await applicant.capture("applicant");
+}
+
+export async function captureSuspendedOffline({ openPhone }) {
+  const phone = await openPhone({ login: "suspended" });
+  await phone.page.getByText("From the club").waitFor();
+  await phone.setAirplaneMode(true);
+  await phone.capture("suspended-offline");
 }

@@ -1,6 +1,10 @@
 import { createMember } from "@fyraften/dev/fixtures/accountFixtures.js";
+import { holdOneTimeReads } from "../../support/holdOneTimeReads.js";
+import { pressRow } from "../../support/pressRow.js";
+import { scrollToTop } from "../../support/scrollToTop.js";
 
 const FRIDAY_NIGHT = "2027-01-15T22:41+01:00";
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 const OLD_TOWN = { lat: 55.6784, lng: 12.5728 };
 const NYHAVN = { lat: 55.6792, lng: 12.5905 };
 const AARHUS = { lat: 56.1567, lng: 10.2108 };
@@ -15,7 +19,7 @@ export async function captureMap({ openPhone }) {
   await phone.capture("map-near-me");
 
   await phone.press("Zoom in");
-  await phone.page.getByRole("button", { name: /^Bar Lanterne, Bar/ }).click();
+  await pressRow(phone, /^Bar Lanterne, Bar/);
   await phone.capture("map-venue-sheet");
   await phone.press("Close");
 
@@ -40,13 +44,13 @@ export async function captureNyhavn({ openPhone }) {
   await phone.press("Zoom in");
   await phone.capture("map-nyhavn");
 
-  await phone.page.getByRole("button", { name: /^2 venues/ }).click();
+  await pressRow(phone, /^2 venues/);
   await phone.getText("2 venues here").waitFor();
   await phone.capture("map-shared-spot");
 }
 
 export async function captureLocationProblems({ openPhone }) {
-  const deniedPhone = await openMap(openPhone, { answer: "denied" });
+  const deniedPhone = await openMap(openPhone, { answer: "denied" }, { viewport: SMALL_VIEWPORT });
   await deniedPhone.press("Near me");
   await deniedPhone.capture("map-location-denied");
 
@@ -58,20 +62,22 @@ export async function captureLocationProblems({ openPhone }) {
 
 export async function captureMapStates({ backend, openPhone }) {
   const phone = await openPhone({ now: FRIDAY_NIGHT });
-  await phone.page.evaluate(() => {
-    window.catalogRead = Promise.withResolvers();
-    window.previewServices.database.read = () => window.catalogRead.promise;
-  });
+  const { failReads, answerReads } = await holdOneTimeReads(phone);
   await phone.signIn(await createMember(backend));
   await phone.openTab("Map");
   await phone.getText("Finding venues").waitFor();
   await phone.capture("map-loading");
 
-  await phone.page.evaluate(() => window.catalogRead.reject({ reason: "unavailable" }));
+  await failReads();
   await phone.capture("map-failure");
 
   await phone.setAirplaneMode(true);
   await phone.capture("map-offline-first-start");
+
+  await answerReads([]);
+  await phone.setAirplaneMode(false);
+  await phone.getText("The first venues are on their way.").waitFor();
+  await phone.capture("map-empty");
 }
 
 export async function capturePositionField({ openPhone }) {
@@ -81,7 +87,7 @@ export async function capturePositionField({ openPhone }) {
   });
   await phone.openTab("Venue");
   await phone.getText("Edit details").click();
-  await phone.getButton("Map of the position").scrollIntoViewIfNeeded();
+  await scrollToTop(phone.getText("Position on the map"));
   await phone.capture("position-field");
 
   await phone.press("Move the pin");
@@ -94,8 +100,13 @@ export async function capturePositionField({ openPhone }) {
   await phone.capture("position-field-refusals");
 }
 
-async function openMap(openPhone, location) {
-  const phone = await openPhone({ login: "member", now: FRIDAY_NIGHT, settings: { location } });
+async function openMap(openPhone, location, phoneOptions) {
+  const phone = await openPhone({
+    login: "member",
+    now: FRIDAY_NIGHT,
+    settings: { location },
+    ...phoneOptions
+  });
   await phone.openTab("Map");
   await phone.page.getByTestId("map-marker").first().waitFor();
   return phone;

@@ -1,6 +1,7 @@
 import { createMember, createReviewer } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { holdOneTimeReads } from "../../support/holdOneTimeReads.js";
 
 const FRIDAY_NIGHT = "2027-01-15T22:41+01:00";
 const SEARCH_LABEL = "Venue, food or street";
@@ -47,6 +48,15 @@ export async function captureOfferDetail({ openPhone }) {
   await phone.press("Menu");
   await phone.capture("offer-menu");
   await phone.press("Back");
+  await phone.page.evaluate(() => {
+    window.previewServices.WebView = (props) => void (window.webViewProps = props);
+  });
+  await phone.press("Menu");
+  await phone.capture("offer-menu-loading");
+  await phone.page.evaluate(() => window.webViewProps.onError());
+  await phone.getText("The menu didn't load").waitFor();
+  await phone.capture("offer-menu-failure");
+  await phone.press("Back");
   await phone.getText("More from Bar Lanterne").scrollIntoViewIfNeeded();
   await phone.capture("offer-detail-scrolled");
   await phone.getText("More from Bar Lanterne").click();
@@ -67,22 +77,19 @@ export async function captureOfferDetail({ openPhone }) {
 export async function captureCatalogStates({ backend, openPhone }) {
   const account = await createMember(backend, { fullName: "Amina Said" });
   const phone = await openPhone();
-  await phone.page.evaluate(() => {
-    window.catalogRead = Promise.withResolvers();
-    window.previewServices.database.read = () => window.catalogRead.promise;
-  });
+  const { failReads, answerReads } = await holdOneTimeReads(phone);
   await phone.signIn(account);
   await phone.page.getByRole("progressbar").first().waitFor();
   await phone.capture("offers-loading");
 
-  await phone.page.evaluate(() => window.catalogRead.reject({ reason: "unavailable" }));
+  await failReads();
   await phone.getText("This didn't load").waitFor();
   await phone.capture("offers-failure");
 
   await phone.setAirplaneMode(true);
   await phone.capture("offers-offline-first-start");
 
-  await phone.page.evaluate(() => (window.catalogRead.promise = Promise.resolve([])));
+  await answerReads([]);
   await phone.setAirplaneMode(false);
   await phone.getText("No offers yet").waitFor();
   await phone.capture("offers-none");
@@ -106,24 +113,44 @@ export async function captureLongOffer({ backend, openPhone }) {
       { weekday: 5, startTime: "17:00", endTime: "23:00" }
     ]
   });
-  const phone = await openPhone({ login: "member" });
+  const phone = await openPhone({ account: await createMember(backend) });
+  await phone.press("Favourites", "checkbox");
+  await phone.getButton("Clear").waitFor();
+  await phone.capture("offers-no-favourites");
+  await phone.press("Clear");
   await phone.fill(SEARCH_LABEL, "akvavit and");
   await phone.getText(offer.title).waitFor();
   await phone.capture("offers-long");
   await phone.getText(offer.title).click();
   await phone.capture("offer-detail-long");
+  await phone.press("On the map");
+  await phone.getButton("See 1 offer").waitFor();
+  await phone.capture("map-venue-sheet-long");
+  await phone.openTab("Offers");
+  await phone.getText(offer.title).click();
 
-  await createOffer(backend, venue, { ...offer, status: "paused" });
   await phone.getText(`More from ${venue.name}`).click();
+  await createOffer(backend, venue, { ...offer, status: "paused" });
+  await syncCatalog(phone);
   await phone.getText("No offers right now").waitFor();
   await phone.capture("venue-detail-no-offers");
-  await phone.press("Back");
-  await phone.getText("This offer isn't running").waitFor();
-  await phone.capture("offer-detail-paused");
+
   await backend.call("deactivateVenue", await createReviewer(backend), {
     venueId: venue.venueId,
-    note: "End of the screenshot scene."
+    note: "Closed for good."
   });
+  await syncCatalog(phone);
+  await phone.getText("This venue isn't a partner right now").waitFor();
+  await phone.capture("venue-gone");
+  await phone.press("Back");
+  await phone.getText("This offer isn't running").waitFor();
+  await phone.capture("offer-gone");
+}
+
+// The app syncs on reconnect.
+async function syncCatalog(phone) {
+  await phone.setAirplaneMode(true);
+  await phone.setAirplaneMode(false);
 }
 
 async function openOffer(phone, title) {

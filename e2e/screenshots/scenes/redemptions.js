@@ -4,6 +4,7 @@ import { drawPortrait } from "@fyraften/dev/demoData/drawPortrait.js";
 import { uploadTestImage } from "@fyraften/dev/fixtures/imageFixtures.js";
 import { createRedeemableOffer, redeemOffer } from "@fyraften/dev/fixtures/redemptionFixtures.js";
 import { DAY_MS, HOUR_MS } from "@fyraften/domain";
+import { captureRefusals } from "../../support/captureRefusals.js";
 import {
   confirmWithPin,
   openConfirmScreen,
@@ -112,19 +113,36 @@ export async function captureLongContent({ backend, openPhone }) {
   const scene = await createScene(backend, {
     fullName: "Anne-Marie Wilhelmina Żółć-O'Neill af Frederiksberg Rosenkrantz-Gyldenstierne II",
     venueName: "Restaurant Den Lille Havfrues Gamle Vinkælder",
-    offerFields: { title: "Three courses from the chef's counter after the last seating" }
+    offerFields: {
+      title: "Three courses from the chef's counter after the last seating",
+      terms:
+        "You and up to three guests at one table. Food only, and not with the wine pairing or any other offer. Mention the club when you book."
+    }
   });
   const now = backend.clock.getNow().getTime() + 2 * HOUR_MS;
   const phone = await openPhone({ account: scene.member, now });
+  await captureWithText(phone, "2 hours fast", "offers-wrong-clock");
   await phone.openTab("Card");
-  await captureWithText(phone, "2 hours fast", "card-long-wrong-clock");
+  await phone.press("Close the welcome");
+  await phone.capture("card-long");
+  await phone.press("Profile");
+  await phone.capture("profile-long");
+  await phone.press("Back");
   await phone.openTab("Offers");
   await openConfirmScreen(phone, scene.venue);
   for (let index = 0; index < 3; index += 1) await confirmWithPin(phone, WRONG_PIN);
   await captureWithText(phone, "Try again in", "confirm-long-locked");
+
+  await phone.setAirplaneMode(true);
+  await phone.page.evaluate((lockMs) => window.previewServices.clock.advance(lockMs), HOUR_MS);
+  await confirmWithPin(phone, scene.venue.pin);
+  await captureWithText(phone, "Saved offline", "receipt-long");
+  await phone.press("Done");
+  await openHistory(phone);
+  await captureWithText(phone, "Waiting for signal", "history-long");
 }
 
-export async function captureRefusals({ backend, openPhone }) {
+export async function captureConfirmRefusals({ backend, openPhone }) {
   const scene = await createScene(backend);
   const phone = await openPhone({ account: scene.member });
   await openConfirmScreen(phone, scene.venue);
@@ -137,6 +155,13 @@ export async function captureRefusals({ backend, openPhone }) {
   await phone.press("Done");
 
   await openConfirmScreen(phone, scene.venue);
+  await captureRefusals(phone, {
+    functionName: "recordRedemption",
+    sendRequest: () => confirmWithPin(phone, WRONG_PIN),
+    reasons: ["offer_not_live"]
+  });
+  await phone.press("Close");
+  await phone.press("Use this offer");
   await phone.getButton("Confirm").waitFor();
   await redeemOffer(backend, scene);
   await captureWithText(phone, "yours again after midnight", "confirm-already-used");
@@ -149,7 +174,7 @@ export async function captureDemoHistory({ openPhone }) {
 }
 
 export async function captureLoadFailures({ backend, openPhone }) {
-  const { member } = await createScene(backend);
+  const { member, venue } = await createScene(backend);
   const phone = await openPhone();
   await phone.page.evaluate(() => {
     const { database } = window.previewServices;
@@ -161,11 +186,23 @@ export async function captureLoadFailures({ backend, openPhone }) {
       return () => {};
     };
   });
+  const failCardListener = () =>
+    phone.page.evaluate(() => window.cardListener.onError({ reason: "unavailable" }));
   await phone.signIn(member);
   await phone.openTab("Card");
   await phone.capture("card-loading");
-  await phone.page.evaluate(() => window.cardListener.onError({ reason: "unavailable" }));
+  await phone.openTab("Offers");
+  await openConfirmScreen(phone, venue);
+  await phone.capture("confirm-loading");
+  await phone.press("Close");
+  await phone.press("Back");
+  await phone.openTab("Card");
+  await failCardListener();
   await captureWithText(phone, "This didn't load", "card-failure");
+  await phone.press("Profile");
+  await phone.capture("profile-loading");
+  await failCardListener();
+  await captureWithText(phone, "We couldn't reach Fyraften", "profile-failure");
 
   await phone.page.evaluate(() => {
     // React logs the render error that this scene causes on purpose.

@@ -60,6 +60,8 @@ export async function captureSigningIn({ backend, openPhone }) {
   await phone.signIn(member);
   await phone.getText("Signing you in…").waitFor();
   await phone.capture("signing-in");
+  await phone.setAirplaneMode(true);
+  await phone.capture("signing-in-offline");
 }
 
 // In a frame over the app, because a capture needs the app's own document.
