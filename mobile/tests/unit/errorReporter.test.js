@@ -100,3 +100,14 @@ test("a failure that repeats is reported once", async () => {
   await waitFor(() => expect(server.bodies.join()).toContain("rsvp"));
   expect(server.listEvents()).toHaveLength(2);
 });
+
+test("a session is sent when it is started, and not before", async () => {
+  errorReporter.reportError(new Error("an event that follows any automatic session"));
+  await waitForEvents(1);
+  expect(server.bodies).toHaveLength(1);
+
+  errorReporter.startSession();
+
+  await waitFor(() => expect(server.bodies).toHaveLength(2));
+  expect(JSON.parse(server.bodies[1]).sessions).toHaveLength(1);
+});
