@@ -59,6 +59,12 @@ export async function captureEmptyConsole({ backend, openPhone }) {
   await phone.capture("review-deletions-each-state");
   await phone.press("Back");
 
+  await phone.page.evaluate(stubCollections, { deletionRequests: [] });
+  await pressRow(phone, "Deletion requests");
+  await phone.getText("No deletion requests").waitFor();
+  await phone.capture("review-deletions-empty");
+  await phone.press("Back");
+
   await pressRow(phone, "Audit log");
   await phone.getText("Nothing logged yet").waitFor();
   await phone.capture("review-audit-log-empty");

@@ -49,7 +49,11 @@ export async function captureFirstEvent({ backend, openPhone }) {
   await phone.openTab("Events");
   await phone.getText("No events coming up").waitFor();
   await phone.capture("events-empty");
+  await phone.setAirplaneMode(true);
   await phone.press("Past", "radio");
+  await phone.getText("You're offline").waitFor();
+  await phone.capture("past-offline-unstored");
+  await phone.setAirplaneMode(false);
   await phone.getText("No past events").waitFor();
   await phone.capture("past-empty");
   await phone.press("Upcoming", "radio");

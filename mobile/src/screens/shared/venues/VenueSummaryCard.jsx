@@ -26,7 +26,7 @@ export function VenueSummaryCard({ venue, statusTag }) {
           {joinDetails(VENUE_KIND_LABELS[kind], cuisines.join(", "))}
         </IconLine>
         <IconLine icon={MapPin} selectable>
-          {joinDetails(neighbourhood, address)}
+          {joinDetails(neighbourhood, joinLastWords(address))}
         </IconLine>
         {Boolean(menuUrl) && (
           <IconLine icon={BookOpen} numberOfLines={1} selectable>
@@ -36,4 +36,9 @@ export function VenueSummaryCard({ venue, statusTag }) {
       </YStack>
     </ContentCard>
   );
+}
+
+// An address ends in a house number or a district's letter, which should not wrap by itself.
+function joinLastWords(text) {
+  return text.replace(/ (?=\S+$)/, "\u00a0");
 }

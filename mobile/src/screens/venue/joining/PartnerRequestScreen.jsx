@@ -43,6 +43,7 @@ export function PartnerRequestScreen({ navigation }) {
         {...layoutProps}
         footer={<ActionButton label="Describe your venue" onPress={() => openForm()} />}
       >
+        <OfflineBanner query={query} />
         <PartnerIntroduction />
       </ScreenLayout>
     );
