@@ -46,7 +46,7 @@ export function VisitFeed({ onSearch }) {
           {friendships.length > requests.length && (
             <ContentSection
               title="Where they've been"
-              marginBottom={-8}
+              marginBottom={feed.data?.length > 0 ? -8 : 8}
               trailing={
                 <ActionButton
                   label="All friends"
