@@ -8,7 +8,7 @@ import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 
 /** The sentence, icon and optional tone of each audit entry's `action`. */
-export const AUDIT_ACTIONS = {
+const AUDIT_ACTIONS = {
   application_approved: { label: "Approved an application", icon: UserRoundCheck, tone: "success" },
   application_rejected: { label: "Rejected an application", icon: UserRoundX, tone: "danger" },
   profile_change_approved: {
