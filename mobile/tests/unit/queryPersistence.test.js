@@ -69,6 +69,17 @@ test("a stored query is restored after 60 days and is kept while unused", async 
   expect(getData("members/anna")).toBe("card");
 });
 
+test("a stored query gets a listener after the phone's clock was set back", async () => {
+  await observeQuery("members/anna", "old card");
+  await saveClient();
+  jest.setSystemTime(Date.now() - DAY_MS);
+  await restoreClient();
+
+  await observeQuery("members/anna", "new card");
+
+  expect(getData("members/anna")).toBe("new card");
+});
+
 test("a query without isStored is not written", async () => {
   await observeQuery("friendships/feed", "visits", {});
 

@@ -39,7 +39,8 @@ export function liveQueryOptions(
   return queryOptions({
     queryKey: ["live", descriptor],
     queryFn: startListener,
-    staleTime: (query) => (unsubscribeByQuery.has(query) ? Infinity : 0),
+    // With 0, data stored while the clock was fast would count as fresh and start no listener.
+    staleTime: (query) => (unsubscribeByQuery.has(query) ? Infinity : -Infinity),
     meta: { isStored, isEssential },
     gcTime: isStored ? Infinity : 0,
     ...options
