@@ -30,7 +30,7 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
       if (textScale) await setTextScale(phone, textScale);
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await waitUntilSettled(page);
       const path = join(outputDirectory, `${name}.${variantName}.png`);
       await page.screenshot({ path });
       if (textScale) await setTextScale(phone, 1);
@@ -64,4 +64,10 @@ export async function runScene({ scene, browser, backend, outputDirectory, isQui
   problems.push(...phones.flatMap((phone) => phone.consoleProblems));
   await Promise.all(phones.map((phone) => phone.close()));
   return { captures, problems: [...new Set(problems)] };
+}
+
+// A new colour scheme or size reaches the app with the next frame, which a busy machine delays.
+async function waitUntilSettled(page) {
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  await page.waitForTimeout(SETTLE_DURATION_MS);
 }

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildCatalogVenue, buildCatalogVenues } from "../support/catalogBuilders";
 import { createIsolatedCatalog } from "../support/createIsolatedCatalog";
 import { getShownOfferTitles } from "../support/getShownOfferTitles";
+import { fitOfferCards } from "../support/listLayout";
 import { renderApp } from "../support/renderApp";
 import { fillField, pressControl } from "../support/userActions";
 
@@ -50,6 +51,7 @@ function recordReads(services, requests) {
 }
 
 test("12 stored offers show on a cold start without signal 3 days later", async () => {
+  fitOfferCards(12);
   const app = await openSyncedApp(12);
   app.device.connectivity.setOnline(false);
 

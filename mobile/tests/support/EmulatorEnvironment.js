@@ -1,3 +1,4 @@
+const { Agent } = require("node:http");
 const { createRequire } = require("node:module");
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
@@ -10,6 +11,18 @@ class NodeXmlHttpRequest extends requireOutsideSandbox("xhr2") {
   }
 }
 
+// The Firestore emulator closes each connection after its response. A request on a reused one
+// fails, and after two such failures in a row the SDK waits 5 to 15 s.
+NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+// A render can block the event loop until the server has closed an idle connection, and unlike a
+// phone, Node does not repeat a request that fails on one.
+function fetchWithoutKeepAlive(...args) {
+  const request = new Request(...args);
+  request.headers.set("Connection", "close");
+  return fetch(request);
+}
+
 /**
  * React Native's test environment, plus what must run in plain Node: the network, and the global
  * `backend`, which is the demo project's local backend with every fixture as a method.
@@ -18,7 +31,7 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
     this.global.nodeNetwork = {
-      fetch,
+      fetch: fetchWithoutKeepAlive,
       Headers,
       Request,
       Response,

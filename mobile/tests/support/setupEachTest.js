@@ -1,5 +1,6 @@
 import { format } from "node:util";
 import { configure } from "@testing-library/react-native";
+import { resetListHeight } from "./listLayout";
 import { closeRenderedApps } from "./renderedApps";
 
 // The presets replace the network with mocks; these tests talk to the real emulators.
@@ -21,6 +22,7 @@ for (const method of ["error", "warn"]) {
 
 afterEach(async () => {
   await closeRenderedApps();
+  resetListHeight();
   const problems = consoleProblems;
   consoleProblems = [];
   expect(problems).toEqual([]);
