@@ -61,6 +61,7 @@ service cloud.firestore {
       allow read: if isReviewer();
     }
 
+    // Here and in eventAttendances, `read` also lets the owner query for her own document id.
     match /profileChanges/{userId} {
       allow read: if hasAccount(userId) || isReviewer();
     }

@@ -84,7 +84,6 @@ async function writeDecision(transaction, { application, user, caller, now, fiel
     action: `application_${fields.status}`,
     caller,
     targetName: application.fullName,
-
     note: fields.reviewerNote,
     now
   });

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from "node:crypto";
-import { CODE_LENGTH, CODE_LIFETIME_MS, DomainError } from "@fyraften/domain";
+import { CODE_LENGTH, CODE_LIFETIME_MS, DomainError, SECOND_MS } from "@fyraften/domain";
 import { createChallengeRepository } from "../database/repositories/challengeRepository.js";
 import { createRateLimitRepository } from "../database/repositories/rateLimitRepository.js";
 import { renderMail } from "../notifications/renderMail.js";
@@ -7,6 +7,8 @@ import { getAddressCounters, getIpCounter } from "./codeLimits.js";
 import { computeHmac, isSameHmac } from "./computeHmac.js";
 import { requireBelowLimit } from "./rateLimitService.js";
 
+// Shorter than the phone's request timeout, so that it gets the refusal.
+const SEND_TIMEOUT_MS = 12 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Mails `buildMessage(code)` to `email`, and returns the `{ challengeId }` that the code answers. */
@@ -18,7 +20,8 @@ export async function sendChallenge(context, { purpose, email, buildMessage }) {
   await storeChallenge(context, { challengeId, purpose, email, codeHash });
 
   try {
-    await mailSender.sendMail({ to: email, ...renderMail(buildMessage(code), getContactEmail()) });
+    const mail = { to: email, ...renderMail(buildMessage(code), getContactEmail()) };
+    await mailSender.sendMail(mail, { timeoutMs: SEND_TIMEOUT_MS });
   } catch (error) {
     await errorReporter.reportError(error, { functionName: "sendChallenge" });
     await cancelChallenge(context, { challengeId, email });

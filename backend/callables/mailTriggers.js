@@ -6,7 +6,7 @@ export const mailTriggers = {
   sendQueuedMail: {
     document: "mailQueue/{mailId}",
     handler: createLazyHandler(loadMailDeliveryService, "sendQueuedMail"),
-    // A mass cancellation then uses at most 9 SMTP connections, and no send outlasts its lease.
+    // Limits this trigger to 9 SMTP connections during a mass cancellation.
     options: { maxInstances: 3, concurrency: 15 }
   }
 };

@@ -68,11 +68,9 @@ async function writeReviewerChange(transaction, { user, isReviewer, caller, now 
   await recordDecision(transaction, {
     user,
     message: isReviewer ? REVIEWER_ADDED_MESSAGE : REVIEWER_REMOVED_MESSAGE,
-
     action: isReviewer ? "reviewer_added" : "reviewer_removed",
     caller,
     targetName: user.email,
-
     now
   });
 }

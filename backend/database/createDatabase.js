@@ -59,6 +59,8 @@ function createStore(firestore, reader, applyWrite) {
     createId: () => firestore.collection("ids").doc().id,
     get: async (path) => (await getAll([path]))[0],
     getAll,
+    // Takes no lock, even in a transaction.
+    getUnlockedSnapshot: (path) => firestore.doc(path).get(),
     list: async (query) => (await reader.get(query)).docs.map(convertSnapshot),
     count: async (query) => (await reader.get(query.count())).data().count,
     create: (path, fields) => applyWrite("create", firestore.doc(path), fields),

@@ -22,7 +22,7 @@ export async function syncAttendeeCopies({ database, userId, now }) {
   }
 }
 
-/** Copies the profile to the RSVPs in the member's attendance mirror, which drops ended events. */
+/** Copies the profile to the RSVPs in the member's attendance mirror, which a join prunes. */
 export async function syncCurrentAttendeeCopies({ database, userId }) {
   for (const eventId of await createAttendeeRepository(database).listMirroredEventIds(userId)) {
     await copyProfile({ database, eventId, userId });

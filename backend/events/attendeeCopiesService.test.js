@@ -68,7 +68,7 @@ test("a suspended member leaves a past guest list", async (t) => {
   assert.deepEqual(await listRsvps(pastEvent), []);
 });
 
-test("a new role reaches only the guest lists that are ahead", async (t) => {
+test("a new role reaches only the guest lists in the attendance mirror", async (t) => {
   const { backend, guest, pastEvent, nextEvent, listRsvps } = await createHistoryScenario(t);
 
   await backend.call("updateProfile", guest, { jobRole: "chef", workplace: "Glød" });

@@ -21,11 +21,11 @@ export function joinWaitingList({ database, caller, input, now }) {
 }
 
 export async function leaveEvent({ database, eventId, userId, now }) {
-  const hasWaitingMembers = await database.runTransaction(async (transaction) => {
+  const needsGuestUpdate = await database.runTransaction(async (transaction) => {
     const attendees = createAttendeeRepository(transaction);
     const event = await getExistingEvent(transaction, { eventId });
     const status = await attendees.getStatus(eventId, userId);
-    if (!status) return false;
+    if (!status) return event.isGuestUpdatePending;
 
     // Cancellation has already set the counts to 0.
     if (event.status !== "cancelled") {
@@ -35,7 +35,7 @@ export async function leaveEvent({ database, eventId, userId, now }) {
     await attendees.removeAttendee({ eventId, status, userId });
     return event.waitingCount > 0;
   });
-  if (hasWaitingMembers) await updateEventGuests({ database, eventId, now });
+  if (needsGuestUpdate) await updateEventGuests({ database, eventId, now });
 }
 
 async function joinEvent({ database, caller, eventId, canWait, now }) {

@@ -18,7 +18,7 @@ export async function syncMemberCopies({ database, userId, now }) {
 
 /**
  * Writes `fields`, which hold no name, photo or status, to the caller's member document, and
- * updates only the copies that they affect. A past guest list keeps the `jobRole` of its time.
+ * updates only the copies that they affect. A past guest list may keep an older `jobRole`.
  */
 export async function updateOwnMember({ database, caller, fields, now }) {
   const { userId } = caller;

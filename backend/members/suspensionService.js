@@ -50,7 +50,6 @@ async function changeMemberStatus(
       action,
       caller,
       targetName: member.fullName,
-
       note: fields.suspensionNote,
       now
     });

@@ -1,6 +1,8 @@
 import { SECOND_MS } from "@fyraften/domain";
 
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+// Includes the wait for a pooled connection, and is shorter than a queued mail's lease.
+const DEFAULT_SEND_TIMEOUT_MS = 45 * SECOND_MS;
 const POOL_OPTIONS = {
   pool: true,
   maxConnections: 3,
@@ -20,14 +22,22 @@ export function createMailSender(getSettings) {
 
   return {
     /** A rejection's `isRecipientRefused` says that the server will not deliver to `to`. */
-    async sendMail({ to, subject, text, html }) {
+    async sendMail({ to, subject, text, html }, { timeoutMs = DEFAULT_SEND_TIMEOUT_MS } = {}) {
       const { smtpUrl, from } = getSettings();
       const { createTransport } = await import("nodemailer");
+      const signal = AbortSignal.timeout(timeoutMs);
 
       if (pendingSendCount === 0) transport = createTransport({ url: smtpUrl, ...POOL_OPTIONS });
       pendingSendCount += 1;
       try {
-        await transport.sendMail({ from, to: { name: "", address: to }, subject, text, html });
+        await transport.sendMail({
+          from,
+          to: { name: "", address: to },
+          subject,
+          text,
+          html,
+          signal
+        });
       } catch (error) {
         throw createAnonymousError(error);
       } finally {

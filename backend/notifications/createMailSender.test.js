@@ -97,3 +97,11 @@ test("every waiting mail fails while the server refuses connections", async (t) 
     Array(5).fill(false)
   );
 });
+
+test("a mail that waits for a connection fails after timeoutMs", async (t) => {
+  const { sendMail } = await startSmtpServer(t, { onConnect() {} });
+
+  const sends = Array.from({ length: 4 }, () => sendMail(MESSAGE, { timeoutMs: 50 }));
+
+  await Promise.all(sends.map((send) => assert.rejects(send, /ABORT/)));
+});

@@ -21,7 +21,7 @@ async function createOfferScenario(testContext, venueFields) {
   };
 }
 
-async function setUpFullVenue(testContext, publishedCount) {
+async function createFullVenueScenario(testContext, publishedCount) {
   const context = await createOfferScenario(testContext);
   const offer = await context.saveOffer();
   const storedOffer = await context.getOffer(offer);
@@ -152,7 +152,7 @@ test("a venue with no PIN can save a draft", async (t) => {
 });
 
 test("of two offers published together as the 50th, one is refused", async (t) => {
-  const { saveOffer } = await setUpFullVenue(t, MAX_PUBLISHED_OFFER_COUNT - 1);
+  const { saveOffer } = await createFullVenueScenario(t, MAX_PUBLISHED_OFFER_COUNT - 1);
 
   const results = await Promise.allSettled([saveOffer(), saveOffer()]);
 
@@ -161,7 +161,10 @@ test("of two offers published together as the 50th, one is refused", async (t) =
 });
 
 test("a published offer can be edited at the limit", async (t) => {
-  const { saveOffer, getOffer, offer } = await setUpFullVenue(t, MAX_PUBLISHED_OFFER_COUNT);
+  const { saveOffer, getOffer, offer } = await createFullVenueScenario(
+    t,
+    MAX_PUBLISHED_OFFER_COUNT
+  );
 
   await saveOffer({ ...offer, title: "Early bird" });
 

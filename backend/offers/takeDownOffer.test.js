@@ -8,7 +8,7 @@ import { createTestBackend } from "../tests/createTestBackend.js";
 
 const NOTE = "The price is misleading.";
 
-async function setUpTakedown(testContext) {
+async function createTakedownScenario(testContext) {
   const backend = createTestBackend(testContext);
   const [venue, reviewer] = await Promise.all([createVenue(backend), createReviewer(backend)]);
   const offer = await createOffer(backend, venue);
@@ -18,7 +18,7 @@ async function setUpTakedown(testContext) {
 }
 
 test("an offer that is taken down leaves the catalog", async (t) => {
-  const { backend } = await setUpTakedown(t);
+  const { backend } = await createTakedownScenario(t);
 
   const [catalog] = await backend.listDocuments("catalogVenues");
 
@@ -26,7 +26,7 @@ test("an offer that is taken down leaves the catalog", async (t) => {
 });
 
 test("the venue's staff get the reviewer's note by mail", async (t) => {
-  const { backend, venue } = await setUpTakedown(t);
+  const { backend, venue } = await createTakedownScenario(t);
 
   const [mail] = await backend.listDocuments("mailQueue");
 
@@ -34,7 +34,7 @@ test("the venue's staff get the reviewer's note by mail", async (t) => {
 });
 
 test("a takedown is written to the audit log", async (t) => {
-  const { backend, reviewer } = await setUpTakedown(t);
+  const { backend, reviewer } = await createTakedownScenario(t);
 
   const [entry] = await backend.listDocuments("auditEntries");
 
@@ -42,13 +42,13 @@ test("a takedown is written to the audit log", async (t) => {
 });
 
 test("a second takedown is refused as already decided", async (t) => {
-  const { backend, reviewer, input } = await setUpTakedown(t);
+  const { backend, reviewer, input } = await createTakedownScenario(t);
 
   await assertRefusal(backend.call("takeDownOffer", reviewer, input), "already_decided");
 });
 
 test("staff cannot resume an offer that was taken down", async (t) => {
-  const { backend, venue, input } = await setUpTakedown(t);
+  const { backend, venue, input } = await createTakedownScenario(t);
 
   await assertRefusal(
     backend.call("setOfferStatus", venue.staff, { ...input, status: "published" }),
@@ -57,7 +57,7 @@ test("staff cannot resume an offer that was taken down", async (t) => {
 });
 
 test("staff can publish the offer again by editing it", async (t) => {
-  const { backend, venue, offer } = await setUpTakedown(t);
+  const { backend, venue, offer } = await createTakedownScenario(t);
 
   await createOffer(backend, venue, { ...offer, title: "Honest price" });
 
@@ -66,7 +66,7 @@ test("staff can publish the offer again by editing it", async (t) => {
 });
 
 test("only a reviewer can take an offer down", async (t) => {
-  const { backend, venue, input } = await setUpTakedown(t);
+  const { backend, venue, input } = await createTakedownScenario(t);
 
   await assertRefusal(backend.call("takeDownOffer", venue.staff, input), "permission_denied");
 });

@@ -90,7 +90,6 @@ export function declinePartnerRequest({ database, caller, input, now }) {
       action: "partner_request_declined",
       caller,
       targetName: request.name,
-
       note,
       now
     });

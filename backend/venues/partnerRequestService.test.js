@@ -7,7 +7,7 @@ import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
 import { listQueuedMail } from "../tests/listQueuedMail.js";
 
-async function setUpRequest(t) {
+async function createRequestScenario(t) {
   const backend = createTestBackend(t);
   const reviewer = await createReviewer(backend);
   const { requestId, requester } = await createPartnerRequest(backend, { name: "Morgenfrue" });
@@ -22,7 +22,7 @@ async function setUpRequest(t) {
 }
 
 test("reviewers are told about a new request", async (t) => {
-  const { backend, reviewer } = await setUpRequest(t);
+  const { backend, reviewer } = await createRequestScenario(t);
 
   const [mail] = await listQueuedMail(backend, reviewer);
 
@@ -30,13 +30,13 @@ test("reviewers are told about a new request", async (t) => {
 });
 
 test("a second request is refused while one is pending", async (t) => {
-  const { backend, requester } = await setUpRequest(t);
+  const { backend, requester } = await createRequestScenario(t);
 
   await assertRefusal(createPartnerRequest(backend, { requester }), "partner_request_pending");
 });
 
 test("approval makes the requester staff of the venue that she described", async (t) => {
-  const { backend, requester, approveRequest } = await setUpRequest(t);
+  const { backend, requester, approveRequest } = await createRequestScenario(t);
 
   await approveRequest();
 
@@ -45,7 +45,7 @@ test("approval makes the requester staff of the venue that she described", async
 });
 
 test("a decided request cannot be decided again", async (t) => {
-  const { approveRequest, declineRequest } = await setUpRequest(t);
+  const { approveRequest, declineRequest } = await createRequestScenario(t);
   await approveRequest();
 
   await assertRefusal(approveRequest(), "already_decided");
@@ -53,7 +53,7 @@ test("a decided request cannot be decided again", async (t) => {
 });
 
 test("a reviewer cannot decide her own request", async (t) => {
-  const { backend, reviewer } = await setUpRequest(t);
+  const { backend, reviewer } = await createRequestScenario(t);
   const { requestId } = await createPartnerRequest(backend, { requester: reviewer });
 
   for (const name of ["approvePartnerRequest", "declinePartnerRequest"]) {
@@ -65,7 +65,7 @@ test("a reviewer cannot decide her own request", async (t) => {
 });
 
 test("a declined requester gets the reviewer's note by mail", async (t) => {
-  const { backend, requester, declineRequest } = await setUpRequest(t);
+  const { backend, requester, declineRequest } = await createRequestScenario(t);
 
   await declineRequest("Send us your <b>CVR</b> number.");
 
@@ -74,7 +74,7 @@ test("a declined requester gets the reviewer's note by mail", async (t) => {
 });
 
 test("an account can send only a few requests a day", async (t) => {
-  const { backend, reviewer, requester, declineRequest } = await setUpRequest(t);
+  const { backend, reviewer, requester, declineRequest } = await createRequestScenario(t);
   await declineRequest();
   for (let count = 1; count < MAX_DAILY_PARTNER_REQUEST_COUNT; count += 1) {
     const { requestId } = await createPartnerRequest(backend, { requester });

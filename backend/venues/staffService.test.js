@@ -17,7 +17,7 @@ import { setDailyCount } from "../tests/setDailyCount.js";
 const MAX_CUSTOM_CLAIMS_BYTES = 1000;
 const FULL_VENUE_IDS = Array.from({ length: MAX_VENUE_COUNT_PER_ACCOUNT }, () => randomUUID());
 
-async function setUpVenue(t) {
+async function createVenueScenario(t) {
   const backend = createTestBackend(t);
   const venue = await createVenue(backend, { name: "Bar Lanterne" });
   const removeStaff = (caller, { userId }) =>
@@ -26,7 +26,7 @@ async function setUpVenue(t) {
 }
 
 test("an invited colleague is told by mail", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createVenueScenario(t);
 
   const colleague = await addColleague(backend, venue);
 
@@ -35,7 +35,7 @@ test("an invited colleague is told by mail", async (t) => {
 });
 
 test("someone on the staff cannot be invited again", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createVenueScenario(t);
 
   const invitation = addColleague(backend, venue, { email: venue.staff.email.toUpperCase() });
 
@@ -43,7 +43,7 @@ test("someone on the staff cannot be invited again", async (t) => {
 });
 
 test("an invitation to a full staff list is refused and creates no account", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createVenueScenario(t);
   await backend.database.runBulkWrite((store) => {
     for (let index = 1; index < MAX_STAFF_COUNT; index += 1) {
       store.set(`venues/${venue.venueId}/staff/user${index}`, { email: `${index}@fyraften.test` });
@@ -56,7 +56,7 @@ test("an invitation to a full staff list is refused and creates no account", asy
 });
 
 test("invitations stop at the daily limit", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createVenueScenario(t);
   await setDailyCount(backend, {
     action: "inviteStaff",
     userId: venue.staff.userId,
@@ -69,7 +69,7 @@ test("invitations stop at the daily limit", async (t) => {
 });
 
 test("an account with the most venues allowed cannot be invited to another", async (t) => {
-  const { backend, venue } = await setUpVenue(t);
+  const { backend, venue } = await createVenueScenario(t);
   const account = await createAccount(backend);
   await changeAccess(backend, account, { venueIds: FULL_VENUE_IDS });
 
@@ -87,7 +87,7 @@ test("the claims of an account with the most venues allowed fit in a token", () 
 });
 
 test("a removed colleague keeps her other venue", async (t) => {
-  const { backend, venue, removeStaff } = await setUpVenue(t);
+  const { backend, venue, removeStaff } = await createVenueScenario(t);
   const otherVenue = await createVenue(backend);
   await addColleague(backend, venue, otherVenue.staff);
 
@@ -98,13 +98,13 @@ test("a removed colleague keeps her other venue", async (t) => {
 });
 
 test("the last staff member cannot be removed", async (t) => {
-  const { venue, removeStaff } = await setUpVenue(t);
+  const { venue, removeStaff } = await createVenueScenario(t);
 
   await assertRefusal(removeStaff(venue.staff, venue.staff), "last_staff_member");
 });
 
 test("two colleagues who leave at the same moment leave one behind", async (t) => {
-  const { backend, venue, removeStaff } = await setUpVenue(t);
+  const { backend, venue, removeStaff } = await createVenueScenario(t);
   const colleague = await addColleague(backend, venue);
 
   await Promise.allSettled([

@@ -6,7 +6,7 @@ import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
 import { listQueuedMail } from "../tests/listQueuedMail.js";
 
-async function setUpDeactivatedVenue(t) {
+async function createDeactivatedVenueScenario(t) {
   const backend = createTestBackend(t);
   const reviewer = await createReviewer(backend);
   const venue = await createVenue(backend);
@@ -22,13 +22,13 @@ async function setUpDeactivatedVenue(t) {
 }
 
 test("a deactivated venue is inactive in the catalog", async (t) => {
-  const { isActiveInCatalog } = await setUpDeactivatedVenue(t);
+  const { isActiveInCatalog } = await createDeactivatedVenueScenario(t);
 
   assert.equal(await isActiveInCatalog(), false);
 });
 
 test("a reactivated venue is active in the catalog", async (t) => {
-  const { isActiveInCatalog, reactivateVenue } = await setUpDeactivatedVenue(t);
+  const { isActiveInCatalog, reactivateVenue } = await createDeactivatedVenueScenario(t);
 
   await reactivateVenue();
 
@@ -36,7 +36,7 @@ test("a reactivated venue is active in the catalog", async (t) => {
 });
 
 test("the staff of a deactivated venue get the reviewer's note", async (t) => {
-  const { backend, venue } = await setUpDeactivatedVenue(t);
+  const { backend, venue } = await createDeactivatedVenueScenario(t);
 
   const [mail] = await listQueuedMail(backend, venue.staff);
 
@@ -44,14 +44,14 @@ test("the staff of a deactivated venue get the reviewer's note", async (t) => {
 });
 
 test("a venue without staff cannot be reactivated", async (t) => {
-  const { backend, venue, reactivateVenue } = await setUpDeactivatedVenue(t);
+  const { backend, venue, reactivateVenue } = await createDeactivatedVenueScenario(t);
   await backend.database.delete(`venues/${venue.venueId}/staff/${venue.staff.userId}`);
 
   await assertRefusal(reactivateVenue(), "venue_has_no_staff");
 });
 
 test("a reviewer cannot reactivate a venue where she is staff", async (t) => {
-  const { backend, reviewer, venue, reactivateVenue } = await setUpDeactivatedVenue(t);
+  const { backend, reviewer, venue, reactivateVenue } = await createDeactivatedVenueScenario(t);
   await addColleague(backend, venue, reviewer);
 
   await assertRefusal(reactivateVenue(), "self_review_forbidden");

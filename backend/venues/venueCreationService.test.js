@@ -7,7 +7,7 @@ import { assertRefusal } from "../tests/assertRefusal.js";
 import { createTestBackend } from "../tests/createTestBackend.js";
 import { listQueuedMail } from "../tests/listQueuedMail.js";
 
-async function setUpReviewer(t) {
+async function createReviewerScenario(t) {
   const backend = createTestBackend(t);
   const reviewer = await createReviewer(backend);
   const createVenue = (fields) =>
@@ -21,7 +21,7 @@ async function setUpReviewer(t) {
 }
 
 test("a new venue's manager is invited by mail at her normalised address", async (t) => {
-  const { backend, createVenue } = await setUpReviewer(t);
+  const { backend, createVenue } = await createReviewerScenario(t);
 
   await createVenue({ managerEmail: " Asta@Fyraften.test " });
 
@@ -30,7 +30,7 @@ test("a new venue's manager is invited by mail at her normalised address", async
 });
 
 test("a member who becomes a manager keeps her membership", async (t) => {
-  const { backend, createVenue } = await setUpReviewer(t);
+  const { backend, createVenue } = await createReviewerScenario(t);
   const member = await createMember(backend);
 
   const { venueId } = await createVenue({ managerEmail: member.email });
@@ -40,7 +40,7 @@ test("a member who becomes a manager keeps her membership", async (t) => {
 });
 
 test("a new venue's catalog document holds only its public fields", async (t) => {
-  const { backend, createVenue } = await setUpReviewer(t);
+  const { backend, createVenue } = await createReviewerScenario(t);
 
   const { venueId } = await createVenue({ menuUrl: "barlanterne.example/menu" });
 
@@ -58,7 +58,7 @@ test("a new venue's catalog document holds only its public fields", async (t) =>
 });
 
 test("a repeated call with one clientId creates one venue", async (t) => {
-  const { backend, createVenue } = await setUpReviewer(t);
+  const { backend, createVenue } = await createReviewerScenario(t);
   const clientId = randomUUID();
 
   await createVenue({ clientId });
@@ -68,7 +68,7 @@ test("a repeated call with one clientId creates one venue", async (t) => {
 });
 
 test("invalid details are refused with the field named", async (t) => {
-  const { createVenue } = await setUpReviewer(t);
+  const { createVenue } = await createReviewerScenario(t);
   const cases = [
     ["name", { name: "  " }],
     ["kind", { kind: "nightclub" }],

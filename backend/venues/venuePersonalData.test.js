@@ -10,7 +10,7 @@ import { createTestBackend } from "../tests/createTestBackend.js";
 import { listQueuedMail } from "../tests/listQueuedMail.js";
 import { eraseVenueData, exportVenueData } from "./venuePersonalData.js";
 
-async function setUpManager(t) {
+async function createManagerScenario(t) {
   const backend = createTestBackend(t);
   const venue = await createVenue(backend, { name: "Bar Lanterne" });
   const context = { ...backend, userId: venue.staff.userId, now: backend.clock.getNow() };
@@ -18,7 +18,7 @@ async function setUpManager(t) {
 }
 
 test("the export lists a person's venues and partner requests", async (t) => {
-  const { backend, venue, context } = await setUpManager(t);
+  const { backend, venue, context } = await createManagerScenario(t);
   await createPartnerRequest(backend, { requester: venue.staff, name: "Morgenfrue" });
 
   const { staffRoles, partnerRequests } = await exportVenueData(context);
@@ -34,7 +34,7 @@ test("the export lists a person's venues and partner requests", async (t) => {
 });
 
 test("erasing leaves no staff role or partner request", async (t) => {
-  const { backend, venue, context } = await setUpManager(t);
+  const { backend, venue, context } = await createManagerScenario(t);
   await createPartnerRequest(backend, { requester: venue.staff });
 
   await eraseVenueData(context);
@@ -43,7 +43,7 @@ test("erasing leaves no staff role or partner request", async (t) => {
 });
 
 test("a venue stays active while a colleague remains", async (t) => {
-  const { backend, venue, context } = await setUpManager(t);
+  const { backend, venue, context } = await createManagerScenario(t);
   await addColleague(backend, venue);
 
   await eraseVenueData(context);
@@ -52,7 +52,7 @@ test("a venue stays active while a colleague remains", async (t) => {
 });
 
 test("erasing the last staff member deactivates the venue", async (t) => {
-  const { backend, venue, context } = await setUpManager(t);
+  const { backend, venue, context } = await createManagerScenario(t);
 
   await eraseVenueData(context);
 
@@ -60,7 +60,7 @@ test("erasing the last staff member deactivates the venue", async (t) => {
 });
 
 test("reviewers are told once that a venue has no staff, even when the erasure is repeated", async (t) => {
-  const { backend, context } = await setUpManager(t);
+  const { backend, context } = await createManagerScenario(t);
   const reviewer = await createReviewer(backend);
 
   await eraseVenueData(context);

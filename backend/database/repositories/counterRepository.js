@@ -7,7 +7,7 @@ export function createCounterRepository(store) {
      * a precondition: transactions that each held a read lock would block each other's write.
      */
     async prepareIncrement(name) {
-      const snapshot = await readCounter(store.collection("counters").doc(name));
+      const snapshot = await readCounter(store, `counters/${name}`);
       const nextValue = snapshot.get("value") + 1;
       const precondition = { lastUpdateTime: snapshot.updateTime };
       return {
@@ -19,10 +19,10 @@ export function createCounterRepository(store) {
 }
 
 // A precondition needs an existing document. Adding 0 creates one and changes no existing value.
-async function readCounter(reference) {
-  const snapshot = await reference.get();
+async function readCounter(store, path) {
+  const snapshot = await store.getUnlockedSnapshot(path);
   if (snapshot.exists) return snapshot;
 
-  await reference.set({ value: FieldValue.increment(0) }, { merge: true });
-  return reference.get();
+  await snapshot.ref.set({ value: FieldValue.increment(0) }, { merge: true });
+  return store.getUnlockedSnapshot(path);
 }

@@ -7,7 +7,7 @@ export function createEventRepository(store) {
 
     /** Takes no lock. Pass `precondition` to updateEvent, which then fails if `event` is stale. */
     async getEventWithPrecondition(eventId) {
-      const snapshot = await store.collection("events").doc(eventId).get();
+      const snapshot = await store.getUnlockedSnapshot(`events/${eventId}`);
       return {
         event: convertSnapshot(snapshot),
         precondition: { lastUpdateTime: snapshot.updateTime }
