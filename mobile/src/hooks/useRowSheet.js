@@ -2,7 +2,7 @@ import { useState } from "react";
 
 /**
  * The state of one sheet that serves a list's rows. `row` outlives closing, so a sheet keyed by the
- * row stays mounted and keeps what was typed.
+ * row stays mounted while it animates out.
  */
 export function useRowSheet() {
   const [row, setRow] = useState(null);

@@ -8,18 +8,18 @@ import { useServices } from "../state/ServicesContext";
 /**
  * A TanStack form that `schema` validates on submit and, after that, on each change. `onSubmit`
  * gets the schema's output; what it throws becomes `failure`, and the values are kept.
- * `refusalCount` counts the attempts that failed on a field, here or on the server.
+ * `invalidSubmitCount` counts the attempts that failed on a field, here or on the server.
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
   const { haptics } = useServices();
-  const [refusalCount, setRefusalCount] = useState(0);
-  const countRefusal = () => setRefusalCount((count) => count + 1);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+  const countInvalidSubmit = () => setInvalidSubmitCount((count) => count + 1);
   const submission = useMutation({
     mutationFn: (values) => onSubmit(values),
     onError: () => void haptics.playError()
   });
   useEffect(() => {
-    if (submission.error?.details?.field) countRefusal();
+    if (submission.error?.details?.field) countInvalidSubmit();
   }, [submission.error]);
 
   const api = useForm({
@@ -35,7 +35,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
     },
     onSubmitInvalid() {
       haptics.playWarning();
-      countRefusal();
+      countInvalidSubmit();
     },
     onSubmit({ value }) {
       // KeyboardAvoidingView on the next screen would miss a keyboard that is already open.
@@ -48,7 +48,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, onChange }) {
   return {
     api,
     hasChanges,
-    refusalCount,
+    invalidSubmitCount,
     failure: submission.error,
     isSubmitting: submission.isPending,
     isSubmitted: submission.isSuccess,

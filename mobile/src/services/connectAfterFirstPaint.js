@@ -7,8 +7,8 @@ const LIST_LAYOUT_DURATION_MS = 100;
  * soon as it exists. A call or subscription made earlier starts at that moment.
  */
 export function connectAfterFirstPaint({ splashScreen, functionsBaseUrl, connectBackend }) {
-  let markPainted;
-  const backend = new Promise((resolve) => (markPainted = resolve)).then(connectBackend);
+  let resolveFirstPaint;
+  const backend = new Promise((resolve) => (resolveFirstPaint = resolve)).then(connectBackend);
 
   function deferCall(selectMethod) {
     return async (...args) => selectMethod(await backend)(...args);
@@ -32,7 +32,7 @@ export function connectAfterFirstPaint({ splashScreen, functionsBaseUrl, connect
     splashScreen: {
       hide() {
         splashScreen.hide();
-        setTimeout(markPainted, LIST_LAYOUT_DURATION_MS);
+        setTimeout(resolveFirstPaint, LIST_LAYOUT_DURATION_MS);
       }
     },
     auth: {

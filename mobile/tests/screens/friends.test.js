@@ -51,6 +51,18 @@ test("a friend's redemption appears in the feed with its venue and date", async 
   expect(await findVisit()).toBeOnTheScreen();
 });
 
+test("a visit to a venue that joined while the app was open appears in the feed", async () => {
+  const { member, friend } = await createFriends();
+  await openFriendsTab(member);
+  await screen.findByText("No visits yet");
+  const newVenue = await backend.createVenue();
+  const newOffer = await backend.createOffer(newVenue);
+
+  await backend.redeemOffer({ member: friend, venue: newVenue, offer: newOffer });
+
+  expect(await screen.findByLabelText(new RegExp(`went to ${newVenue.name}`))).toBeOnTheScreen();
+});
+
 test("the entry disappears when the friend turns sharing off", async () => {
   const { member, friend } = await createFriends();
   await backend.redeemOffer({ member: friend, venue, offer });

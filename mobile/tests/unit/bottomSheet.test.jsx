@@ -15,13 +15,13 @@ const DISMISSALS = {
   "a fling": () => dragSheet({ translationY: 30, velocityY: 1500 })
 };
 
-function renderSheet({ hasUnsavedChanges }) {
+function renderSheet(sheetProps) {
   const handlers = { onClose: jest.fn(), onDiscard: jest.fn() };
   renderComponent(
     <BottomSheet
       isOpen
       title="Reject"
-      hasUnsavedChanges={hasUnsavedChanges}
+      {...sheetProps}
       footer={<ActionButton label="Send" />}
       {...handlers}
     />
@@ -76,4 +76,12 @@ test("Keep editing brings the sheet's own action back", async () => {
 
   expect(screen.getByRole("button", { name: "Send" })).toBeOnTheScreen();
   expect(onDiscard).not.toHaveBeenCalled();
+});
+
+test("a sheet offers no Discard while it is submitting", async () => {
+  renderSheet({ hasUnsavedChanges: true, isSubmitting: true });
+
+  await pressControl("Close");
+
+  expect(screen.queryByRole("button", { name: "Discard" })).not.toBeOnTheScreen();
 });

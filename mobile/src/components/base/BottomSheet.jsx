@@ -18,7 +18,8 @@ import { useSheetMotion } from "./useSheetMotion";
 
 /**
  * A modal sheet, closed by its button, the scrim, a downward drag or Android's back button. With
- * `hasUnsavedChanges` each of them asks first, and calls `onDiscard` before closing.
+ * `hasUnsavedChanges` each of them asks first, and calls `onDiscard` before closing. With
+ * `isSubmitting` they do nothing, since the request cannot be taken back.
  *
  * Its content is mounted only while open. iOS runs one modal transition at a time: a sheet opened
  * from another must be rendered inside it and close before it. For steps, change its content.
@@ -26,6 +27,7 @@ import { useSheetMotion } from "./useSheetMotion";
 export function BottomSheet({
   isOpen,
   hasUnsavedChanges = false,
+  isSubmitting = false,
   footer,
   onClose,
   onDiscard,
@@ -33,13 +35,15 @@ export function BottomSheet({
 }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const [isAsking, setIsAsking] = useState(false);
-  if (isAsking && !(isOpen && hasUnsavedChanges)) setIsAsking(false);
+  const [isDiscardQuestionVisible, setIsDiscardQuestionVisible] = useState(false);
+  if (isDiscardQuestionVisible && !(isOpen && hasUnsavedChanges))
+    setIsDiscardQuestionVisible(false);
 
   function dismissSheet() {
+    if (isSubmitting) return;
     if (!hasUnsavedChanges) return onClose();
     Keyboard.dismiss();
-    setIsAsking(true);
+    setIsDiscardQuestionVisible(true);
   }
 
   function discardChanges() {
@@ -70,16 +74,16 @@ export function BottomSheet({
         >
           <SheetPanel
             footer={
-              isAsking ? (
+              isDiscardQuestionVisible ? (
                 <DiscardQuestion
                   onDiscard={discardChanges}
-                  onKeepEditing={() => setIsAsking(false)}
+                  onKeepEditing={() => setIsDiscardQuestionVisible(false)}
                 />
               ) : (
                 footer
               )
             }
-            staysOpen={hasUnsavedChanges}
+            shouldStayOpen={hasUnsavedChanges || isSubmitting}
             onDismiss={dismissSheet}
             {...panelProps}
           />
@@ -89,11 +93,11 @@ export function BottomSheet({
   );
 }
 
-function SheetPanel({ title, footer, staysOpen, onDismiss, children }) {
+function SheetPanel({ title, footer, shouldStayOpen, onDismiss, children }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingBottom = getFooterPadding(useIsKeyboardVisible() ? 0 : insets.bottom);
-  const { slideStyle, dragGesture } = useSheetMotion(onDismiss, { staysOpen });
+  const { slideStyle, dragGesture } = useSheetMotion(onDismiss, { shouldStayOpen });
 
   return (
     <Animated.View

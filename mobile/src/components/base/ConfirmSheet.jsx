@@ -20,6 +20,7 @@ export function ConfirmSheet({
       title={title}
       footer={<ConfirmActions onCancel={onClose} {...actionProps} />}
       hasUnsavedChanges={hasUnsavedChanges}
+      isSubmitting={hasUnsavedChanges && actionProps.isLoading}
       onClose={onClose}
       onDiscard={onDiscard}
     >

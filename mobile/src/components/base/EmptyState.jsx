@@ -14,7 +14,7 @@ export function EmptyState({
   message,
   icon,
   venueKind = "restaurant",
-  hasPicture = true,
+  hasIllustration = true,
   actionLabel,
   onAction,
   children
@@ -29,7 +29,9 @@ export function EmptyState({
       gap={8}
       paddingVertical={sizes.padding}
     >
-      {hasPicture && <BadgedPicture seed={title} venueKind={venueKind} icon={icon} sizes={sizes} />}
+      {hasIllustration && (
+        <BadgedIllustration seed={title} venueKind={venueKind} icon={icon} sizes={sizes} />
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -48,7 +50,7 @@ export function EmptyState({
   );
 }
 
-function BadgedPicture({ seed, venueKind, icon, sizes }) {
+function BadgedIllustration({ seed, venueKind, icon, sizes }) {
   return (
     <YStack marginBottom={sizes.padding / 2}>
       <YStack width={sizes.picture} height={sizes.picture} borderRadius="round" overflow="hidden">

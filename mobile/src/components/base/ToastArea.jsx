@@ -17,10 +17,11 @@ export function ToastArea({ position, topInset, bottomInset, children }) {
   const [layout, setLayout] = useState(null);
   const bottomY =
     layout && position === "bottom" ? topInset + layout.y + layout.height - bottomInset : null;
+  const isAwaitingLayout = position === "bottom" && !layout;
 
   useEffect(() => {
-    if (isFocused) useToastArea.setState({ bottomY });
-  }, [bottomY, isFocused]);
+    if (isFocused && !isAwaitingLayout) useToastArea.setState({ bottomY });
+  }, [bottomY, isAwaitingLayout, isFocused]);
 
   return (
     <View

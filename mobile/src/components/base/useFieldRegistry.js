@@ -7,18 +7,18 @@ export const FieldRegistryContext = createContext({
   addInput() {},
   addError() {},
   revealInput() {},
-  setRefusalCount() {}
+  setInvalidSubmitCount() {}
 });
 
 /**
  * Tracks the text inputs and field errors of one scroll view, in the order of their position. Each
- * increase of the count passed to `setRefusalCount` reveals the first error.
+ * increase of the count passed to `setInvalidSubmitCount` reveals the first error.
  */
 export function useFieldRegistry({ measureView, scrollToView, revealInput }) {
   const [mountedInputRefs, addInput] = useRegistrations();
   const [errors, addError] = useRegistrations();
   const [inputRefs, setInputRefs] = useState([]);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
   useEffect(() => {
     sortByPosition(mountedInputRefs, measureView).then(setInputRefs);
@@ -34,11 +34,11 @@ export function useFieldRegistry({ measureView, scrollToView, revealInput }) {
     AccessibilityInfo.announceForAccessibility(error.announcement);
   });
   useEffect(() => {
-    if (refusalCount > 0) revealFirstError();
-  }, [refusalCount]);
+    if (invalidSubmitCount > 0) revealFirstError();
+  }, [invalidSubmitCount]);
 
   return useMemo(
-    () => ({ inputRefs, addInput, addError, revealInput, setRefusalCount }),
+    () => ({ inputRefs, addInput, addError, revealInput, setInvalidSubmitCount }),
     [inputRefs, addInput, addError, revealInput]
   );
 }

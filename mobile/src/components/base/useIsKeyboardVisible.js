@@ -9,7 +9,9 @@ export function useIsKeyboardVisible() {
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(`keyboard${EVENT_PHASE}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${EVENT_PHASE}Hide`, () => setIsVisible(false))
+      Keyboard.addListener(`keyboard${EVENT_PHASE}Hide`, () => setIsVisible(false)),
+      // On iOS a component that mounts while the keyboard slides away has missed keyboardWillHide.
+      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false))
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

@@ -10,9 +10,9 @@ const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /**
  * Returns the style that slides a sheet in on mount, and the downward drag or fling that calls
- * `onDismiss`. With `staysOpen`, the sheet slides back after that call.
+ * `onDismiss`. With `shouldStayOpen`, the sheet slides back after that call.
  */
-export function useSheetMotion(onDismiss, { staysOpen = false } = {}) {
+export function useSheetMotion(onDismiss, { shouldStayOpen = false } = {}) {
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => {
@@ -27,7 +27,7 @@ export function useSheetMotion(onDismiss, { staysOpen = false } = {}) {
       const isDismissed =
         isCompleted && (translationY > DISMISS_OFFSET || velocityY > DISMISS_POINTS_PER_SECOND);
       if (isDismissed) scheduleOnRN(onDismiss);
-      if (!isDismissed || staysOpen) offset.set(withTiming(0, SLIDE_TIMING));
+      if (!isDismissed || shouldStayOpen) offset.set(withTiming(0, SLIDE_TIMING));
     });
 
   return { slideStyle, dragGesture };

@@ -11,8 +11,11 @@ import { TextField } from "./TextField";
 
 /** Binds any control to the field `name`. `children` gets `{ value, onChange, isInvalid }`. */
 export function BoundField({ form, name, children, ...fieldProps }) {
-  const { setRefusalCount } = useContext(FieldRegistryContext);
-  useEffect(() => setRefusalCount(form.refusalCount), [form.refusalCount, setRefusalCount]);
+  const { setInvalidSubmitCount } = useContext(FieldRegistryContext);
+  useEffect(
+    () => setInvalidSubmitCount(form.invalidSubmitCount),
+    [form.invalidSubmitCount, setInvalidSubmitCount]
+  );
 
   // The registry announces the first error of a refused form, instead of every field its own.
   return (

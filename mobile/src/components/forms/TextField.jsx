@@ -6,6 +6,9 @@ import { Icon } from "../base/Icon";
 import { InputFrame } from "./InputFrame";
 import { useRegisteredInput } from "./useRegisteredInput";
 
+// iOS never relabels the Done button above a number pad.
+const NUMBER_PAD_MODES = ["numeric", "decimal"];
+
 /**
  * A text input in its outline. `label` names it for screen readers; other props go to TextInput.
  * Return moves to the input below, so a given return key and `onSubmitEditing` apply to the last.
@@ -27,8 +30,9 @@ export function TextField({
   const ownRef = useRef(null);
   const inputRef = ref ?? ownRef;
   const { nextInputRef, revealInput } = useRegisteredInput(inputRef);
+  const canMoveOnReturn = !inputProps.multiline && !NUMBER_PAD_MODES.includes(inputProps.inputMode);
   const nextKeyProps = nextInputRef &&
-    !inputProps.multiline && {
+    canMoveOnReturn && {
       enterKeyHint: "next",
       submitBehavior: "submit",
       onSubmitEditing: () => nextInputRef.current?.focus()

@@ -1,9 +1,9 @@
 import { XStack, YStack } from "@tamagui/stacks";
+import { hasLongName } from "../../utils/hasLongName";
 import { useIsTextLarge } from "../base/useIsTextLarge";
 import { useIsNarrowLayout } from "../layout/useIsNarrowLayout";
 import { PersonRow } from "./PersonRow";
 
-const MAX_SHORT_NAME_LENGTH = 28;
 // An avatar and its gap, so that a stacked action lines up with the name.
 const NAME_INSET = 56;
 
@@ -14,7 +14,7 @@ const NAME_INSET = 56;
 export function PersonActionRow({ action, ...rowProps }) {
   const isTextLarge = useIsTextLarge();
   const isNarrow = useIsNarrowLayout();
-  const isNameLong = rowProps.person.fullName.length > MAX_SHORT_NAME_LENGTH;
+  const isNameLong = hasLongName(rowProps.person);
 
   if (isTextLarge || (isNarrow && isNameLong)) {
     return (

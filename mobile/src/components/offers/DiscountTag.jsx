@@ -1,8 +1,7 @@
-import { formatDiscount } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { AppText } from "../base/AppText";
 
-export function DiscountTag({ offer, label = formatDiscount(offer) }) {
+export function DiscountTag({ label }) {
   return (
     <YStack
       alignSelf="flex-start"

@@ -22,7 +22,7 @@ export function OfferSummaryCard({ offer, venue, status, now, onPress }) {
         rowGap={4}
       >
         <AppText variant="subhead">{offer.title}</AppText>
-        <DiscountTag offer={offer} />
+        <DiscountTag label={formatDiscount(offer)} />
       </XStack>
       {Boolean(offer.description) && (
         <AppText color="foregroundMuted" numberOfLines={2}>

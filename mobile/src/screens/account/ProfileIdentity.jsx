@@ -2,9 +2,8 @@ import { JOB_ROLE_LABELS } from "@fyraften/domain";
 import { XStack, YStack } from "@tamagui/stacks";
 import { AppText } from "../../components/base/AppText";
 import { Avatar } from "../../components/base/Avatar";
+import { hasLongName } from "../../utils/hasLongName";
 import { joinDetails } from "../../utils/textFormats";
-
-const MAX_SHORT_NAME_LENGTH = 28;
 
 /** The member's photo, name and work, or only `email` for someone without a card. */
 export function ProfileIdentity({ member, email }) {
@@ -14,9 +13,7 @@ export function ProfileIdentity({ member, email }) {
       <YStack flex={1}>
         {member ? (
           <>
-            <AppText
-              variant={member.fullName.length > MAX_SHORT_NAME_LENGTH ? "subhead" : "heading"}
-            >
+            <AppText variant={hasLongName(member) ? "subhead" : "heading"}>
               {member.fullName}
             </AppText>
             <AppText color="foregroundMuted">

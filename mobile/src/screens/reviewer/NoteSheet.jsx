@@ -33,6 +33,7 @@ export function NoteSheet({
     <BottomSheet
       {...sheetProps}
       hasUnsavedChanges={form.hasChanges}
+      isSubmitting={form.isSubmitting}
       onDiscard={form.reset}
       footer={<SubmitButton form={form} label={submitLabel} variant="danger" />}
     >

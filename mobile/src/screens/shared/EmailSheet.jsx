@@ -28,6 +28,7 @@ export function EmailSheet({
     <BottomSheet
       {...sheetProps}
       hasUnsavedChanges={form.hasChanges}
+      isSubmitting={form.isSubmitting}
       onDiscard={form.reset}
       footer={
         <SubmitButton

@@ -16,6 +16,8 @@ export function useBackgroundSync({ name, sync, isEnabled }) {
     // Without data, a refetch would join a sync in flight and could miss a change made since.
     initialData: null,
     enabled: isEnabled,
+    // With the default of 0, no sync would start after the clock was set back.
+    staleTime: -Infinity,
     refetchInterval: (query) => (isOnline && query.state.error ? RETRY_INTERVAL_MS : false),
     notifyOnChangeProps: []
   });

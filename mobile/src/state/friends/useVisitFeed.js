@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { buildVisitFeed } from "../../utils/buildVisitFeed";
 import { useCatalog } from "../catalog/useCatalog";
+import { useUnknownVenueSync } from "../catalog/useUnknownVenueSync";
 import { useFriendships } from "./useFriendships";
 
 /** The visits of every friend or, with `memberNumber`, of that one. */
@@ -14,6 +15,9 @@ export function useVisitFeed(memberNumber) {
     );
     return buildVisitFeed(friends, catalog.data);
   }, [catalog.data, friendships.data, memberNumber]);
+  useUnknownVenueSync(
+    (friendships.data ?? []).flatMap((friend) => friend.visits.map(({ venueId }) => venueId))
+  );
 
   const { error, dataUpdatedAt, refetch } =
     friendships.data && !catalog.data ? catalog : friendships;

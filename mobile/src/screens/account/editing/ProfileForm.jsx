@@ -1,25 +1,16 @@
 import { JOB_ROLE_LABELS, JOB_ROLES, profileFormSchema } from "@fyraften/domain";
-import { useNavigation } from "@react-navigation/native";
 import { toast } from "@tamagui/toast";
 import { useState } from "react";
-import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { Divider } from "../../../components/base/Divider";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import {
-  BoundChipGroup,
-  BoundField,
-  BoundTextField,
-  SubmitButton
-} from "../../../components/forms/BoundFields";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { BoundChipGroup, BoundField, BoundTextField } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useSaveProfile } from "../../../state/profiles/useSaveProfile";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
 import { PhotoField } from "../../shared/PhotoField";
 import { ProfileChangeStatus } from "./ProfileChangeStatus";
 
 /** While `change` waits for a reviewer, it takes the place of the name and photo fields. */
 export function ProfileForm({ member, change, banner }) {
-  const navigation = useNavigation();
   const saveProfile = useSaveProfile(member);
   const [defaultValues] = useState(() => getDefaultValues(member));
   const form = useSchemaForm({
@@ -28,18 +19,11 @@ export function ProfileForm({ member, change, banner }) {
     async onSubmit(values) {
       const { isUnderReview } = await saveProfile(values);
       toast(isUnderReview ? "Sent for review. Your card keeps working." : "Profile saved");
-      discardGuard.allowLeaving();
-      navigation.goBack();
     }
   });
-  const discardGuard = useDiscardGuard(form.hasChanges);
 
   return (
-    <ScreenLayout
-      title="Edit profile"
-      onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Save" />}
-    >
+    <FormScreenLayout form={form} title="Edit profile" submitLabel="Save">
       {banner}
       {change && !form.isSubmitting && <ProfileChangeStatus change={change} />}
       {(change?.status !== "pending" || form.isSubmitting) && <IdentityFields form={form} />}
@@ -58,8 +42,7 @@ export function ProfileForm({ member, change, banner }) {
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <DiscardChangesSheet {...discardGuard.sheetProps} />
-    </ScreenLayout>
+    </FormScreenLayout>
   );
 }
 

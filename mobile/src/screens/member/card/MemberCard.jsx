@@ -8,11 +8,11 @@ import { StatusTag } from "../../../components/base/StatusTag";
 import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { Wordmark } from "../../../components/brand/Wordmark";
 import { useIsShortLayout } from "../../../components/layout/useIsShortLayout";
+import { hasLongName } from "../../../utils/hasLongName";
 import { CardPhoto } from "./CardPhoto";
 import { LiveRing, LiveTime } from "./LiveClock";
 
 const RING_GAP = 26;
-const MAX_SHORT_NAME_LENGTH = 28;
 const REGULAR_LAYOUT = {
   ringSize: 204,
   padding: 20,
@@ -36,7 +36,7 @@ export function MemberCard({ member, isCheckOverdue, children }) {
   const isTextLarge = useIsTextLarge();
   const layout = getLayout({ isShort: useIsShortLayout(), isTextLarge });
   const { ringSize, padding, gap, timeStyle, nameVariant, longNameVariant } = layout;
-  const isNameLong = member.fullName.length > MAX_SHORT_NAME_LENGTH;
+  const isNameLong = hasLongName(member);
 
   return (
     <Theme name="night">

@@ -4,10 +4,10 @@ import { AppText } from "../../../components/base/AppText";
 import { Avatar } from "../../../components/base/Avatar";
 import { StatusTag } from "../../../components/base/StatusTag";
 import { getJobLabel } from "../../../utils/getJobLabel";
+import { hasLongName } from "../../../utils/hasLongName";
 import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { joinDetails } from "../../../utils/textFormats";
 
-const MAX_TITLE_NAME_LENGTH = 28;
 const RELATION_TAGS = {
   friend: { tone: "success", label: "Friends" },
   outgoing: { icon: Clock, label: "Requested" },
@@ -20,7 +20,7 @@ export function ColleagueHeader({ member, relation }) {
       <Avatar fullName={member.fullName} photoUrl={member.photoUrl} size={108} marginBottom={8} />
       <AppText
         role="heading"
-        variant={member.fullName.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}
+        variant={hasLongName(member) ? "heading" : "title"}
         align="center"
         style={{ alignSelf: "stretch" }}
       >

@@ -12,6 +12,7 @@ import { ListRow } from "../../../components/base/ListRow";
 import { useBlockMember } from "../../../state/friends/useBlocks";
 import { useCallable } from "../../../state/queries/useCallable";
 import { getFirstName } from "../../../utils/getFirstName";
+import { useCloseScreen } from "../../shared/useCloseScreen";
 
 /**
  * Remove, block and report. It shows while it is mounted. A confirmation replaces the options in
@@ -19,6 +20,7 @@ import { getFirstName } from "../../../utils/getFirstName";
  */
 export function ColleagueOptionsSheet({ member, friendship, onClose }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [selectedAction, setSelectedAction] = useState(null);
   const firstName = getFirstName(member.fullName);
   const removal = useCallable("removeFriend", {
@@ -30,7 +32,7 @@ export function ColleagueOptionsSheet({ member, friendship, onClose }) {
   const blocking = useBlockMember(() => {
     onClose();
     toast(`${firstName} is blocked`);
-    navigation.goBack();
+    closeScreen();
   });
 
   function openReport() {

@@ -1,15 +1,13 @@
 import { MAX_MEMBER_REPORT_LENGTH, reportMemberSchema } from "@fyraften/domain";
 import { toast } from "@tamagui/toast";
-import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { ContentCard } from "../../../components/base/ContentCard";
-import { ScreenLayout } from "../../../components/base/ScreenLayout";
-import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
+import { BoundTextField } from "../../../components/forms/BoundFields";
 import { PersonRow } from "../../../components/members/PersonRow";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
+import { FormScreenLayout } from "../../shared/FormScreenLayout";
 
-export function ReportMemberScreen({ navigation, route }) {
+export function ReportMemberScreen({ route }) {
   const { member } = route.params;
   const report = useCallable("reportMember");
   const form = useSchemaForm({
@@ -18,18 +16,11 @@ export function ReportMemberScreen({ navigation, route }) {
     async onSubmit(input) {
       await report.mutateAsync(input);
       toast("Thank you. The club will look into it.");
-      discardGuard.allowLeaving();
-      navigation.goBack();
     }
   });
-  const discardGuard = useDiscardGuard(form.hasChanges);
 
   return (
-    <ScreenLayout
-      title="Report to the club"
-      onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Send report" />}
-    >
+    <FormScreenLayout form={form} title="Report to the club" submitLabel="Send report">
       <ContentCard paddingVertical={2}>
         <PersonRow person={member} subtitle={member.memberNumber} />
       </ContentCard>
@@ -41,7 +32,6 @@ export function ReportMemberScreen({ navigation, route }) {
         maxLength={MAX_MEMBER_REPORT_LENGTH}
         multiline
       />
-      <DiscardChangesSheet {...discardGuard.sheetProps} />
-    </ScreenLayout>
+    </FormScreenLayout>
   );
 }

@@ -5,7 +5,7 @@ import { ContentSection } from "../../../components/base/ContentSection";
 import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryList } from "../../../components/base/QueryList";
-import { useHasRoomForPicture } from "../../../components/layout/useHasRoomForPicture";
+import { useHasRoomForIllustration } from "../../../components/layout/useHasRoomForIllustration";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useFriendships } from "../../../state/friends/useFriendships";
 import { useVisitFeed } from "../../../state/friends/useVisitFeed";
@@ -19,7 +19,7 @@ const MAX_REQUEST_CARD_COUNT = 2;
 export function VisitFeed({ onSearch }) {
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const hasRoomForPicture = useHasRoomForPicture();
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const feed = useVisitFeed();
   const { data: friendships = [] } = useFriendships();
   const requests = friendships.filter(({ relation }) => relation === "incoming");
@@ -66,7 +66,7 @@ export function VisitFeed({ onSearch }) {
           <EmptyState
             icon={UsersRound}
             venueKind="cafe"
-            hasPicture={hasRoomForPicture}
+            hasIllustration={hasRoomForIllustration}
             title="No visits yet"
             message="When a friend uses an offer, the venue shows up here."
             actionLabel="Add more colleagues"

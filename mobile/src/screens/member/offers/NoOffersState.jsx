@@ -1,11 +1,11 @@
 import Heart from "lucide-react-native/icons/heart";
 import { EmptyState } from "../../../components/base/EmptyState";
-import { useHasRoomForPicture } from "../../../components/layout/useHasRoomForPicture";
+import { useHasRoomForIllustration } from "../../../components/layout/useHasRoomForIllustration";
 import { formatCount } from "../../../utils/textFormats";
 
 /** Why the list is empty. `offerCount` and `liveCount` count the whole city's offers. */
 export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefresh }) {
-  const hasPicture = useHasRoomForPicture();
+  const hasIllustration = useHasRoomForIllustration();
 
   if (offerCount === 0) {
     return (
@@ -21,7 +21,7 @@ export function NoOffersState({ offerCount, liveCount, filters, onClear, onRefre
   const hasNoFavourites = filters.favouriteVenueIds?.length === 0;
   return (
     <EmptyState
-      hasPicture={hasPicture}
+      hasIllustration={hasIllustration}
       title="No offers match these filters"
       icon={hasNoFavourites ? Heart : undefined}
       message={

@@ -1,3 +1,4 @@
+import { PIN_LENGTH } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { useEffect } from "react";
 import Animated, {
@@ -8,7 +9,6 @@ import Animated, {
 } from "react-native-reanimated";
 import { SIZES } from "../../../theme/designTokens";
 
-export const PIN_LENGTH = 4;
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_TIMING = { duration: 60 };
 const ROW_STYLE = { flexDirection: "row", alignSelf: "center", gap: 16 };

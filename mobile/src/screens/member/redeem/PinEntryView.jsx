@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@fyraften/domain";
+import { PIN_LENGTH, SECOND_MS } from "@fyraften/domain";
 import { usePreventRemove } from "@react-navigation/native";
 import { YStack } from "@tamagui/stacks";
 import { useEffect, useReducer, useState } from "react";
@@ -6,7 +6,6 @@ import { ActionButton } from "../../../components/base/ActionButton";
 import { useServices } from "../../../state/ServicesContext";
 import { RADII } from "../../../theme/designTokens";
 import { ConfirmLayout } from "./ConfirmLayout";
-import { PIN_LENGTH } from "./PinDots";
 import { PinKeypad } from "./PinKeypad";
 import { PinPrompt } from "./PinPrompt";
 import { useConfirmMetrics } from "./useConfirmMetrics";

@@ -48,7 +48,6 @@ export function MemberDirectoryScreen({ navigation }) {
         header={
           !hasFailed && (
             <>
-              {" "}
               {!searchText && <MemberQueues navigation={navigation} />}
               {!isClubEmpty && (
                 <StatusChips isSuspendedOnly={isSuspendedOnly} onChange={setIsSuspendedOnly} />

@@ -28,7 +28,6 @@ export function VenueEventDetailScreen({ navigation, route }) {
       <ActionButton
         label="Cancel event"
         variant="secondary"
-
         onPress={() => setIsCancelling(true)}
       />
       <ActionButton

@@ -1,4 +1,4 @@
-import { formatCalendarDate, hasOfferEnded } from "@fyraften/domain";
+import { formatCalendarDate, formatDiscount, hasOfferEnded } from "@fyraften/domain";
 import { useNavigation } from "@react-navigation/native";
 import { XStack, YStack } from "@tamagui/stacks";
 import { toast } from "@tamagui/toast";
@@ -46,7 +46,7 @@ export function VenueOfferCard({ offer, venue, now }) {
     <ContentCard marginBottom={12} padding={14}>
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
         <OfferStatusTag offer={offer} venue={venue} now={now} />
-        <DiscountTag offer={offer} />
+        <DiscountTag label={formatDiscount(offer)} />
       </XStack>
       <YStack gap={2}>
         <AppText variant="heading">{offer.title}</AppText>

@@ -34,6 +34,7 @@ export function AddClosedDatesSheet({ venueId, firstDate, onClose }) {
       isOpen
       title="Add closed dates"
       hasUnsavedChanges={form.hasChanges}
+      isSubmitting={form.isSubmitting}
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save" />}
     >
