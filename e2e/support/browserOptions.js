@@ -8,6 +8,8 @@ export const BROWSER_LAUNCH_OPTIONS = {
     "--disable-sync",
     "--disable-quic",
     "--disable-gpu",
+    // After a failed connection, Firestore's web build probes a Google host.
+    "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
     "--use-fake-device-for-media-stream"
   ]
 };
