@@ -4,9 +4,11 @@ import { TEST_START_INSTANT } from "../devSettings.js";
 import { runWithStack } from "./runWithStack.js";
 import { ROOT_DIRECTORY } from "./startProcess.js";
 
+const JEST_PATH = "node_modules/jest/bin/jest.js";
 const SUITE_COMMANDS = {
   node: ["node", "--test-reporter=spec", "dev/cli/runNodeTests.js"],
-  screens: ["npx", "jest", "--config", "mobile/jest.config.js"],
+  // React's development build allocates fast, so a larger young generation saves collections.
+  screens: ["node", "--max-semi-space-size=128", JEST_PATH, "--config", "mobile/jest.config.js"],
   journeys: ["npx", "playwright", "test", "--config", "e2e/playwright.config.js"],
   indexes: ["node", "--test", "--test-reporter=spec", "database/tests/checkAppQueries.js"]
 };

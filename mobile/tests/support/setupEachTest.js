@@ -6,7 +6,7 @@ import { closeRenderedApps } from "./renderedApps";
 // The presets replace the network with mocks; these tests talk to the real emulators.
 Object.assign(globalThis, globalThis.nodeNetwork);
 // React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
-Error.stackTraceLimit = 15;
+Error.stackTraceLimit = 8;
 configure({ asyncUtilTimeout: 30_000 });
 
 // Real listeners and timers update state at any moment, which act() cannot wrap.
