@@ -10,7 +10,7 @@ const INITIALLY_MISSING_PATH = /^(eventAttendances|profileChanges)\/(.+)$/;
  * the document as missing at that time and then ignores its creation as outdated.
  */
 export function queryMissingDocumentsById(database) {
-  function subscribe(descriptor, onData, onError) {
+  function subscribeWithIdQuery(descriptor, onData, onError) {
     const [, collection, id] = descriptor.document?.match(INITIALLY_MISSING_PATH) ?? [];
     if (!collection) return database.subscribe(descriptor, onData, onError);
 
@@ -18,5 +18,5 @@ export function queryMissingDocumentsById(database) {
     return database.subscribe(idQuery, ([record = null]) => onData(record), onError);
   }
 
-  return { ...database, subscribe };
+  return { ...database, subscribe: subscribeWithIdQuery };
 }
