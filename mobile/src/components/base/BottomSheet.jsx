@@ -98,6 +98,10 @@ function SheetPanel({ title, footer, shouldStayOpen, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const paddingBottom = getFooterPadding(useIsKeyboardVisible() ? 0 : insets.bottom);
   const { slideStyle, dragGesture } = useSheetMotion(onDismiss, { shouldStayOpen });
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Both heights are rounded to pixels, so they can differ by a point when the content fits.
+  const isContentClipped = contentHeight > viewportHeight + 1;
 
   return (
     <Animated.View
@@ -115,11 +119,22 @@ function SheetPanel({ title, footer, shouldStayOpen, onDismiss, children }) {
           </XStack>
         </Animated.View>
       </GestureDetector>
-      <InputScrollView style={styles.content} contentContainerStyle={styles.contentContainer}>
+      <InputScrollView
+        style={styles.content}
+        contentContainerStyle={styles.contentContainer}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
         {children}
       </InputScrollView>
       {footer && (
-        <YStack gap={8} paddingHorizontal="gutter" paddingTop={12}>
+        <YStack
+          gap={8}
+          paddingHorizontal="gutter"
+          paddingTop={12}
+          borderTopWidth={SIZES.divider}
+          borderColor={isContentClipped ? "borderSubtle" : "transparent"}
+        >
           {footer}
         </YStack>
       )}

@@ -10,7 +10,7 @@ const FIELD_TOP_MARGIN = 12;
  * A ScrollView for forms: it holds their field registry, and keeps the focused input above the
  * keyboard. iOS does not do so by itself, and Android only as far as the input's own edge.
  */
-export function InputScrollView({ children, ...scrollViewProps }) {
+export function InputScrollView({ onLayout, children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const lastFocusedRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
@@ -41,9 +41,10 @@ export function InputScrollView({ children, ...scrollViewProps }) {
     viewportRef.current.offset = event.nativeEvent.contentOffset.y;
   }
 
-  function handleLayout({ nativeEvent }) {
-    viewportRef.current.height = nativeEvent.layout.height;
+  function handleLayout(event) {
+    viewportRef.current.height = event.nativeEvent.layout.height;
     if (lastFocusedRef.current?.isFocused()) revealInput(lastFocusedRef);
+    onLayout?.(event);
   }
 
   return (

@@ -6,13 +6,14 @@ import { EmptyState } from "./EmptyState";
 import { RowsSkeleton } from "./Skeleton";
 
 /** What a screen shows while `query.data` is undefined: offline, a failure or the `skeleton`. */
-export function QueryFallback({ query, skeleton = <RowsSkeleton /> }) {
+export function QueryFallback({ query, skeleton = <RowsSkeleton />, hasIllustration }) {
   const { isOnline } = useDevice();
 
   if (!isOnline) {
     return (
       <EmptyState
         icon={CloudOff}
+        hasIllustration={hasIllustration}
         title="You're offline"
         message="This loads by itself as soon as you have signal."
       />
@@ -22,6 +23,7 @@ export function QueryFallback({ query, skeleton = <RowsSkeleton /> }) {
   return (
     <EmptyState
       icon={CircleAlert}
+      hasIllustration={hasIllustration}
       title="This didn't load"
       message={getFailureMessage(query.error)}
       actionLabel="Try again"

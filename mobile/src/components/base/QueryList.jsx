@@ -18,6 +18,7 @@ export function QueryList({
   rows = query.data,
   header,
   skeleton,
+  hasFallbackIllustration,
   emptyState,
   ...listProps
 }) {
@@ -36,7 +37,15 @@ export function QueryList({
         </YStack>
       }
       ListEmptyComponent={
-        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
+        query.data === undefined ? (
+          <QueryFallback
+            query={query}
+            skeleton={skeleton}
+            hasIllustration={hasFallbackIllustration}
+          />
+        ) : (
+          emptyState
+        )
       }
       ListFooterComponent={
         query.isFetchingNextPage ? <RowsSkeleton rowCount={2} hasAvatar={false} /> : null

@@ -28,12 +28,12 @@ export function SkeletonBlock(stackProps) {
   return <YStack height={16} borderRadius="small" backgroundColor="neutral" {...stackProps} />;
 }
 
-export function RowsSkeleton({ rowCount = 6, hasAvatar = true }) {
+export function RowsSkeleton({ rowCount = 6, hasAvatar = true, avatarRadius = "round" }) {
   return (
     <Skeleton gap={4}>
       {Array.from({ length: rowCount }, (_, index) => (
         <XStack key={index} gap={12} alignItems="center" paddingVertical={10}>
-          {hasAvatar && <SkeletonBlock width={44} height={44} borderRadius="round" />}
+          {hasAvatar && <SkeletonBlock width={44} height={44} borderRadius={avatarRadius} />}
           <YStack flex={1} gap={8}>
             <SkeletonBlock width={index % 2 ? "55%" : "70%"} />
             <SkeletonBlock width="40%" height={12} />

@@ -11,6 +11,7 @@ import {
   useSameNameMembers
 } from "../../../state/applications/useApplicationReview";
 import { useServices } from "../../../state/ServicesContext";
+import { useAccount } from "../../../state/session/SessionProvider";
 import { SIZES } from "../../../theme/designTokens";
 import { formatElapsedTime } from "../../../utils/formatElapsedTime";
 import { joinDetails } from "../../../utils/textFormats";
@@ -33,6 +34,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
   // The listener reports this reviewer's own decision before the call returns.
   const application = decision.isPending ? decision.variables.application : query.data;
   const { id, attemptNumber, submittedAt } = application;
+  const isOwnApplication = useAccount().userId === application.userId;
   // Subscribing now lets the next application open with its warning already there.
   useSameNameMembers(nextApplication);
 
@@ -57,6 +59,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         <DecisionFooter
           application={application}
           decision={decision}
+          isOwnApplication={isOwnApplication}
           hasNext={Boolean(nextApplication)}
           onReject={() => setIsRejecting(true)}
           onNext={openNext}
@@ -80,7 +83,7 @@ export function ApplicationReview({ query, onOpen, onClose }) {
         />
         <SameNameWarnings application={application} />
         <ProofFrame proofUrl={application.proofUrl} nextProofUrl={nextApplication?.proofUrl} />
-        {application.status === "pending" && (
+        {application.status === "pending" && !isOwnApplication && (
           <IconLine icon={Lock} variant="caption">
             The proof is deleted when you approve.
           </IconLine>

@@ -1,13 +1,18 @@
 import { ActionButton } from "../../../components/base/ActionButton";
 import { AlertBanner } from "../../../components/base/AlertBanner";
 import { FailureBanner } from "../../../components/base/FailureBanner";
-import { useAccount } from "../../../state/session/SessionProvider";
 import { AlreadyDecidedBanner } from "../AlreadyDecidedBanner";
 import { DecisionButtons } from "../DecisionButtons";
 
 /** Reject and Approve, or why this reviewer cannot decide `application`. */
-export function DecisionFooter({ application, decision, hasNext, onReject, onNext }) {
-  const isOwnApplication = useAccount().userId === application.userId;
+export function DecisionFooter({
+  application,
+  decision,
+  isOwnApplication,
+  hasNext,
+  onReject,
+  onNext
+}) {
   const isDecided = application.status !== "pending";
   const approveApplication = () => decision.mutate({ application });
   const isApproval = !decision.variables?.note;

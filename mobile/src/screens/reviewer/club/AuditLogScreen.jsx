@@ -3,6 +3,7 @@ import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useAuditLog } from "../../../state/club/useAuditLog";
 import { AuditEntryRow } from "./AuditEntryRow";
@@ -21,6 +22,7 @@ export function AuditLogScreen({ navigation }) {
       <QueryList
         query={query}
         extraData={now}
+        skeleton={<RowsSkeleton avatarRadius="input" />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => <AuditEntryRow entry={item} now={now} />}
         emptyState={

@@ -5,15 +5,13 @@ import { useState } from "react";
 import { ActionButton } from "../../../components/base/ActionButton";
 import { ContentSection } from "../../../components/base/ContentSection";
 import { FailureBanner } from "../../../components/base/FailureBanner";
-import { OfflineBanner } from "../../../components/base/OfflineBanner";
 import { RowGroup } from "../../../components/base/RowGroup";
-import { useReviewerAddition, useReviewers } from "../../../state/club/useReviewers";
+import { useReviewerAddition } from "../../../state/club/useReviewers";
 import { EmailSheet } from "../../shared/EmailSheet";
 import { PeopleSkeleton } from "../../shared/PeopleSkeleton";
 import { ReviewerRow } from "./ReviewerRow";
 
-export function ReviewersSection() {
-  const query = useReviewers();
+export function ReviewersSection({ query }) {
   const reviewers = query.data;
   const addition = useReviewerAddition();
   const [isAdding, setIsAdding] = useState(false);
@@ -37,7 +35,6 @@ export function ReviewersSection() {
         />
       }
     >
-      <OfflineBanner query={query} />
       {query.isPending && <PeopleSkeleton />}
       {!reviewers && <FailureBanner error={query.error} onRetry={() => query.refetch()} />}
       {reviewers && (

@@ -11,6 +11,7 @@ import { FilterChip } from "../../../components/base/FilterChip";
 import { ListRow } from "../../../components/base/ListRow";
 import { QueryList } from "../../../components/base/QueryList";
 import { RowGroup } from "../../../components/base/RowGroup";
+import { useHasRoomForIllustration } from "../../../components/layout/useHasRoomForIllustration";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useMemberDirectory } from "../../../state/members/useMemberDirectory";
 import { useOpenReports } from "../../../state/members/useMemberReports";
@@ -25,6 +26,7 @@ export function MemberDirectoryScreen({ navigation }) {
   const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);
   const searchText = useDebouncedValue(inputText.trim());
   const query = useMemberDirectory({ searchText, isSuspendedOnly });
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const hasFailed = !query.data && Boolean(query.error);
   const isFiltered = Boolean(searchText) || isSuspendedOnly;
   const isClubEmpty = !isFiltered && query.data?.length === 0;
@@ -65,6 +67,7 @@ export function MemberDirectoryScreen({ navigation }) {
           isFiltered ? (
             <EmptyState
               icon={UsersRound}
+              hasIllustration={hasRoomForIllustration}
               title={searchText ? "No member matches" : "Nobody is suspended"}
               message={searchText && "Try a last name, or a number like 123."}
               actionLabel="Show all members"
@@ -73,6 +76,7 @@ export function MemberDirectoryScreen({ navigation }) {
           ) : (
             <EmptyState
               icon={UsersRound}
+              hasIllustration={hasRoomForIllustration}
               title="No members yet"
               message="Everyone you approve shows up here."
               actionLabel="See applications"

@@ -3,6 +3,7 @@ import { Divider } from "../../../components/base/Divider";
 import { EmptyState } from "../../../components/base/EmptyState";
 import { QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
+import { RowsSkeleton } from "../../../components/base/Skeleton";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { usePendingPartnerRequests } from "../../../state/venues/usePartnerRequests";
 import { WaitingTimeTag } from "../WaitingTimeTag";
@@ -22,6 +23,7 @@ export function PartnerRequestsScreen({ navigation }) {
       <QueryList
         query={query}
         extraData={now}
+        skeleton={<RowsSkeleton avatarRadius="input" />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: request }) => (
           <VenueRow

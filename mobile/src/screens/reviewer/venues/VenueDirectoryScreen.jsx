@@ -7,6 +7,8 @@ import { EmptyState } from "../../../components/base/EmptyState";
 import { IconButton } from "../../../components/base/IconButton";
 import { QueryList } from "../../../components/base/QueryList";
 import { RowGroup } from "../../../components/base/RowGroup";
+import { RowsSkeleton } from "../../../components/base/Skeleton";
+import { useHasRoomForIllustration } from "../../../components/layout/useHasRoomForIllustration";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { usePendingPartnerRequests } from "../../../state/venues/usePartnerRequests";
 import { useVenueDirectory } from "../../../state/venues/useVenueDirectory";
@@ -18,6 +20,7 @@ export function VenueDirectoryScreen({ navigation }) {
   const [inputText, setInputText] = useState("");
   const searchText = useDebouncedValue(inputText.trim());
   const query = useVenueDirectory(searchText);
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const hasFailed = !query.data && Boolean(query.error);
   const openNewVenue = () => navigation.navigate("NewVenue");
 
@@ -38,6 +41,7 @@ export function VenueDirectoryScreen({ navigation }) {
             <PartnerRequestsRow onPress={() => navigation.navigate("PartnerRequests")} />
           )
         }
+        skeleton={<RowsSkeleton avatarRadius="input" />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: venue }) => (
           <VenueRow
@@ -57,6 +61,7 @@ export function VenueDirectoryScreen({ navigation }) {
           ) : (
             <EmptyState
               icon={Plus}
+              hasIllustration={hasRoomForIllustration}
               title="No partners yet"
               message="Add the first venue, and its manager is invited by e-mail."
               actionLabel="Add a venue"

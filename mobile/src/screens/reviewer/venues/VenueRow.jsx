@@ -1,5 +1,6 @@
 import { ListRow } from "../../../components/base/ListRow";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
+import { getStreetAddress } from "../../../utils/offerTexts";
 import { joinDetails } from "../../../utils/textFormats";
 import { VenueStatusTag } from "../../shared/venues/VenueStatusTag";
 
@@ -11,7 +12,7 @@ export function VenueRow({ venue, ...rowProps }) {
     <ListRow
       leading={<VenuePhoto venue={venue} isThumbnail width={52} height={52} borderRadius="input" />}
       title={venue.name}
-      subtitle={joinDetails(venue.neighbourhood, !isDeactivated && venue.address)}
+      subtitle={joinDetails(venue.neighbourhood, !isDeactivated && getStreetAddress(venue.address))}
       trailing={isDeactivated ? <VenueStatusTag venue={venue} /> : undefined}
       {...rowProps}
     />
