@@ -114,6 +114,9 @@ export async function captureClub({ backend, openPhone }) {
   await phone.openTab("Club");
   await phone.getText("You").waitFor();
   await phone.capture("review-club");
+  await phone.setAirplaneMode(true);
+  await phone.capture("review-club-offline");
+  await phone.setAirplaneMode(false);
 
   await phone.press("Add a reviewer");
   await phone.fill("Their e-mail address", "reviewer@fyraften.test");

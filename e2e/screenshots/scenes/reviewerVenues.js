@@ -1,5 +1,7 @@
 import { randomInt } from "node:crypto";
+import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
 import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
+import { createOffer } from "@fyraften/dev/fixtures/offerFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
 import { captureRefusals } from "../../support/captureRefusals.js";
 import { pressRow } from "../../support/pressRow.js";
@@ -49,6 +51,40 @@ export async function captureDirectory({ openPhone }) {
   await phone.capture("new-venue");
 }
 
+export async function captureLongVenue({ backend, openPhone }) {
+  const venue = await createVenue(backend, {
+    name: `Værtshuset Christianshavns Frokostkælder og Vinstue ved Voldgraven ${randomInt(100, 1000)}`,
+    address: "Overgaden Neden Vandet 51B, baghuset, kælderen til venstre, 1414 København K",
+    cuisines: ["Smørrebrød", "Middle Eastern", "Vegetarian", "Seafood"]
+  });
+  await createOffer(backend, venue, {
+    title: "Three courses from the late kitchen, with wine and a coffee"
+  });
+  await createEvent(backend, venue, {
+    title: "Natural wines of the Jura, poured by the people who make it"
+  });
+  const phone = await openPhone({ login: "reviewer" });
+  await phone.openTab("Venues");
+  await phone.fill(SEARCH_LABEL, "Værtshuset");
+  await phone.getText("Partner requests").waitFor({ state: "hidden" });
+  await phone.getText(venue.name).waitFor();
+  await phone.capture("directory-long");
+
+  await pressRow(phone, venue.name);
+  await phone.getText("Take down").waitFor();
+  await phone.capture("venue-long");
+  await scrollToTop(phone.getText("Published offers"));
+  await phone.capture("venue-listings-long");
+  await phone.press("Back");
+
+  await backend.call("deactivateVenue", await findLoginAccount(backend, "reviewer"), {
+    venueId: venue.venueId,
+    note: "Closed for renovation."
+  });
+  await phone.getText("Deactivated").waitFor();
+  await phone.capture("directory-long-deactivated");
+}
+
 export async function captureDeactivatedVenue({ backend, openPhone }) {
   const { venueId, name, staff } = await createVenue(backend, {
     name: `Den Lukkede Luge ${randomInt(100, 1000)}`
@@ -60,6 +96,7 @@ export async function captureDeactivatedVenue({ backend, openPhone }) {
   const phone = await openPhone({ login: "reviewer" });
   await phone.openTab("Venues");
   await phone.fill(SEARCH_LABEL, name);
+  await phone.getText("Partner requests").waitFor({ state: "hidden" });
   await phone.getText("Deactivated").waitFor();
   await phone.capture("directory-deactivated");
 
