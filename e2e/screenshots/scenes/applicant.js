@@ -4,6 +4,9 @@ import { CPR_NUMBER_AREA, dragOverProof, fillApplication } from "../../support/a
 import { captureRefusals } from "../../support/captureRefusals.js";
 
 const PAY_AREA = { from: { x: 0.7, y: 0.48 }, to: { x: 0.94, y: 0.87 } };
+const LONG_NAME = "Anne-Marie Wilhelmina Østergaard-Kristoffersen de la Cruz y Fernández O'Neill";
+const LONG_WORKPLACE =
+  "Restaurant and wine bar at the top of the old harbour master's house in Nordhavn";
 
 export async function captureApplicationForm({ backend, openPhone }) {
   const phone = await openPhone({
@@ -12,6 +15,10 @@ export async function captureApplicationForm({ backend, openPhone }) {
   });
   await phone.getButton("Submit application").waitFor();
   await phone.capture("application-empty");
+  await phone.setAirplaneMode(true);
+  await phone.page.getByText("You're offline").waitFor();
+  await phone.capture("application-offline");
+  await phone.setAirplaneMode(false);
 
   await phone.press("Submit application");
   await phone.press("Add photo with the camera");
@@ -46,6 +53,11 @@ export async function captureApplicationForm({ backend, openPhone }) {
     buttonName: "Submit application",
     reasons: ["application_pending", "already_member"]
   });
+
+  await phone.setAirplaneMode(true);
+  await phone.press("Submit application");
+  await phone.page.getByText("You need a connection").waitFor();
+  await phone.capture("application-offline-refused");
 }
 
 export async function captureStatus({ backend, openPhone }) {
@@ -59,10 +71,13 @@ export async function captureStatus({ backend, openPhone }) {
   await rejectedPhone.press("Resubmit");
   await rejectedPhone.getButton("Submit application").waitFor();
   await rejectedPhone.capture("application-prefilled");
+  await rejectedPhone.fill("Full name", LONG_NAME);
+  await rejectedPhone.fill("Current workplace", LONG_WORKPLACE);
+  await rejectedPhone.capture("application-long");
 
   const account = await createApplicant(backend, {
-    fullName: "Anne-Marie Wilhelmina Østergaard-Kristoffersen de la Cruz y Fernández O'Neill",
-    workplace: "Restaurant and wine bar at the top of the old harbour master's house in Nordhavn"
+    fullName: LONG_NAME,
+    workplace: LONG_WORKPLACE
   });
   const longNamePhone = await openPhone({ account });
   await longNamePhone.getText("Pending").waitFor();

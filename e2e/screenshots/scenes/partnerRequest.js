@@ -3,6 +3,15 @@ import { captureRefusals } from "../../support/captureRefusals.js";
 import { fillVenueDetails } from "../../support/fillVenueDetails.js";
 import { pressRow } from "../../support/pressRow.js";
 
+const LONG_VENUE_NAME =
+  "Restaurant and wine bar at the top of the old harbour master's house in Nordhavn";
+const LONG_ADDRESS =
+  "Ny Carlsberg Vej 140, through the gate and across the second courtyard, 1799 København V";
+const LONG_CONTACT_NAME =
+  "Anne-Marie Wilhelmina Østergaard-Kristoffersen de la Cruz y Fernández O'Neill";
+const LONG_MESSAGE =
+  "I manage the bar and the dining room, and answer the phone after 14:00. ".repeat(6);
+
 export async function captureJoining({ backend, openPhone }) {
   const requester = await createAccount(backend);
   const reviewer = await createReviewer(backend);
@@ -64,4 +73,27 @@ export async function captureJoining({ backend, openPhone }) {
   await pressRow(phone, "Become a partner");
   await phone.getText("You're a partner").waitFor();
   await phone.capture("approved");
+}
+
+export async function captureLongContent({ backend, openPhone }) {
+  const phone = await openPhone({ account: await createAccount(backend) });
+  await phone.page.getByRole("link", { name: "Become a partner" }).click();
+  await phone.press("Describe your venue");
+  await fillVenueDetails(phone, LONG_VENUE_NAME);
+  await phone.fill("Address", LONG_ADDRESS);
+  await phone.fill("Your name", LONG_CONTACT_NAME);
+  await phone.fill("Message to the club (optional)", LONG_MESSAGE);
+  await phone.capture("form-long-contact");
+
+  await phone.press("Food and drink, Cocktails");
+  for (const cuisine of ["Middle Eastern", "Smørrebrød", "Vegetarian"]) {
+    await phone.press(cuisine, "checkbox");
+  }
+  await phone.press("Done");
+  await phone.getText("Venue name").scrollIntoViewIfNeeded();
+  await phone.capture("form-long-venue");
+
+  await phone.press("Send request");
+  await phone.getText("Pending").waitFor();
+  await phone.capture("pending-long");
 }

@@ -1,5 +1,6 @@
 import { createEvent } from "@fyraften/dev/fixtures/eventFixtures.js";
 import { createVenue } from "@fyraften/dev/fixtures/venueFixtures.js";
+import { DAY_MS } from "@fyraften/domain";
 import { captureRefusals } from "../../support/captureRefusals.js";
 import { pressRow } from "../../support/pressRow.js";
 
@@ -43,6 +44,19 @@ export async function captureEvents({ openPhone }) {
   await phone.capture("cancelled");
 }
 
+export async function capturePastEvents({ backend, openPhone }) {
+  const afterLastDemoEvent = new Date(backend.clock.getNow().getTime() + 32 * DAY_MS);
+  const phone = await openPhone({ login: "venueStaff", now: afterLastDemoEvent });
+  await phone.openTab("Events");
+  await phone.press("Past", "radio");
+  await phone.getText("Staff party").waitFor();
+  await phone.capture("past");
+
+  await pressRow(phone, "Staff party");
+  await phone.getText("M-000025").waitFor();
+  await phone.capture("past-guests");
+}
+
 export async function captureFirstEvent({ backend, openPhone }) {
   const venue = await createVenue(backend, { name: "Vinbaren på Hjørnet" });
   const phone = await openPhone({ account: venue.staff });
@@ -58,7 +72,7 @@ export async function captureFirstEvent({ backend, openPhone }) {
   await phone.capture("past-empty");
   await phone.press("Upcoming", "radio");
 
-  await createEvent(backend, venue, { title: LONG_TITLE });
+  const event = await createEvent(backend, venue, { title: LONG_TITLE });
   await phone.getText(LONG_TITLE).waitFor();
   await phone.capture("events-long");
   await pressRow(phone, LONG_TITLE);
@@ -70,4 +84,11 @@ export async function captureFirstEvent({ backend, openPhone }) {
   await phone.fill("Capacity (optional)", "0");
   await phone.press("Publish event");
   await phone.capture("editor-invalid");
+
+  const laterPhone = await openPhone({ account: venue.staff, now: event.endsAt });
+  await laterPhone.openTab("Events");
+  await laterPhone.press("Past", "radio");
+  await pressRow(laterPhone, LONG_TITLE);
+  await laterPhone.page.getByText("Nobody signed up").waitFor();
+  await laterPhone.capture("past-guests-empty");
 }

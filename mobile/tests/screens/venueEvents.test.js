@@ -83,3 +83,14 @@ test("cancelling shows the banner and clears the RSVPs", async () => {
   expect(await screen.findByText("This event is cancelled")).toBeOnTheScreen();
   expect(screen.queryByText(guest.memberNumber)).not.toBeOnTheScreen();
 });
+
+test("Past lists an event that has ended", async () => {
+  const venue = await backend.createVenue();
+  const event = await backend.createEvent(venue);
+  await renderApp({ account: venue.staff, now: event.endsAt });
+  await openTab("Events");
+
+  await pressControl("Past", "radio");
+
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
+});

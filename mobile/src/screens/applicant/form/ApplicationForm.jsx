@@ -1,6 +1,8 @@
 import { applicationFormSchema, JOB_ROLE_LABELS, JOB_ROLES } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import { AlertBanner } from "../../../components/base/AlertBanner";
+import { useDevice } from "../../../components/base/DeviceContext";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import {
   BoundChipGroup,
@@ -42,6 +44,7 @@ export function ApplicationForm({ rejectedAttempt = null, ...headerProps }) {
 }
 
 function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange }) {
+  const { isOnline } = useDevice();
   const form = useSchemaForm({
     schema: applicationFormSchema,
     defaultValues: initialValues,
@@ -51,6 +54,12 @@ function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange 
 
   return (
     <ScreenLayout {...layoutProps} footer={<SubmitButton form={form} label="Submit application" />}>
+      {!isOnline && (
+        <AlertBanner
+          icon={CloudOff}
+          message="You're offline. Your answers are kept on this phone."
+        />
+      )}
       {Boolean(reviewerNote) && (
         <AlertBanner tone="warning" title="The reviewer's note" message={reviewerNote} />
       )}

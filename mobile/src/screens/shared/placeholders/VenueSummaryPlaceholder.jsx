@@ -1,13 +1,14 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { SkeletonBlock } from "../../../components/base/Skeleton";
-import { SUMMARY_PHOTO_HEIGHT } from "../venues/VenueSummaryCard";
+import { useCoverPhotoHeight } from "../../../components/layout/useCoverPhotoHeight";
 
 /** The shape of a VenueSummaryCard, for use inside a Skeleton. */
 export function VenueSummaryPlaceholder() {
+  const photoHeight = useCoverPhotoHeight();
   return (
     <ContentCard padding={0} gap={0}>
-      <SkeletonBlock height={SUMMARY_PHOTO_HEIGHT} borderRadius={0} />
+      <SkeletonBlock height={photoHeight} borderRadius={0} />
       <YStack padding={16} gap={12}>
         <XStack alignItems="center" justifyContent="space-between">
           <SkeletonBlock width="45%" height={22} />

@@ -6,17 +6,17 @@ import { AppText } from "../../../components/base/AppText";
 import { ContentCard } from "../../../components/base/ContentCard";
 import { VenuePhoto } from "../../../components/brand/VenuePhoto";
 import { VENUE_KIND_ICONS } from "../../../components/brand/venueKindIcons";
+import { useCoverPhotoHeight } from "../../../components/layout/useCoverPhotoHeight";
 import { joinDetails } from "../../../utils/textFormats";
 import { IconLine } from "../IconLine";
-
-export const SUMMARY_PHOTO_HEIGHT = 132;
 
 /** `venue` is a venue or a partner request. */
 export function VenueSummaryCard({ venue, statusTag }) {
   const { name, kind, cuisines, address, neighbourhood, menuUrl } = venue;
+  const photoHeight = useCoverPhotoHeight();
   return (
     <ContentCard padding={0} gap={0}>
-      <VenuePhoto venue={venue} height={SUMMARY_PHOTO_HEIGHT} />
+      <VenuePhoto venue={venue} height={photoHeight} />
       <YStack padding={16} gap={6}>
         <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap={8}>
           <AppText variant="heading">{name}</AppText>

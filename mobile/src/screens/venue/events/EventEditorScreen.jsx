@@ -12,7 +12,7 @@ import { BoundChipGroup, BoundTextField } from "../../../components/forms/BoundF
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useVenueEventActions } from "../../../state/events/useEventActions";
 import { useServices } from "../../../state/ServicesContext";
-import { useActiveVenueId } from "../../../state/useActiveVenue";
+import { useActiveVenue, useActiveVenueId } from "../../../state/useActiveVenue";
 import { formatCount } from "../../../utils/textFormats";
 import { FormScreenLayout } from "../../shared/FormScreenLayout";
 import { getEventFormValues } from "./eventFormValues";
@@ -22,6 +22,7 @@ import { EventTimeFields } from "./EventTimeFields";
 export function EventEditorScreen({ route }) {
   const event = route.params?.event;
   const { clock, createUuid } = useServices();
+  const { data: venue } = useActiveVenue();
   const { saveEvent } = useVenueEventActions(useActiveVenueId());
   const [idFields] = useState(() => (event ? { eventId: event.id } : { clientId: createUuid() }));
   const [defaultValues] = useState(() => getEventFormValues(event, clock.getNow()));
@@ -39,6 +40,7 @@ export function EventEditorScreen({ route }) {
     <FormScreenLayout
       form={form}
       title={event ? "Edit event" : "New event"}
+      subtitle={venue?.name}
       submitLabel={event ? "Save changes" : "Publish event"}
     >
       <BoundTextField

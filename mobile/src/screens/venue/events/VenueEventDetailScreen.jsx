@@ -22,6 +22,7 @@ export function VenueEventDetailScreen({ navigation, route }) {
   const eventQuery = useEvent(eventId);
   const guestQuery = useGuestList(eventId);
   const event = eventQuery.data;
+  const isOpen = Boolean(event) && isEventOpen(event, now);
 
   const actions = (
     <XStack gap={8}>
@@ -43,13 +44,17 @@ export function VenueEventDetailScreen({ navigation, route }) {
       title="Event"
       onBack={navigation.goBack}
       isScrollable={false}
-      footer={event && isEventOpen(event, now) && actions}
+      footer={isOpen && actions}
     >
       <GuestList
         eventQuery={eventQuery}
         guestQuery={guestQuery}
         header={event && <EventSummary event={event} now={now} />}
-        emptyMessage="No RSVPs yet. Names show up here the moment members reply."
+        emptyMessage={
+          isOpen
+            ? "No RSVPs yet. Names show up here the moment members reply."
+            : "Nobody signed up for this one."
+        }
         renderGuest={renderGuest}
         onBack={() => navigation.goBack()}
       />

@@ -1,12 +1,12 @@
 import { submitPartnerRequestSchema } from "@fyraften/domain";
 import { useState } from "react";
 import { AlertBanner } from "../../../components/base/AlertBanner";
-import { ContentSection } from "../../../components/base/ContentSection";
 import { BoundTextField } from "../../../components/forms/BoundFields";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useCallable } from "../../../state/queries/useCallable";
 import { useOwnMember } from "../../../state/useOwnMember";
 import { FormScreenLayout } from "../../shared/FormScreenLayout";
+import { FormSectionHeading } from "../../shared/FormSectionHeading";
 import { VenueDetailFields } from "../../shared/venues/VenueDetailFields";
 import { getVenueFormValues } from "../../shared/venues/venueFormValues";
 
@@ -35,23 +35,22 @@ export function PartnerRequestFormScreen({ route }) {
         />
       )}
       <VenueDetailFields form={form} />
-      <ContentSection title="About you" gap={12} marginTop={8}>
-        <BoundTextField
-          form={form}
-          name="contactName"
-          label="Your name"
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-        />
-        <BoundTextField
-          form={form}
-          name="message"
-          label="Message to the club (optional)"
-          placeholder="Your role at the venue, and how we can reach you there."
-          multiline
-        />
-      </ContentSection>
+      <FormSectionHeading title="About you" />
+      <BoundTextField
+        form={form}
+        name="contactName"
+        label="Your name"
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+      />
+      <BoundTextField
+        form={form}
+        name="message"
+        label="Message to the club (optional)"
+        placeholder="Your role at the venue, and how we can reach you there."
+        multiline
+      />
     </FormScreenLayout>
   );
 }

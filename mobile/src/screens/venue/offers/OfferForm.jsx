@@ -1,11 +1,11 @@
 import { MAX_OFFER_TITLE_LENGTH } from "@fyraften/domain";
 import { useStore } from "@tanstack/react-form";
 import { ActionButton } from "../../../components/base/ActionButton";
-import { AppText } from "../../../components/base/AppText";
 import { DiscardChangesSheet } from "../../../components/base/ConfirmSheet";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { BoundTextField, SubmitButton } from "../../../components/forms/BoundFields";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { FormSectionHeading } from "../../shared/FormSectionHeading";
 import { DetailFields } from "./DetailFields";
 import { DiscountFields } from "./DiscountFields";
 import { EndDateField } from "./EndDateField";
@@ -73,21 +73,13 @@ export function OfferForm({ venue, offer, initialValues, onBack }) {
       />
       <DiscountFields form={form} />
 
-      <SectionHeading title="When it runs" />
+      <FormSectionHeading title="When it runs" />
       <ScheduleField form={form} now={now} />
       <EndDateField form={form} now={now} />
 
-      <SectionHeading title="Details" />
+      <FormSectionHeading title="Details" />
       <DetailFields form={form} venue={venue} />
       <DiscardChangesSheet {...discardSheetProps} />
     </ScreenLayout>
-  );
-}
-
-function SectionHeading({ title }) {
-  return (
-    <AppText role="heading" variant="heading" style={{ marginTop: 12 }}>
-      {title}
-    </AppText>
   );
 }

@@ -18,6 +18,7 @@ import { FilterChip } from "../../../components/base/FilterChip";
 import { IconButton } from "../../../components/base/IconButton";
 import { FormField } from "../../../components/forms/FormField";
 import { SIZES } from "../../../theme/designTokens";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import { WindowFields } from "./WindowFields";
 
 /** Edits the windows of one `weekday`. `onChange` gets the whole week's schedules. */
@@ -69,14 +70,14 @@ export function ScheduleDay({ weekday, schedules, onChange, onCopy }) {
         )}
       </XStack>
       {isAllDay ? (
-        <AllDayError errorMessage={getWindowError(windows[0], schedules)} />
+        <AllDayError errorMessage={formatWindowError(windows[0], schedules)} />
       ) : (
         windows.map((window, index) => (
           <WindowFields
             key={index}
             label={index === 0 ? dayLabel : `${dayLabel} ${index + 1}`}
             window={window}
-            errorMessage={getWindowError(window, schedules)}
+            errorMessage={formatWindowError(window, schedules)}
             onChange={(changes) => onChange(changeWindow(schedules, window, changes))}
             onRemove={() => onChange(removeWindow(schedules, window))}
           />
@@ -84,6 +85,11 @@ export function ScheduleDay({ weekday, schedules, onChange, onCopy }) {
       )}
     </YStack>
   );
+}
+
+function formatWindowError(window, schedules) {
+  const message = getWindowError(window, schedules);
+  return message && preventLineBreaks(message);
 }
 
 function AllDayError({ errorMessage }) {
