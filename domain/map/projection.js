@@ -45,7 +45,6 @@ export function getViewportRectangle({ x, y, resolution, width, height }, margin
 
 /** Returns the whole zoom level whose tiles and clusters are shown at `resolution`. */
 export function getDetailZoom(resolution) {
-  // The bias switches to the next level just before a zoom animation reaches it.
-  const zoom = Math.floor(MAX_MAP_ZOOM - Math.log2(resolution) + 0.2);
+  const zoom = Math.round(MAX_MAP_ZOOM - Math.log2(resolution));
   return Math.min(Math.max(zoom, MIN_MAP_ZOOM), MAX_MAP_ZOOM);
 }

@@ -51,6 +51,7 @@ export async function captureNyhavn({ openPhone }) {
 
 export async function captureLocationProblems({ openPhone }) {
   const deniedPhone = await openMap(openPhone, { answer: "denied" }, { viewport: SMALL_VIEWPORT });
+  await deniedPhone.capture("map-opened-at-320");
   await deniedPhone.press("Near me");
   await deniedPhone.capture("map-location-denied");
 

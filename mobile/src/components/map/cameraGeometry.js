@@ -16,6 +16,8 @@ const CITY = projectBounds(CITY_BOUNDS);
 const EXTENT = projectBounds(MAP_EXTENT);
 const MIN_RESOLUTION = getMapResolution(MAX_MAP_ZOOM);
 const MAX_RESOLUTION = getMapResolution(MIN_MAP_ZOOM);
+// Below this level the tiles cover only part of a phone's screen.
+const MIN_ROUNDED_ZOOM = 12;
 const NO_PADDING = { top: 0, bottom: 0, horizontal: 0 };
 
 function clampNumber(value, min, max) {
@@ -81,8 +83,8 @@ export function stepViewZoom(view, levelCount, focalPoint, size) {
 }
 
 /**
- * Returns the view that centres `positions` inside `padding`, at the highest whole zoom level from
- * `minZoom` to `maxZoom` at which they all fit.
+ * Returns the view that centres `positions` inside `padding`, at the highest zoom from `minZoom` to
+ * `maxZoom` at which they all fit. From MIN_ROUNDED_ZOOM up, that zoom is a whole level.
  */
 export function getFramingView(framing, size) {
   const { positions, minZoom = MIN_MAP_ZOOM, maxZoom = MAX_MAP_ZOOM } = framing;
@@ -97,7 +99,8 @@ export function getFramingView(framing, size) {
     (right - left) / Math.max(size.width - 2 * padding.horizontal, 1),
     (bottom - top) / Math.max(size.height - padding.top - padding.bottom, 1)
   );
-  const fittingZoom = Math.floor(MAX_MAP_ZOOM - Math.log2(fittingResolution));
+  const exactZoom = MAX_MAP_ZOOM - Math.log2(fittingResolution);
+  const fittingZoom = exactZoom < MIN_ROUNDED_ZOOM ? exactZoom : Math.floor(exactZoom);
   const zoom = clampNumber(fittingZoom, minZoom, Math.min(maxZoom, MAX_MAP_ZOOM));
   const resolution = getMapResolution(zoom);
   const y = (top + bottom) / 2 + ((padding.bottom - padding.top) / 2) * resolution;

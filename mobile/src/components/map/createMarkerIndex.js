@@ -8,8 +8,9 @@ import Supercluster from "supercluster";
 
 export const MAX_MOUNTED_MARKER_COUNT = 80;
 
-// In points. The radius exceeds a touch target, and the margin half of the largest pin.
-const CLUSTER_RADIUS = 48;
+// In points. Exceeds a pin's diameter also at half a zoom level below the clusters' own level.
+const CLUSTER_RADIUS = 56;
+// In points. Exceeds half of the largest pin.
 const VIEWPORT_MARGIN = 44;
 const WHOLE_WORLD = [-180, -85, 180, 85];
 

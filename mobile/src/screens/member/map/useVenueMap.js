@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useMapController } from "../../../components/map/useMapController";
 import { useOfferFilters } from "../../../state/catalog/useOfferFilters";
 import { useServices } from "../../../state/ServicesContext";
@@ -19,13 +18,12 @@ export function useVenueMap(venues, now) {
   const navigation = useNavigation();
   const linkedVenueId = useRoute().params?.venueId;
   const linkedVenue = venues?.find((venue) => venue.id === linkedVenueId);
-  const { width: windowWidth } = useWindowDimensions();
   const { haptics } = useServices();
   const { filters, hasFilters } = useOfferFilters();
   const [selectedVenueIds, setSelectedVenueIds] = useState(NO_SELECTION);
   const mapVenues = useMapVenues({ venues, filters, selectedVenueIds, now });
   const controller = useMapController(
-    linkedVenue ? getSelectionFraming([linkedVenue]) : getOverviewFraming(venues, windowWidth)
+    linkedVenue ? getSelectionFraming([linkedVenue]) : getOverviewFraming(venues)
   );
 
   const clearSelection = useCallback(() => setSelectedVenueIds(NO_SELECTION), []);
@@ -50,9 +48,7 @@ export function useVenueMap(venues, now) {
     const { matchingVenues } = mapVenues;
     if (matchingVenues.length === 0) return;
     controller.showFraming(
-      hasFilters
-        ? getMatchesFraming(matchingVenues)
-        : getOverviewFraming(matchingVenues, windowWidth)
+      hasFilters ? getMatchesFraming(matchingVenues) : getOverviewFraming(matchingVenues)
     );
   });
   const hasVenues = venues?.length > 0;
