@@ -33,10 +33,17 @@ export async function captureLinkStates({ openPhone }) {
   await phone.getText("Live now").waitFor();
   await holdReads(phone, "events");
   await openLink(phone, "fyraften://event/unknown");
-  await captureLoadStates(phone, "event-link", "events");
+  await captureLoadStates(phone, "missing-event", "events");
   await phone.getText("We can't find this event").waitFor();
   await phone.capture("event-not-found");
   await phone.press("Go back");
+
+  await phone.setAirplaneMode(true);
+  await openLink(phone, "fyraften://event/unstored");
+  await phone.getText("This loads by itself").waitFor();
+  await phone.capture("event-link-offline");
+  await phone.press("Back");
+  await phone.setAirplaneMode(false);
 
   const { failReads } = await holdOneTimeReads(phone);
   await openLink(phone, "fyraften://offer/unknown/unknown");
