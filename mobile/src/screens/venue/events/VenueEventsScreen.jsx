@@ -9,6 +9,7 @@ import { ListHeading } from "../../../components/base/ListHeading";
 import { CardSeparator, QueryList } from "../../../components/base/QueryList";
 import { ScreenLayout } from "../../../components/base/ScreenLayout";
 import { CompactEventCard } from "../../../components/events/CompactEventCard";
+import { useHasRoomForIllustration } from "../../../components/layout/useHasRoomForIllustration";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useVenueEvents } from "../../../state/events/useEventLists";
 import { useActiveVenue, useActiveVenueId } from "../../../state/useActiveVenue";
@@ -60,6 +61,7 @@ export function VenueEventsScreen({ navigation }) {
 
 function VenueEventList({ navigation, period, onPeriodChange }) {
   const now = useCurrentTime();
+  const hasRoomForIllustration = useHasRoomForIllustration();
   const query = useVenueEvents(useActiveVenueId(), period);
   const openEvent = useCallback(
     (eventId) => navigation.navigate("VenueEventDetail", { eventId }),
@@ -86,6 +88,7 @@ function VenueEventList({ navigation, period, onPeriodChange }) {
         </ChipRow>
       }
       skeleton={<VenueEventsSkeleton />}
+      hasFallbackIllustration={hasRoomForIllustration}
       emptyState={
         <EmptyState
           icon={CalendarDays}
