@@ -30,6 +30,7 @@ export const CompactEventCard = memo(function CompactEventCard({
   const label = getEventLabel({
     event,
     ownStatus: attendanceProps.ownStatus,
+    isPast: attendanceProps.isPast,
     details: joinDetails(formatCalendarDate(date, "EEEE d MMMM"), details)
   });
 

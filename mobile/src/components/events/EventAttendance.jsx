@@ -28,9 +28,7 @@ export function EventAttendance({ event, ownStatus, hiddenUserIds = [], avatarSi
       <XStack alignItems="center" gap={6} flexShrink={1}>
         {people.length > 0 && <AvatarGroup people={people} size={avatarSize} />}
         <AppText variant="caption" color="foregroundMuted">
-          {isPast
-            ? `${event.rsvpCount} on the guest list`
-            : preventLineBreaks(formatAttendance(event))}
+          {isPast ? formatPastAttendance(event) : preventLineBreaks(formatAttendance(event))}
         </AppText>
       </XStack>
       {tag && <StatusTag {...tag} alignSelf="center" />}
@@ -39,14 +37,19 @@ export function EventAttendance({ event, ownStatus, hiddenUserIds = [], avatarSi
 }
 
 /** What a screen reader says for a card that holds an EventAttendance. */
-export function getEventLabel({ event, ownStatus, details }) {
+export function getEventLabel({ event, ownStatus, details, isPast }) {
   if (event.status === "cancelled") return joinDetails(event.title, details, CANCELLED_TAG.label);
+  if (isPast) return joinDetails(event.title, details, formatPastAttendance(event));
   return joinDetails(
     event.title,
     details,
     formatAttendance(event),
     getTag(event, ownStatus)?.label
   );
+}
+
+function formatPastAttendance(event) {
+  return `${event.rsvpCount} on the guest list`;
 }
 
 function getTag(event, ownStatus) {
