@@ -40,7 +40,7 @@ export async function captureLinkStates({ openPhone }) {
 
   await phone.setAirplaneMode(true);
   await openLink(phone, "fyraften://event/unstored");
-  await phone.getText("This loads by itself").waitFor();
+  await phone.getText("You're offline").waitFor();
   await phone.capture("event-link-offline");
   await phone.press("Back");
   await phone.setAirplaneMode(false);
