@@ -1,3 +1,4 @@
+import { createMember } from "@fyraften/dev/fixtures/accountFixtures.js";
 import { findLoginAccount } from "@fyraften/dev/fixtures/loginFixtures.js";
 import { pressRow } from "../../support/pressRow.js";
 
@@ -68,6 +69,36 @@ export async function captureEmptyConsole({ backend, openPhone }) {
   await pressRow(phone, "Audit log");
   await phone.getText("Nothing logged yet").waitFor();
   await phone.capture("review-audit-log-empty");
+}
+
+export async function captureLongReport({ backend, openPhone }) {
+  const member = await createMember(backend, {
+    fullName: "Maria Alexandra Konstantinopoulou-Østergaard de la Cruz y Fernández Kjærsgaard"
+  });
+  const report = {
+    id: "long-report",
+    reporterName: "Christian Frederik Rosenkrantz-Gyldenstierne af Frederiksberg",
+    reportedUserId: member.userId,
+    reportedName: member.fullName,
+    reportedMemberNumber: member.memberNumber,
+    note:
+      "She lent her card to a friend at the bar on Friday, and again on Saturday. When the " +
+      "bartender asked about the photo, they both left without paying. I have told her twice " +
+      "that it could cost the rest of us the discount.",
+    status: "open",
+    createdAt: "2027-01-14T22:30Z"
+  };
+  const phone = await openPhone();
+  await phone.page.evaluate(stubCollections, { memberReports: [report] });
+  await phone.signIn(await findLoginAccount(backend, "reviewer"));
+  await phone.openTab("Members");
+  await pressRow(phone, "Reports");
+  await phone.getText(report.note).waitFor();
+  await phone.capture("review-reports-long");
+
+  await phone.press("View member");
+  await phone.getButton("Suspend").waitFor();
+  await phone.capture("review-member-long");
 }
 
 // Runs in the page. The demo project is never empty, so these listeners get `rowsByCollection`.

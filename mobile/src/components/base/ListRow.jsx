@@ -7,13 +7,17 @@ import { useIsTextLarge } from "./useIsTextLarge";
 
 const MIN_LARGE_TEXT_WIDTH = "45%";
 
-/** A row with an `icon` or any `leading` element. With `onPress` it is a button with a chevron. */
+/**
+ * A row with an `icon` or any `leading` element. With `onPress` it is a button with a chevron.
+ * `statusTag` goes below the text, where it takes no width from a long title.
+ */
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
   trailing,
+  statusTag,
   isDestructive = false,
   onPress,
   ...pressableProps
@@ -48,6 +52,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {statusTag && <YStack marginTop={4}>{statusTag}</YStack>}
       </YStack>
       {trailing && <YStack marginLeft="auto">{trailing}</YStack>}
       {onPress && trailing === undefined && <Icon icon={ChevronRight} color="foregroundMuted" />}

@@ -137,7 +137,7 @@ function MemberRow({ member, onPress }) {
       leading={<Avatar fullName={member.fullName} photoUrl={member.photoUrl} />}
       title={member.fullName}
       subtitle={joinDetails(member.memberNumber, JOB_ROLE_LABELS[member.jobRole])}
-      trailing={member.status === "active" ? undefined : <MemberStatusTag status={member.status} />}
+      statusTag={member.status !== "active" && <MemberStatusTag status={member.status} />}
       onPress={onPress}
     />
   );

@@ -13,6 +13,7 @@ import { FailureBanner } from "../../../components/base/FailureBanner";
 import { ListRow } from "../../../components/base/ListRow";
 import { RowGroup } from "../../../components/base/RowGroup";
 import { RowsSkeleton } from "../../../components/base/Skeleton";
+import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { useRowSheet } from "../../../hooks/useRowSheet";
 import { useServices } from "../../../state/ServicesContext";
 import { usePublishedEvents, usePublishedOffers } from "../../../state/venues/useVenue";
@@ -103,26 +104,26 @@ function ListingRows({ query, emptyText, getSubtitle, onTakeDown }) {
 /** `listing` is an offer or an event, shown with all the text that members read. */
 function ListingRow({ listing: { title, description, terms }, subtitle, onTakeDown }) {
   const text = [description, terms].filter(Boolean).join("\n");
+  const isTextLarge = useIsTextLarge();
+  const takeDownButton = (
+    <ActionButton
+      label="Take down"
+      aria-label={`Take down ${title}`}
+      variant="quiet"
+      isCompact
+      onPress={onTakeDown}
+    />
+  );
+
   return (
     <YStack>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        trailing={
-          <ActionButton
-            label="Take down"
-            aria-label={`Take down ${title}`}
-            variant="quiet"
-            isCompact
-            onPress={onTakeDown}
-          />
-        }
-      />
+      <ListRow title={title} subtitle={subtitle} trailing={!isTextLarge && takeDownButton} />
       {text !== "" && (
         <AppText variant="caption" color="foregroundMuted" style={{ paddingBottom: 12 }}>
           {text}
         </AppText>
       )}
+      {isTextLarge && <YStack paddingBottom={12}>{takeDownButton}</YStack>}
     </YStack>
   );
 }

@@ -13,7 +13,7 @@ export function VenueRow({ venue, ...rowProps }) {
       leading={<VenuePhoto venue={venue} isThumbnail width={52} height={52} borderRadius="input" />}
       title={venue.name}
       subtitle={joinDetails(venue.neighbourhood, !isDeactivated && getStreetAddress(venue.address))}
-      trailing={isDeactivated ? <VenueStatusTag venue={venue} /> : undefined}
+      statusTag={isDeactivated && <VenueStatusTag venue={venue} />}
       {...rowProps}
     />
   );
