@@ -71,8 +71,8 @@ export async function captureStatus({ backend, openPhone }) {
   await rejectedPhone.press("Resubmit");
   await rejectedPhone.getButton("Submit application").waitFor();
   await rejectedPhone.capture("application-prefilled");
-  await rejectedPhone.fill("Full name", LONG_NAME);
   await rejectedPhone.fill("Current workplace", LONG_WORKPLACE);
+  await rejectedPhone.fill("Full name", LONG_NAME);
   await rejectedPhone.capture("application-long");
 
   const account = await createApplicant(backend, {

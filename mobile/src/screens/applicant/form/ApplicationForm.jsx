@@ -54,12 +54,7 @@ function ApplicationFields({ initialValues, reviewerNote, layoutProps, onChange 
 
   return (
     <ScreenLayout {...layoutProps} footer={<SubmitButton form={form} label="Submit application" />}>
-      {!isOnline && (
-        <AlertBanner
-          icon={CloudOff}
-          message="You're offline. Your answers are kept on this phone."
-        />
-      )}
+      {!isOnline && <AlertBanner icon={CloudOff} message="You're offline · Your draft is saved" />}
       {Boolean(reviewerNote) && (
         <AlertBanner tone="warning" title="The reviewer's note" message={reviewerNote} />
       )}

@@ -15,6 +15,7 @@ import { useVenueEvents } from "../../../state/events/useEventLists";
 import { useActiveVenue, useActiveVenueId } from "../../../state/useActiveVenue";
 import { buildEventRows } from "../../../utils/eventListRows";
 import { ProfileButton } from "../../account/ProfileButton";
+import { buildPastEventRows } from "./buildPastEventRows";
 import { VenueEventsSkeleton } from "./VenueEventsSkeleton";
 
 const PERIODS = {
@@ -73,7 +74,7 @@ function VenueEventList({ navigation, period, onPeriodChange }) {
   return (
     <QueryList
       query={query}
-      rows={isPast ? events.map((event) => ({ id: event.id, event })) : buildEventRows(events, now)}
+      rows={isPast ? buildPastEventRows(events) : buildEventRows(events, now)}
       header={
         <ChipRow>
           {Object.entries(PERIODS).map(([option, { label }]) => (
