@@ -53,7 +53,7 @@ export async function captureDirectory({ openPhone }) {
 
 export async function captureLongVenue({ backend, openPhone }) {
   const venue = await createVenue(backend, {
-    name: `Værtshuset Christianshavns Frokostkælder og Vinstue ved Voldgraven ${randomInt(100, 1000)}`,
+    name: `Værtshuset Christianshavns Frokostkælder og Vinstue ved Volden ${randomInt(100, 1000)}`,
     address: "Overgaden Neden Vandet 51B, baghuset, kælderen til venstre, 1414 København K",
     cuisines: ["Smørrebrød", "Middle Eastern", "Vegetarian", "Seafood"]
   });

@@ -52,7 +52,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {statusTag && <YStack marginTop={4}>{statusTag}</YStack>}
+        {statusTag && <XStack marginTop={4}>{statusTag}</XStack>}
       </YStack>
       {trailing && <YStack marginLeft="auto">{trailing}</YStack>}
       {onPress && trailing === undefined && <Icon icon={ChevronRight} color="foregroundMuted" />}
