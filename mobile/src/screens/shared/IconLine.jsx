@@ -13,7 +13,12 @@ export function IconLine({ icon, variant = "body", ...textProps }) {
       <YStack height={TEXT_STYLES[variant].lineHeight * fontScale} justifyContent="center">
         <Icon icon={icon} size={16} color="foregroundMuted" />
       </YStack>
-      <AppText variant={variant} color="foregroundMuted" flex={1} {...textProps} />
+      <AppText
+        variant={variant}
+        color="foregroundMuted"
+        style={{ flex: 1, minWidth: 0 }}
+        {...textProps}
+      />
     </XStack>
   );
 }

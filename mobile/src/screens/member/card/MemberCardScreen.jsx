@@ -27,10 +27,10 @@ export function MemberCardScreen() {
       {member ? (
         <>
           {isCheckOverdue && <AlertBanner tone="warning" {...CHECK_OVERDUE_NOTICE} />}
-          <CardWelcome member={member} />
           <MemberCard member={member} isCheckOverdue={isCheckOverdue}>
             <OfflineBanner query={memberQuery} isInline />
           </MemberCard>
+          <CardWelcome member={member} />
           <RedemptionNotices />
           <SavingsSummary />
         </>

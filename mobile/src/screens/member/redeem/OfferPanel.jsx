@@ -1,15 +1,12 @@
 import { formatDiscount } from "@fyraften/domain";
 import { YStack } from "@tamagui/stacks";
 import { AppText } from "../../../components/base/AppText";
-import { useIsTextLarge } from "../../../components/base/useIsTextLarge";
 import { joinDetails } from "../../../utils/textFormats";
 
 const TEXT_PROPS = { color: "onBright", align: "center" };
 
-/** What staff agree to. The offer's title leads, because the line limit may cut the venue's name off. */
+/** What staff agree to. Nothing is truncated, so the screen scrolls when it is long. */
 export function OfferPanel({ venue, offer, isCompact }) {
-  const titleLineCount = useIsTextLarge() ? 3 : 2;
-
   return (
     <YStack
       paddingHorizontal={12}
@@ -17,8 +14,8 @@ export function OfferPanel({ venue, offer, isCompact }) {
       borderRadius="panel"
       backgroundColor="highlight"
     >
-      <AppText variant="caption" numberOfLines={titleLineCount} {...TEXT_PROPS}>
-        {joinDetails(offer.title, venue.name)}
+      <AppText variant="caption" {...TEXT_PROPS}>
+        {joinDetails(venue.name, offer.title)}
       </AppText>
       <AppText variant={isCompact ? "heading" : "title"} {...TEXT_PROPS}>
         {formatDiscount(offer)}

@@ -50,6 +50,7 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
     navigation.popToTop();
   }
 
+  const isRefused = entry.status === "refused";
   const contentContainerStyle = {
     gap: isCompact ? 8 : 12,
     paddingHorizontal: SIZES.gutter,
@@ -70,10 +71,17 @@ export function OutcomeView({ member, confirmedEntry, previousTotalDkk }) {
           </AppText>
           <AppText align="center">{formatCopenhagenDateTime(new Date(entry.redeemedAt))}</AppText>
         </YStack>
+        {isRefused && (
+          <AppText variant="bodyStrong" align="center">
+            {footnote}
+          </AppText>
+        )}
         <ReceiptCard member={member} entry={entry} isCompact={isCompact} />
-        <AppText variant={entry.status === "refused" ? "bodyStrong" : "caption"} align="center">
-          {footnote}
-        </AppText>
+        {!isRefused && (
+          <AppText variant="caption" align="center">
+            {footnote}
+          </AppText>
+        )}
       </ScreenLayout>
     </Theme>
   );

@@ -29,7 +29,7 @@ export function VenueSummaryCard({ venue, statusTag }) {
           {joinDetails(neighbourhood, joinLastWords(address))}
         </IconLine>
         {Boolean(menuUrl) && (
-          <IconLine icon={BookOpen} numberOfLines={1} selectable>
+          <IconLine icon={BookOpen} selectable>
             {menuUrl.replace(/^https:\/\//, "")}
           </IconLine>
         )}
